@@ -1,0 +1,118 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+const TESTS = ['**/*.test.{ts,tsx}', '*/test/**'];
+
+const folders = (message, ...names) => ({ regex: `^\\..*/(${names.join('|')})(/|$)`, message });
+const packages = (message, ...names) => ({ regex: `^(${names.join('|')})(/|$)`, message });
+
+const layer = (files, ...patterns) => ({
+  files,
+  ignores: TESTS,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+const NO_SQL = packages('SQL belongs in services/database.', 'kysely');
+const NO_NATIVE = packages(
+  'Native modules with side effects belong in services/platform.',
+  'expo-(sqlite|file-system|image-picker|image-manipulator|sharing|document-picker|linking|localization|crypto)',
+  '@notifee',
+);
+const NO_DATABASE = folders('Reach the database through a service.', 'database');
+const NO_UI = folders(
+  'Data flows screen → hook → service.',
+  'screens',
+  'components',
+  'navigation',
+  'hooks',
+  'context',
+);
+const NO_REACT = packages('Services know nothing of React.', 'react', 'react-i18next');
+const ONLY_SERVICE_TYPES = {
+  regex: '/services/.*Service$',
+  allowTypeImports: true,
+  message: 'Call a service from a hook.',
+};
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist/', 'mobile/{android,ios,.expo}/', 'test-results/']),
+  expo,
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: [...TESTS, 'e2e/**'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  // Jest hoists a mock's factory above the imports, so it has to require what it uses.
+  { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  // The type checker and the bundlers resolve every import, platform twins included.
+  {
+    rules: {
+      'import/no-unresolved': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+
+  layer(
+    ['core/src/**'],
+    packages(
+      'core is pure rules.',
+      'react.*',
+      'expo.*',
+      'node:.*',
+      'kysely',
+      'better-sqlite3',
+      '@olive',
+    ),
+  ),
+  {
+    files: ['core/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+          message: 'core has no clock: take the time as an argument.',
+        },
+      ],
+    },
+  },
+  layer(['mobile/src/{screens,navigation}/**'], NO_SQL, NO_NATIVE, NO_DATABASE, ONLY_SERVICE_TYPES),
+  layer(
+    ['mobile/src/components/**'],
+    NO_SQL,
+    NO_NATIVE,
+    NO_DATABASE,
+    ONLY_SERVICE_TYPES,
+    folders('A component does not know its screen.', 'screens'),
+  ),
+  layer(
+    ['mobile/src/{hooks,context,i18n,theme}/**'],
+    NO_SQL,
+    NO_NATIVE,
+    NO_DATABASE,
+    folders('Only the navigator knows the screens.', 'screens'),
+  ),
+  layer(['mobile/src/services/**'], NO_UI, NO_REACT, NO_SQL, NO_NATIVE),
+  layer(['mobile/src/services/database/**'], NO_UI, NO_REACT, NO_NATIVE),
+  layer(['mobile/src/services/platform/**'], NO_UI, NO_REACT, NO_SQL, NO_DATABASE),
+  layer(
+    ['backend/src/controllers/**'],
+    folders('Controllers call services.', 'repositories'),
+    packages('SQL belongs in repositories.', 'better-sqlite3'),
+  ),
+  layer(
+    ['backend/src/services/**'],
+    folders('Services do not know HTTP.', 'controllers'),
+    packages('Services know neither HTTP nor SQL.', 'fastify', 'better-sqlite3'),
+  ),
+  layer(
+    ['backend/src/repositories/**'],
+    folders('Repositories only store.', 'controllers', 'services'),
+  ),
+]);
