@@ -1,0 +1,26 @@
+import Big from 'big.js';
+
+import { isWithinLimits, type Decimal } from '../numbers';
+import type { OilUnit } from './entry';
+import { exactOilKg, isUsualYield } from './yieldFigures';
+
+export interface MixUp {
+  kind: 'quintals' | 'swapped';
+  olivesKg: Decimal;
+  oilAmount: Decimal;
+}
+
+/** The common slips that would turn an unusual yield into a usual one, likeliest first. */
+export function likelyMixUps(olivesKg: Decimal, oilAmount: Decimal, unit: OilUnit): MixUp[] {
+  if (isUsualYield(olivesKg, exactOilKg(oilAmount, unit))) return [];
+  const slips: MixUp[] = [
+    { kind: 'quintals', olivesKg: Big(olivesKg).times(100).toFixed(), oilAmount },
+    { kind: 'swapped', olivesKg: oilAmount, oilAmount: olivesKg },
+  ];
+  return slips.filter(
+    (slip) =>
+      isWithinLimits(slip.olivesKg, 'olives') &&
+      isWithinLimits(slip.oilAmount, 'oil') &&
+      isUsualYield(slip.olivesKg, exactOilKg(slip.oilAmount, unit)),
+  );
+}

@@ -1,0 +1,45 @@
+import Big from 'big.js';
+
+import { quotient, rounded, type Decimal } from '../numbers';
+import type { OilUnit } from './entry';
+
+const OIL_KG_PER_LITRE = Big('0.916');
+export const USUAL_YIELD_PERCENT = { min: 5, max: 35 };
+
+/** Kilograms are exact for either unit, so every other figure starts from them. */
+export const exactOilKg = (amount: Decimal, unit: OilUnit): Decimal =>
+  unit === 'kg' ? amount : OIL_KG_PER_LITRE.times(amount).toFixed();
+
+export const litresOf = (oilKg: Decimal, places = 1) => quotient(oilKg, OIL_KG_PER_LITRE, places);
+
+export const perLitre = (amount: Big.BigSource, oilKg: Decimal, places: number) =>
+  quotient(OIL_KG_PER_LITRE.times(amount), oilKg, places);
+
+export const takeHomeKg = (oilKg: Decimal, millSharePercent: Decimal | null): Decimal =>
+  Big(100)
+    .minus(millSharePercent ?? 0)
+    .times(oilKg)
+    .times('0.01')
+    .toFixed();
+
+export function isUsualYield(olivesKg: Decimal, oilKg: Decimal): boolean {
+  const olives = Big(olivesKg);
+  const oilTimes100 = Big(oilKg).times(100);
+  return (
+    oilTimes100.gte(olives.times(USUAL_YIELD_PERCENT.min)) &&
+    oilTimes100.lte(olives.times(USUAL_YIELD_PERCENT.max))
+  );
+}
+
+export const oilFigures = (oilKg: Decimal) => ({ oilKg: rounded(oilKg, 1), oilL: litresOf(oilKg) });
+
+export function yieldFigures(olivesKg: Decimal, oilKg: Decimal) {
+  const oilTimes100 = Big(oilKg).times(100);
+  return {
+    yieldPercent: quotient(oilTimes100, olivesKg, 1),
+    litresPer100Kg: quotient(oilTimes100, OIL_KG_PER_LITRE.times(olivesKg), 1),
+    olivesKgPerLitre: perLitre(olivesKg, oilKg, 1),
+    olivesKgPerOilKg: quotient(olivesKg, oilKg, 1),
+    unusualYield: !isUsualYield(olivesKg, oilKg),
+  };
+}

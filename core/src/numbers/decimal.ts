@@ -1,0 +1,17 @@
+import Big from 'big.js';
+
+/** An exact decimal with a dot and no grouping, such as "87.3". */
+export type Decimal = string;
+
+// Our own constructor, so that setting its precision touches no other user of big.js.
+const Divider = Big();
+Divider.RM = Big.roundHalfUp;
+
+/** The quotient rounded half up once, straight from the exact operands. */
+export function quotient(dividend: Big.BigSource, divisor: Big.BigSource, places: number): Decimal {
+  Divider.DP = places;
+  return new Divider(dividend).div(divisor).toFixed(places);
+}
+
+export const rounded = (value: Big.BigSource, places: number): Decimal =>
+  Big(value).toFixed(places, Big.roundHalfUp);
