@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+
+import { CHROMIUM } from '../scripts/chromium';
+
+export default defineConfig({
+  outputDir: '../test-results',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  reporter: 'list',
+  use: {
+    launchOptions: CHROMIUM,
+    viewport: { width: 360, height: 640 },
+    hasTouch: true,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Madrid',
+    actionTimeout: 10_000,
+    screenshot: 'only-on-failure',
+  },
+});

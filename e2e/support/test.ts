@@ -1,0 +1,56 @@
+import { test as base, expect, type Page } from '@playwright/test';
+
+import { startServer } from '../../scripts/startServer';
+
+/** The app as a user handles it: only what is on screen can be found. */
+export function appOn(page: Page) {
+  const get = (testId: string) =>
+    page.locator(`[data-testid="${testId}"]:not([aria-hidden="true"] *)`).filter({ visible: true });
+  return {
+    page,
+    get,
+    async open(address = '/') {
+      await page.goto(address);
+      await get('olives').waitFor();
+    },
+    async tap(...testIds: string[]) {
+      for (const testId of testIds) await get(testId).click();
+    },
+    tapText: (text: string | RegExp) =>
+      page
+        .getByRole('button')
+        .or(page.getByRole('radio'))
+        .filter({ hasText: text })
+        .first()
+        .click(),
+    async fill(texts: Record<string, string>) {
+      for (const [testId, text] of Object.entries(texts)) await get(testId).fill(text);
+    },
+  };
+}
+
+export type App = ReturnType<typeof appOn>;
+
+/** Each test has its own server and browser storage, and fails on a console error or an outside request. */
+export const test = base.extend<{ app: App; expectedErrors: RegExp | null }>({
+  expectedErrors: [null, { option: true }],
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+  baseURL: async ({}, provide) => {
+    const server = await startServer();
+    await provide(server.origin);
+    await server.stop();
+  },
+  app: async ({ page, context, baseURL, expectedErrors }, provide) => {
+    const faults: string[] = [];
+    context.on('weberror', (error) => faults.push(String(error.error())));
+    context.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+    context.on('request', (request) => {
+      const { origin, protocol } = new URL(request.url());
+      if (protocol !== 'data:' && origin !== baseURL) faults.push(`Request to ${request.url()}`);
+    });
+    await provide(appOn(page));
+    expect(faults.filter((fault) => !expectedErrors?.test(fault))).toEqual([]);
+  },
+});
+
+export { expect };

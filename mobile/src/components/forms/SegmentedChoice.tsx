@@ -1,0 +1,65 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { extent, gap, palette } from '../../theme';
+import { AppText } from '../ui/AppText';
+import { controlStyles } from './controlStyles';
+
+interface SegmentedChoiceProps<Value extends string> {
+  /** Each segment's testID is this, a hyphen and its value. */
+  id: string;
+  label: string;
+  values: readonly Value[];
+  labelOf(value: Value): string;
+  spokenLabelOf?(value: Value): string;
+  selected: Value;
+  onSelect(value: Value): void;
+  /** Sits unlabelled beside the large fields, at their height. */
+  beside?: boolean;
+}
+
+export function SegmentedChoice<Value extends string>(props: SegmentedChoiceProps<Value>) {
+  const { id, label, values, labelOf, spokenLabelOf, selected, onSelect, beside } = props;
+  return (
+    <View style={beside ? styles.beside : controlStyles.labelled}>
+      {!beside && <AppText variant="label">{label}</AppText>}
+      <View role="radiogroup" aria-label={label} style={[controlStyles.box, styles.segments]}>
+        {values.map((value) => (
+          <Pressable
+            key={value}
+            role="radio"
+            aria-checked={value === selected}
+            aria-label={spokenLabelOf?.(value)}
+            testID={`${id}-${value}`}
+            onPress={() => onSelect(value)}
+            style={({ pressed }) => [
+              styles.segment,
+              beside && styles.tall,
+              pressed && controlStyles.pressed,
+              value === selected && styles.selected,
+            ]}
+          >
+            <AppText variant="strong" tone={value === selected ? 'onOlive' : 'ink'}>
+              {labelOf(value)}
+            </AppText>
+          </Pressable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  beside: { alignSelf: 'flex-end' },
+  segments: { flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: extent.touch,
+    minHeight: extent.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: gap.tight,
+  },
+  tall: { minHeight: extent.row - 2 },
+  selected: { backgroundColor: palette.olive },
+});

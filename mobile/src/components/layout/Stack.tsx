@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { gap } from '../../theme';
+
+interface StackProps {
+  children: ReactNode;
+  /** Takes the page's spare height and sits at the foot of it. */
+  atFoot?: boolean;
+}
+
+export function Stack({ children, atFoot = false }: StackProps) {
+  return <View style={[styles.stack, atFoot && styles.atFoot]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: gap.snug },
+  atFoot: { flexGrow: 1, justifyContent: 'flex-end' },
+});

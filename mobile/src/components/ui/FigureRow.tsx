@@ -1,0 +1,31 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { gap } from '../../theme';
+import { AppText } from './AppText';
+
+interface FigureRowProps {
+  label: string;
+  /** A dash stands in while there is none. */
+  children?: ReactNode;
+  testID?: string;
+}
+
+export const FigureRow = memo(function FigureRow({ label, children, testID }: FigureRowProps) {
+  return (
+    <View accessible style={styles.row}>
+      <AppText tone="soft" style={styles.label}>
+        {label}
+      </AppText>
+      <AppText variant="strong" testID={children ? testID : undefined} style={styles.figure}>
+        {children || '–'}
+      </AppText>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: gap.snug, paddingHorizontal: gap.hair },
+  label: { flexShrink: 1 },
+  figure: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+});

@@ -1,0 +1,44 @@
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+
+import { loadLaunchState, type LaunchState } from '../services/launchService';
+import { CalculatorDraftProvider } from './CalculatorDraftContext';
+import { useServices } from './ServicesContext';
+import { SettingsProvider } from './SettingsContext';
+
+/** Storage that neither opens nor fails must not keep the calculator away for longer. */
+const PATIENCE_MS = 3000;
+
+const LaunchErrorContext = createContext<unknown>(null);
+
+/** Why storage did not open at launch, or null. */
+export const useLaunchError = () => use(LaunchErrorContext);
+
+interface LaunchGateProps {
+  children: ReactNode;
+}
+
+/** Holds the first frame until it can be in the right language, with what was last typed. */
+export function LaunchGate({ children }: LaunchGateProps) {
+  const services = useServices();
+  const [launch, setLaunch] = useState<{ stored?: LaunchState; error?: unknown } | null>(null);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setLaunch({}), PATIENCE_MS);
+    loadLaunchState(services)
+      .then((stored) => setLaunch({ stored }))
+      .catch((error: unknown) => setLaunch({ error }))
+      .finally(() => clearTimeout(timer));
+    return () => clearTimeout(timer);
+  }, [services]);
+
+  if (!launch) return null;
+  return (
+    <LaunchErrorContext value={launch.error ?? null}>
+      <SettingsProvider stored={launch.stored?.settings}>
+        <CalculatorDraftProvider stored={launch.stored?.calculatorDraft}>
+          {children}
+        </CalculatorDraftProvider>
+      </SettingsProvider>
+    </LaunchErrorContext>
+  );
+}

@@ -1,0 +1,59 @@
+import { createContext, useMemo, useState, type ReactNode } from 'react';
+
+import { PromptDialog } from '../components/layout/PromptDialog';
+import { ChoiceList, type ChoicePrompt } from '../components/lists/ChoiceList';
+import { Confirmation, type ConfirmPrompt } from '../components/ui/Confirmation';
+import { useRequired } from './requiredContext';
+
+interface Prompts {
+  confirm(prompt: ConfirmPrompt): Promise<boolean>;
+  /** Resolves to undefined when the user backs out. */
+  choose<Value>(prompt: ChoicePrompt<Value>): Promise<Value | undefined>;
+}
+
+const PromptContext = createContext<Prompts | null>(null);
+
+export const usePrompts = () => useRequired(PromptContext);
+
+interface PromptProviderProps {
+  children: ReactNode;
+}
+
+/** One dialog for the whole app: iOS cannot present a second while the first is closing. */
+export function PromptProvider({ children }: PromptProviderProps) {
+  const [shown, setShown] = useState<{ title: string; body: ReactNode; dismiss(): void }>();
+
+  const prompts = useMemo<Prompts>(() => {
+    const ask = <Answer,>(
+      title: string,
+      render: (answer: (value: Answer | undefined) => void) => ReactNode,
+    ) =>
+      new Promise<Answer | undefined>((resolve) => {
+        const answer = (value: Answer | undefined) => {
+          setShown(undefined);
+          resolve(value);
+        };
+        setShown({ title, body: render(answer), dismiss: () => answer(undefined) });
+      });
+
+    return {
+      confirm: async (prompt) =>
+        (await ask<boolean>(prompt.title, (answer) => (
+          <Confirmation {...prompt} onAnswer={answer} />
+        ))) ?? false,
+      choose: (prompt) =>
+        ask(prompt.title, (answer) => <ChoiceList {...prompt} onAnswer={answer} />),
+    };
+  }, []);
+
+  return (
+    <PromptContext value={prompts}>
+      {children}
+      {shown && (
+        <PromptDialog title={shown.title} onDismiss={shown.dismiss}>
+          {shown.body}
+        </PromptDialog>
+      )}
+    </PromptContext>
+  );
+}

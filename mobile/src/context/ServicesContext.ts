@@ -1,0 +1,8 @@
+import { createContext } from 'react';
+
+import type { Services } from '../services/createServices';
+import { useRequired } from './requiredContext';
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export const useServices = () => useRequired(ServicesContext);

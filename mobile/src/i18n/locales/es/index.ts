@@ -1,0 +1,4 @@
+import calculator from './calculator.json';
+import common from './common.json';
+
+export const es = { ...calculator, ...common };

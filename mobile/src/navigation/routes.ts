@@ -1,0 +1,4 @@
+export type TabRoutes = {
+  Calculator: undefined;
+  Settings: undefined;
+};

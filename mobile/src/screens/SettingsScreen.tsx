@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import { LocaleSettings } from '../components/domain/LocaleSettings';
+import { ScrollPage } from '../components/layout/ScrollPage';
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  return (
+    <ScrollPage testID="settings" title={t('settings.title')}>
+      <LocaleSettings />
+    </ScrollPage>
+  );
+}

@@ -1,0 +1,26 @@
+import { openSqliteFile, type SqliteFile } from '../platform/sqliteFile';
+import { StorageError } from '../storageError';
+import { MIGRATIONS } from './migrations';
+
+export async function openMigrated(): Promise<SqliteFile> {
+  let file: SqliteFile | undefined;
+  try {
+    file = await openSqliteFile();
+    await migrate(file);
+    await file.execAsync('pragma journal_mode = wal; pragma foreign_keys = on');
+    return file;
+  } catch (cause) {
+    // Closing also rolls back a migration that stopped halfway.
+    await file?.closeAsync().catch(() => {});
+    throw cause instanceof StorageError ? cause : new StorageError('unreadable', { cause });
+  }
+}
+
+async function migrate(file: SqliteFile) {
+  const [header] = await file.getAllAsync<{ user_version: number }>('pragma user_version');
+  const version = header?.user_version ?? 0;
+  if (version > MIGRATIONS.length) throw new StorageError('newerVersion');
+  if (version === MIGRATIONS.length) return;
+  const steps = MIGRATIONS.slice(version).join('\n');
+  await file.execAsync(`begin; ${steps} pragma user_version = ${MIGRATIONS.length}; commit`);
+}

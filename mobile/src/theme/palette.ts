@@ -1,0 +1,21 @@
+export const palette = {
+  page: '#FAF9F6',
+  tile: '#F5F5F0',
+  card: '#FFFFFF',
+  ink: '#2A3328',
+  softInk: '#4A5548',
+  placeholder: '#6B7568',
+  olive: '#556B2F',
+  oliveDeep: '#3F5122',
+  oliveWash: '#EDF0E3',
+  oliveRule: '#DFE4CD',
+  /** Too light for text: fill bars only. */
+  oil: '#6B8E23',
+  error: '#A0452A',
+  errorWash: '#FBF0EB',
+  warning: '#8A5A1C',
+  warningWash: '#FBF4E6',
+  controlBorder: '#858D7C',
+  hairline: '#E8E8E0',
+  scrim: 'rgba(42, 51, 40, 0.55)',
+} as const;

@@ -1,0 +1,44 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+
+import Database from 'better-sqlite3';
+
+import { databasePath, phone, whenAppIsKilled } from '../phone';
+
+const connections = new Set<Database.Database>();
+
+whenAppIsKilled(() => {
+  connections.forEach((connection) => connection.close());
+  connections.clear();
+});
+
+const bindable = (value) => (typeof value === 'boolean' ? Number(value) : (value ?? null));
+
+/** expo-sqlite's async calls on real SQLite: one shared connection, foreign keys off, no queue. */
+export async function openDatabaseAsync(name: string) {
+  await phone.beforeOpen();
+  mkdirSync(path.dirname(databasePath(name)), { recursive: true });
+  const connection = new Database(databasePath(name), { timeout: 0 });
+  connection.pragma('foreign_keys = off');
+  connections.add(connection);
+
+  const run = async (sql, work) => {
+    await null;
+    phone.beforeSql(sql);
+    return work();
+  };
+
+  return {
+    execAsync: (sql) => run(sql, () => void connection.exec(sql)),
+    getAllAsync: (sql, parameters = []) =>
+      run(sql, () => {
+        const statement = connection.prepare(sql);
+        const values = parameters.map(bindable);
+        if (statement.reader) return statement.all(values);
+        statement.run(values);
+        return [];
+      }),
+    isInTransactionAsync: async () => connection.inTransaction,
+    closeAsync: async () => void connection.close(),
+  };
+}

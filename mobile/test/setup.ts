@@ -1,0 +1,32 @@
+import { format } from 'node:util';
+
+import { freshInstall, wipePhone } from './phone';
+
+jest.mock('expo-sqlite', () => require('./fakes/expoSqlite'));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-localization', () => ({ getLocales: () => require('./phone').phone.locales }));
+jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => {} }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+/** What the app wrote to console.error or console.warn. A test that expects some takes them out. */
+export const complaints: string[] = [];
+
+beforeEach(() => {
+  freshInstall();
+  jest.clearAllMocks();
+  for (const level of ['error', 'warn'] as const) {
+    jest
+      .spyOn(console, level)
+      .mockImplementation((...args) => void complaints.push(format(...args)));
+  }
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+  expect(complaints.splice(0)).toEqual([]);
+});
+
+afterAll(wipePhone);
