@@ -1,0 +1,30 @@
+import { addDays } from 'date-fns/addDays';
+import { isValid } from 'date-fns/isValid';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A local calendar day, "YYYY-MM-DD". Days sort and compare as text. */
+export type Day = string;
+
+/** A local time of day, "HH:mm". */
+export type TimeOfDay = string;
+
+/** Anything earlier is a mistyped year. */
+export const EARLIEST_DAY: Day = '1950-01-01';
+
+export const dayOf = (moment: Date): Day => lightFormat(moment, 'yyyy-MM-dd');
+
+export const timeOf = (moment: Date): TimeOfDay => lightFormat(moment, 'HH:mm');
+
+/** Noon by default, because a clock change can skip midnight. */
+export const momentOn = (day: Day, time: TimeOfDay = '12:00') => parseISO(`${day}T${time}`);
+
+export const dayAfter = (day: Day, days: number): Day => dayOf(addDays(momentOn(day), days));
+
+export const isRealDay = (text: string) =>
+  /^\d{4}-\d{2}-\d{2}$/.test(text) && text >= EARLIEST_DAY && isValid(momentOn(text));
+
+export function dayProblem(text: string, today: Day) {
+  if (!isRealDay(text)) return 'notADay';
+  return text > today ? 'future' : null;
+}
