@@ -1,6 +1,4 @@
-import Big from 'big.js';
-
-import { isWithinLimits, type Decimal } from '../numbers';
+import { isWithinLimits, shifted, type Decimal } from '../numbers';
 import type { OilUnit } from './entry';
 import { exactOilKg, isUsualYield } from './yieldFigures';
 
@@ -14,7 +12,7 @@ export interface MixUp {
 export function likelyMixUps(olivesKg: Decimal, oilAmount: Decimal, unit: OilUnit): MixUp[] {
   if (isUsualYield(olivesKg, exactOilKg(oilAmount, unit))) return [];
   const slips: MixUp[] = [
-    { kind: 'quintals', olivesKg: Big(olivesKg).times(100).toFixed(), oilAmount },
+    { kind: 'quintals', olivesKg: shifted(olivesKg, 2), oilAmount },
     { kind: 'swapped', olivesKg: oilAmount, oilAmount: olivesKg },
   ];
   return slips.filter(

@@ -13,5 +13,9 @@ export function quotient(dividend: Big.BigSource, divisor: Big.BigSource, places
   return new Divider(dividend).div(divisor).toFixed(places);
 }
 
+/** Moves the decimal point, exactly. */
+export const shifted = (value: Decimal, places: number): Decimal =>
+  Big(`${value}e${places}`).toFixed();
+
 export const rounded = (value: Big.BigSource, places: number): Decimal =>
   Big(value).toFixed(places, Big.roundHalfUp);

@@ -1,0 +1,50 @@
+import type { Centilitres } from './centilitres';
+import type { Place } from './container';
+import type { Posting } from './postings';
+
+export interface Obstacle {
+  kind: 'overCapacity' | 'short' | 'capacityTooSmall' | 'notEmpty';
+  /** As it stands before the change. */
+  place: Place;
+  /** How many centilitres too many, or too few. */
+  byCl: Centilitres;
+}
+
+/** A change that the cellar does not allow. Nothing has been written. */
+export class CellarRefusal extends Error {
+  readonly obstacle: Obstacle;
+
+  constructor(obstacle: Obstacle) {
+    super(`The cellar refused a change: ${obstacle.kind}`);
+    this.obstacle = obstacle;
+  }
+}
+
+/** Only a change that makes a place worse counts. Capacity is listed before shortage. */
+export function obstaclesTo(changes: Posting[], places: Place[]): Obstacle[] {
+  const overCapacity: Obstacle[] = [];
+  const short: Obstacle[] = [];
+  for (const place of places) {
+    const changeCl = changes.find((change) => change.place === place.id)?.changeCl ?? 0;
+    const afterCl = place.balanceCl + changeCl;
+    if (changeCl > 0 && place.capacityCl !== null && afterCl > place.capacityCl) {
+      overCapacity.push({ kind: 'overCapacity', place, byCl: afterCl - place.capacityCl });
+    }
+    if (changeCl < 0 && afterCl < 0) short.push({ kind: 'short', place, byCl: -afterCl });
+  }
+  return [...overCapacity, ...short];
+}
+
+export function obstacleToResizing(place: Place, capacityCl: Centilitres): Obstacle | null {
+  const shrinks = place.capacityCl !== null && capacityCl < place.capacityCl;
+  return shrinks && capacityCl < place.balanceCl
+    ? { kind: 'capacityTooSmall', place, byCl: place.balanceCl - capacityCl }
+    : null;
+}
+
+export const obstacleToArchiving = (place: Place): Obstacle | null =>
+  place.balanceCl === 0 ? null : { kind: 'notEmpty', place, byCl: place.balanceCl };
+
+export function refuse(obstacle: Obstacle | null | undefined) {
+  if (obstacle) throw new CellarRefusal(obstacle);
+}

@@ -1,0 +1,4 @@
+export * from './milling';
+export * from './millingForm';
+export * from './seasonFigures';
+export * from './sharing';
