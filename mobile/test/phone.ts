@@ -8,6 +8,8 @@ const factorySettings = () => ({
   locales: [{ languageCode: 'en', currencyCode: 'EUR' }],
   /** Sees each SQL text before it runs; throw from it to make the statement fail. */
   beforeSql: (_sql: string) => {},
+  /** Sees each change to a file before it is made; throw from it to make the change fail. */
+  beforeFileChange: (_change: string, _path: string) => {},
   /** Awaited before the database opens. */
   beforeOpen: async () => {},
 });

@@ -1,8 +1,13 @@
 import { format } from 'node:util';
 
+import { installNotifee } from './fakes/notifeeNative';
 import { freshInstall, wipePhone } from './phone';
 
 jest.mock('expo-sqlite', () => require('./fakes/expoSqlite'));
+jest.mock('expo-file-system', () => require('./fakes/expoFileSystem'));
+jest.mock('expo-image-picker', () => require('./fakes/expoImagePicker'));
+jest.mock('expo-image-manipulator', () => require('./fakes/expoImageManipulator'));
+jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => ({ getLocales: () => require('./phone').phone.locales }));
 jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => {} }));
@@ -16,6 +21,7 @@ export const complaints: string[] = [];
 
 beforeEach(() => {
   freshInstall();
+  installNotifee();
   jest.clearAllMocks();
   for (const level of ['error', 'warn'] as const) {
     jest

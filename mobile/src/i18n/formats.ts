@@ -1,3 +1,5 @@
+import type { Day } from '@olive/core/calendar';
+import { toLitres, type Centilitres } from '@olive/core/cellar';
 import type { Language } from '@olive/core/locale';
 import { MAX_DECIMALS, type Currency, type Decimal } from '@olive/core/numbers';
 
@@ -26,6 +28,11 @@ const NUMBER_STYLES = {
   exactPercent: { style: 'percent', ...fractionDigits(0, MAX_DECIMALS) },
 } as const;
 
+const DAY_STYLES = {
+  full: { day: 'numeric', month: 'short', year: 'numeric' },
+  withoutYear: { day: 'numeric', month: 'short' },
+} as const;
+
 /** Prints figures that are already rounded: phones disagree on how Intl rounds a half. */
 export const formatsFor = remembered((language: Language) => {
   const locale = LOCALES[language] ?? language;
@@ -41,9 +48,19 @@ export const formatsFor = remembered((language: Language) => {
       }),
   );
 
+  const dayStyle = remembered(
+    (style: keyof typeof DAY_STYLES) =>
+      new Intl.DateTimeFormat(locale, { ...DAY_STYLES[style], timeZone: 'UTC' }),
+  );
+  const exact = (value: Decimal | number) => number('exact').format(Number(value));
+
   return {
+    // In UTC on both sides, because a formatter keeps the time zone that it was built in.
+    day: (day: Day, style: keyof typeof DAY_STYLES = 'full') =>
+      dayStyle(style).format(new Date(`${day}T12:00:00Z`)),
+    litres: (amount: Centilitres) => withUnit(exact(toLitres(amount)), 'L'),
     tenths: (value: Decimal) => number('tenths').format(Number(value)),
-    exact: (value: Decimal | number) => number('exact').format(Number(value)),
+    exact,
     percent: (value: Decimal) => number('percent').format(Number(`${value}e-2`)),
     exactPercent: (value: Decimal | number) => number('exactPercent').format(Number(`${value}e-2`)),
     money: (value: Decimal, currency: string) => money(currency).format(Number(value)),

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { CrashGuard } from '../components/layout/CrashGuard';
@@ -11,8 +12,8 @@ import { palette } from '../theme';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
-// Already so on phones. In a browser it keeps the Tab key out of screens that are not showing.
-enableScreens();
+// Phones have this on already. It keeps a browser's Tab key out of screens that are not showing.
+if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 

@@ -1,6 +1,7 @@
 import type { CompiledQuery, DatabaseConnection, Driver } from 'kysely';
 
 import type { SqliteFile } from '../platform/sqliteFile';
+import { takingTurns } from '../turns';
 
 /**
  * Lends Kysely the one connection, to one borrower at a time.
@@ -8,7 +9,7 @@ import type { SqliteFile } from '../platform/sqliteFile';
  */
 export class QueuedDriver implements Driver, DatabaseConnection {
   private file!: SqliteFile;
-  private queue = Promise.resolve();
+  private readonly inTurn = takingTurns();
   private release = () => {};
 
   constructor(private readonly open: () => Promise<SqliteFile>) {}
@@ -19,15 +20,13 @@ export class QueuedDriver implements Driver, DatabaseConnection {
   }
 
   acquireConnection() {
-    const earlier = this.queue;
     return new Promise<DatabaseConnection>((lend) => {
-      this.queue = earlier.then(
-        () =>
-          new Promise<void>((release) => {
-            this.release = release;
-            lend(this);
-          }),
-      );
+      const untilReleased = () =>
+        new Promise<void>((release) => {
+          this.release = release;
+          lend(this);
+        });
+      void this.inTurn(untilReleased);
     });
   }
 

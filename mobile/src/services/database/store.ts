@@ -5,8 +5,10 @@ import { QueuedDriver } from './QueuedDriver';
 import type { Database, Tables } from './tables';
 
 export interface Store {
-  /** For reads, and for writes that no screen shows. Inside `write`, use its `tx` instead. */
+  /** For reads, and for writes that no screen shows. Inside `read` or `write` it would wait for ever. */
   db: Database;
+  /** Several reads that see the same state. */
+  read<Result>(work: (db: Database) => Promise<Result>): Promise<Result>;
   /** Runs one transaction and, once it has committed, tells every listener. */
   write<Result>(work: (tx: Database) => Promise<Result>): Promise<Result>;
   onWrite(listener: () => void): () => void;
@@ -26,6 +28,7 @@ export function createStore(): Store {
 
   return {
     db,
+    read: (work) => db.connection().execute(work),
     async write(work) {
       const result = await db.transaction().execute(work);
       listeners.forEach((listener) => listener());

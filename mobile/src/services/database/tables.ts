@@ -1,7 +1,40 @@
-import type { Kysely } from 'kysely';
+import type { Day, SeasonId } from '@olive/core/calendar';
+import type { Centilitres, Container, Movement } from '@olive/core/cellar';
+import type { Milling } from '@olive/core/diary';
+import type { Decimal } from '@olive/core/numbers';
+import type { Generated, Kysely } from 'kysely';
+
+/** SQLite has no booleans: those fields are stored as 1 or 0. */
+type Stored<Row> = { [Key in keyof Row]: Row[Key] extends boolean ? number : Row[Key] };
 
 export interface Tables {
   preferences: { key: string; json: string };
+  containers: Stored<Container>;
+  millings: Milling & {
+    seasonId: SeasonId;
+    oilKg: Decimal;
+    oilL: Decimal;
+    /** Kilograms × 10⁸: whole numbers, which SQLite sums exactly. */
+    olivesScaled: number;
+    oilScaled: number;
+  };
+  /** `seq` is the order of entry. */
+  movements: Stored<Movement> & { seq: Generated<number> };
+  /** What `postingsOf` gave for each movement. `place` is empty for Unassigned. */
+  postings: { place: string; seq: number; date: Day; changeCl: Centilitres };
+  /** Triggers keep each balance equal to the sum of its postings. */
+  balances: { place: string; balanceCl: Centilitres; filledSince: Day | null };
+  /** Photo files that no milling refers to. Triggers keep this in step with `millings`. */
+  loosePhotos: { name: string };
+  areaStats: {
+    province: string;
+    seasonId: SeasonId;
+    count: number;
+    median: number | null;
+    q1: number | null;
+    q3: number | null;
+    fetchedOn: Day;
+  };
 }
 
 /** The database, or a transaction on it. */

@@ -1,4 +1,8 @@
+import area from './area.json';
 import calculator from './calculator.json';
+import cellar from './cellar.json';
 import common from './common.json';
+import data from './data.json';
+import diary from './diary.json';
 
-export const el = { ...calculator, ...common };
+export const el = { ...area, ...calculator, ...cellar, ...common, ...data, ...diary };

@@ -1,0 +1,64 @@
+import type * as Notifee from '@notifee/react-native';
+import { NativeModules } from 'react-native';
+
+interface PlannedNotification {
+  id: string;
+  at: Date;
+  title: string;
+  body: string;
+}
+
+interface Notifier {
+  /** Notifee expects a handler from the entry file, though a tap only has to open the app. */
+  acceptBackgroundEvents(): void;
+  isAllowed(): Promise<boolean>;
+  askPermission(): Promise<void>;
+  /** Leaves exactly these pending. Android shows `channelName` in its own settings. */
+  scheduleOnly(notifications: PlannedNotification[], channelName: string): Promise<void>;
+}
+
+const CHANNEL_ID = 'racking';
+
+/** Null in a build without Notifee's native side. */
+export function loadNotifier(): Notifier | null {
+  // Loading the library throws then, and Metro makes that fatal even inside a try.
+  if (!NativeModules.NotifeeApiModule) return null;
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- only after the check above
+  const library: typeof Notifee = require('@notifee/react-native');
+  const { default: notifee, AuthorizationStatus, TriggerType } = library;
+
+  return {
+    acceptBackgroundEvents: () => notifee.onBackgroundEvent(async () => {}),
+
+    async isAllowed() {
+      const { authorizationStatus } = await notifee.getNotificationSettings();
+      return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+    },
+
+    async askPermission() {
+      await notifee.requestPermission();
+    },
+
+    async scheduleOnly(notifications, channelName) {
+      for (const id of await notifee.getTriggerNotificationIds()) {
+        if (!notifications.some((planned) => planned.id === id)) {
+          await notifee.cancelTriggerNotification(id);
+        }
+      }
+      if (notifications.length > 0)
+        await notifee.createChannel({ id: CHANNEL_ID, name: channelName });
+      for (const { id, at, title, body } of notifications) {
+        const android = {
+          channelId: CHANNEL_ID,
+          smallIcon: 'ic_racking_reminder',
+          pressAction: { id: 'default' },
+        };
+        // No alarmManager option: Android then needs no exact-alarm permission.
+        await notifee.createTriggerNotification(
+          { id, title, body, android },
+          { type: TriggerType.TIMESTAMP, timestamp: at.getTime() },
+        );
+      }
+    },
+  };
+}

@@ -1,0 +1,31 @@
+const folder = async () =>
+  (await navigator.storage.getDirectory()).getDirectoryHandle('receipts', { create: true });
+
+function nullIfMissing(error: unknown) {
+  if (error instanceof DOMException && error.name === 'NotFoundError') return null;
+  throw error;
+}
+
+const fileNamed = async (name: string) =>
+  (await folder()).getFileHandle(name).then((handle) => handle.getFile(), nullIfMissing);
+
+async function write(name: string, content: FileSystemWriteChunkType) {
+  const handle = await (await folder()).getFileHandle(name, { create: true });
+  const stream = await handle.createWritable();
+  await stream.write(content);
+  await stream.close();
+}
+
+export async function copyPhotoIn(uri: string, name: string) {
+  await write(name, await (await fetch(uri)).blob());
+}
+
+/** Null if the file is gone. */
+export async function photoUri(name: string): Promise<string | null> {
+  const file = await fileNamed(name);
+  return file && URL.createObjectURL(file);
+}
+
+export async function removePhoto(name: string) {
+  await (await folder()).removeEntry(name).catch(nullIfMissing);
+}

@@ -1,0 +1,3 @@
+export function discardCachedCopy(uri: string) {
+  URL.revokeObjectURL(uri);
+}

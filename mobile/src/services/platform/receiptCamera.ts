@@ -1,0 +1,55 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerResult,
+} from 'expo-image-picker';
+
+import { discardCachedCopy } from './pickedFiles';
+
+export type PhotoSource = 'camera' | 'gallery';
+
+/** The URI is that of a JPEG in the cache. */
+export type PhotoOutcome = { freshUri: string } | 'cancelled' | 'denied';
+
+// Small print stays legible, at about a tenth of the camera's file size.
+const LONGEST_SIDE = 2000;
+const JPEG_QUALITY = 0.7;
+
+/** The gallery needs no permission: the system's picker hands over only the chosen photo. */
+export async function pickPhoto(source: PhotoSource): Promise<PhotoOutcome> {
+  if (source === 'gallery') return asReceipt(await launchImageLibraryAsync());
+  const { granted } = await requestCameraPermissionsAsync();
+  return granted ? asReceipt(await launchCameraAsync()) : 'denied';
+}
+
+/** The photo that was being taken when Android closed the app. */
+export async function recoverPhoto(): Promise<PhotoOutcome> {
+  const pending = await getPendingResultAsync();
+  return pending && 'canceled' in pending ? asReceipt(pending) : 'cancelled';
+}
+
+/** Always encodes the pixels anew, even of a small photo, which leaves its location behind. */
+async function asReceipt({ assets }: ImagePickerResult): Promise<PhotoOutcome> {
+  const original = assets?.[0];
+  if (!original) return 'cancelled';
+
+  const context = ImageManipulator.manipulate(original.uri);
+  let image = await context.renderAsync();
+  // The picker's own width and height can be zero, or swapped for a rotated photo.
+  const { width, height } = image;
+  if (Math.max(width, height) > LONGEST_SIDE) {
+    const fullSize = image;
+    image = await context
+      .resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE })
+      .renderAsync();
+    fullSize.release();
+  }
+  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  image.release();
+  context.release();
+  discardCachedCopy(original.uri);
+  return { freshUri: uri };
+}

@@ -1,0 +1,21 @@
+import type { Services } from './createServices';
+import { sweepPhotos } from './photoService';
+import { onForeground } from './platform/foreground';
+import { syncReminders } from './reminderService';
+
+/** Each job derives its work from the data, so one that fails is made good by its next run. */
+const quietly = (job: Promise<unknown>) => void job.catch(() => {});
+
+/** Starts the work that no screen waits for, and returns how to stop it. */
+export function startUpkeep(services: Services) {
+  const onOpening = () => {
+    quietly(syncReminders(services, { mayAsk: false }));
+  };
+  const stops = [
+    onForeground(onOpening),
+    services.store.onWrite(() => quietly(syncReminders(services, { mayAsk: true }))),
+  ];
+  onOpening();
+  quietly(sweepPhotos(services));
+  return () => stops.forEach((stop) => stop());
+}
