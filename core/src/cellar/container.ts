@@ -38,3 +38,5 @@ export interface Place {
   capacityCl: Centilitres | null;
   balanceCl: Centilitres;
 }
+
+export const isContainer = (place: Place): place is StockedContainer => place.id !== null;

@@ -28,10 +28,10 @@ const NUMBER_STYLES = {
   exactPercent: { style: 'percent', ...fractionDigits(0, MAX_DECIMALS) },
 } as const;
 
-const DAY_STYLES = {
-  full: { day: 'numeric', month: 'short', year: 'numeric' },
-  withoutYear: { day: 'numeric', month: 'short' },
-} as const;
+// Read in UTC on both sides, because a formatter keeps the time zone that it was built in.
+const DAY_STYLE = { day: 'numeric', month: 'short', year: 'numeric', timeZone: 'UTC' } as const;
+
+const dayFormat = remembered((locale: string) => new Intl.DateTimeFormat(locale, DAY_STYLE));
 
 /** Prints figures that are already rounded: phones disagree on how Intl rounds a half. */
 export const formatsFor = remembered((language: Language) => {
@@ -48,17 +48,12 @@ export const formatsFor = remembered((language: Language) => {
       }),
   );
 
-  const dayStyle = remembered(
-    (style: keyof typeof DAY_STYLES) =>
-      new Intl.DateTimeFormat(locale, { ...DAY_STYLES[style], timeZone: 'UTC' }),
-  );
   const exact = (value: Decimal | number) => number('exact').format(Number(value));
 
   return {
-    // In UTC on both sides, because a formatter keeps the time zone that it was built in.
-    day: (day: Day, style: keyof typeof DAY_STYLES = 'full') =>
-      dayStyle(style).format(new Date(`${day}T12:00:00Z`)),
+    day: (day: Day) => dayFormat(locale).format(new Date(`${day}T12:00:00Z`)),
     litres: (amount: Centilitres) => withUnit(exact(toLitres(amount)), 'L'),
+    kilograms: (value: Decimal) => withUnit(exact(value), 'kg'),
     tenths: (value: Decimal) => number('tenths').format(Number(value)),
     exact,
     percent: (value: Decimal) => number('percent').format(Number(`${value}e-2`)),
