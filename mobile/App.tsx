@@ -2,7 +2,9 @@ import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { CrashGuard } from './src/components/layout/CrashGuard';
 import { LaunchGate } from './src/context/LaunchGate';
+import { PromptProvider } from './src/context/PromptContext';
 import { ServicesContext } from './src/context/ServicesContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { createServices } from './src/services/createServices';
@@ -14,7 +16,11 @@ export default function App() {
       <StatusBar style="dark" />
       <ServicesContext value={services}>
         <LaunchGate>
-          <RootNavigator />
+          <CrashGuard>
+            <PromptProvider>
+              <RootNavigator />
+            </PromptProvider>
+          </CrashGuard>
         </LaunchGate>
       </ServicesContext>
     </SafeAreaProvider>

@@ -1,6 +1,8 @@
 import { act, fireEventAsync, renderAsync, screen, within } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
 
 import App from '../App';
+import { androidPicker } from './fakes/androidPicker';
 import { killApp } from './phone';
 
 /** Lets timers run for a while, and everything that they and the database have set going. */
@@ -15,7 +17,7 @@ export async function launch(now = '2025-01-15T10:00') {
     doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
   });
   await renderAsync(<App />);
-  await wait(50);
+  await wait(250);
 }
 
 export async function restart(now?: string) {
@@ -26,13 +28,13 @@ export async function restart(now?: string) {
 
 export async function tap(testID: string) {
   await fireEventAsync.press(screen.getByTestId(testID));
-  await wait(50);
+  await wait(100);
 }
 
 export async function tapText(text: string | RegExp, insideTestID?: string) {
   const scope = insideTestID ? within(screen.getByTestId(insideTestID)) : screen;
   await fireEventAsync.press(scope.getByText(text));
-  await wait(50);
+  await wait(100);
 }
 
 /** Types into the fields, by testID, in order. */
@@ -53,13 +55,43 @@ const contentOf = (node) =>
     ? node
     : node.children.map(contentOf).join(node.type === 'View' ? ' ' : '');
 
+const plainText = (element) =>
+  contentOf(element)
+    .replace(/[\s\ue000-\uf8ff]+/g, ' ')
+    .trim();
+
 /** The element's text, with plain spaces and no icons; null if it is not on screen. */
 export function textOf(testID: string): string | null {
   const element = screen.queryByTestId(testID);
-  return (
-    element &&
-    contentOf(element)
-      .replace(/[\s\ue000-\uf8ff]+/g, ' ')
-      .trim()
+  return element && plainText(element);
+}
+
+/** The text of each element with this testID, top to bottom. */
+export const textsOf = (testID: string) => screen.queryAllByTestId(testID).map(plainText);
+
+/** Leaves the app in the background until `now`, then comes back to it. */
+export async function comeBack(now?: string) {
+  if (now) jest.setSystemTime(new Date(now));
+  const { calls, results } = AppState.addEventListener.mock;
+  const active = calls.filter(
+    (_call, index) => results[index].value.remove.mock.calls.length === 0,
   );
+  await act(async () => active.forEach(([, listener]) => listener('active')));
+  await wait(100);
+}
+
+/** Picks a local day ("2024-11-10") or time ("18:30") in the platform's own picker. */
+export async function pickMoment(testID: string, value: string) {
+  const isTime = value.includes(':');
+  if (Platform.OS === 'android') {
+    androidPicker.next = value;
+    await tap(testID);
+    return;
+  }
+  await tap(testID);
+  const timestamp = new Date(isTime ? `2024-01-15T${value}` : `${value}T12:00`).getTime();
+  await fireEventAsync(screen.getByTestId(`${testID}-picker`), 'change', {
+    nativeEvent: { timestamp },
+  });
+  await tap(`${testID}-done`);
 }

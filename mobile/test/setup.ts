@@ -7,6 +7,22 @@ jest.mock('expo-sqlite', () => require('./fakes/expoSqlite'));
 jest.mock('expo-file-system', () => require('./fakes/expoFileSystem'));
 jest.mock('expo-image-picker', () => require('./fakes/expoImagePicker'));
 jest.mock('expo-image-manipulator', () => require('./fakes/expoImageManipulator'));
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker',
+  () => require('./fakes/androidPicker').dateDialog,
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker',
+  () => require('./fakes/androidPicker').timeDialog,
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
+  () => require('./fakes/androidPicker').unusedDialog,
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
+  () => require('./fakes/androidPicker').unusedDialog,
+);
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => ({ getLocales: () => require('./phone').phone.locales }));

@@ -8,10 +8,15 @@ import { SettingsProvider } from './SettingsContext';
 /** Storage that neither opens nor fails must not keep the calculator away for longer. */
 const PATIENCE_MS = 3000;
 
-const LaunchErrorContext = createContext<unknown>(null);
+/** What storage held at launch, or why it did not open. Neither, while it is still opening. */
+interface Launch {
+  stored?: LaunchState;
+  error?: unknown;
+}
 
-/** Why storage did not open at launch, or null. */
-export const useLaunchError = () => use(LaunchErrorContext);
+const LaunchContext = createContext<Launch>({});
+
+export const useLaunch = () => use(LaunchContext);
 
 interface LaunchGateProps {
   children: ReactNode;
@@ -20,7 +25,7 @@ interface LaunchGateProps {
 /** Holds the first frame until it can be in the right language, with what was last typed. */
 export function LaunchGate({ children }: LaunchGateProps) {
   const services = useServices();
-  const [launch, setLaunch] = useState<{ stored?: LaunchState; error?: unknown } | null>(null);
+  const [launch, setLaunch] = useState<Launch | null>(null);
 
   useEffect(() => {
     const timer = setTimeout(() => setLaunch({}), PATIENCE_MS);
@@ -33,12 +38,12 @@ export function LaunchGate({ children }: LaunchGateProps) {
 
   if (!launch) return null;
   return (
-    <LaunchErrorContext value={launch.error ?? null}>
+    <LaunchContext value={launch}>
       <SettingsProvider stored={launch.stored?.settings}>
         <CalculatorDraftProvider stored={launch.stored?.calculatorDraft}>
           {children}
         </CalculatorDraftProvider>
       </SettingsProvider>
-    </LaunchErrorContext>
+    </LaunchContext>
   );
 }

@@ -15,6 +15,9 @@ const PromptContext = createContext<Prompts | null>(null);
 
 export const usePrompts = () => useRequired(PromptContext);
 
+/** A follow-up question within this time takes over the open dialog. */
+const LINGER_MS = 80;
+
 interface PromptProviderProps {
   children: ReactNode;
 }
@@ -30,10 +33,14 @@ export function PromptProvider({ children }: PromptProviderProps) {
     ) =>
       new Promise<Answer | undefined>((resolve) => {
         const answer = (value: Answer | undefined) => {
-          setShown(undefined);
+          setTimeout(
+            () => setShown((current) => (current === prompt ? undefined : current)),
+            LINGER_MS,
+          );
           resolve(value);
         };
-        setShown({ title, body: render(answer), dismiss: () => answer(undefined) });
+        const prompt = { title, body: render(answer), dismiss: () => answer(undefined) };
+        setShown(prompt);
       });
 
     return {

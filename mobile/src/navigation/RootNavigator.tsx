@@ -1,39 +1,52 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
-import { CrashGuard } from '../components/layout/CrashGuard';
-import { PromptProvider } from '../context/PromptContext';
-import { CalculatorScreen } from '../screens/CalculatorScreen';
-import { SettingsScreen } from '../screens/SettingsScreen';
+import { useLaunch } from '../context/LaunchGate';
+import { useUpkeep } from '../hooks/useUpkeep';
+import { ContainerFormScreen } from '../screens/ContainerFormScreen';
+import { HandOutFormScreen } from '../screens/HandOutFormScreen';
+import { LevelFormScreen } from '../screens/LevelFormScreen';
+import { MillingFormScreen } from '../screens/MillingFormScreen';
+import { ReceiptScreen } from '../screens/ReceiptScreen';
+import { TransferFormScreen } from '../screens/TransferFormScreen';
 import { palette } from '../theme';
-import type { TabRoutes } from './routes';
-import { TabBar } from './TabBar';
+import { HomeTabs } from './HomeTabs';
+import { OWN_TOP_BAR, type RootRoutes } from './routes';
 
 // Phones have this on already. It keeps a browser's Tab key out of screens that are not showing.
 if (Platform.OS === 'web') enableScreens();
 
-const Tabs = createBottomTabNavigator<TabRoutes>();
+const Root = createNativeStackNavigator<RootRoutes>();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
 
+/** With `getComponent`, a screen's code is not evaluated until it is first opened. */
 export function RootNavigator() {
   const { t } = useTranslation();
+  const form = useLaunch().stored?.parkedForm;
+  useUpkeep();
+
+  const reopenedForm = form && {
+    routes: [{ name: 'Home' }, { name: 'MillingForm', params: { form, wasParked: true } }],
+  };
   return (
-    <CrashGuard>
-      <PromptProvider>
-        <NavigationContainer theme={THEME} documentTitle={{ formatter: () => t('common.appName') }}>
-          <Tabs.Navigator
-            tabBar={(props) => <TabBar {...props} />}
-            screenOptions={{ headerShown: false }}
-          >
-            <Tabs.Screen name="Calculator" component={CalculatorScreen} />
-            <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
-          </Tabs.Navigator>
-        </NavigationContainer>
-      </PromptProvider>
-    </CrashGuard>
+    <NavigationContainer
+      theme={THEME}
+      initialState={reopenedForm ?? undefined}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <Root.Navigator screenOptions={OWN_TOP_BAR}>
+        <Root.Screen name="Home" component={HomeTabs} />
+        <Root.Screen name="MillingForm" getComponent={() => MillingFormScreen} />
+        <Root.Screen name="Receipt" getComponent={() => ReceiptScreen} />
+        <Root.Screen name="ContainerForm" getComponent={() => ContainerFormScreen} />
+        <Root.Screen name="TransferForm" getComponent={() => TransferFormScreen} />
+        <Root.Screen name="HandOutForm" getComponent={() => HandOutFormScreen} />
+        <Root.Screen name="LevelForm" getComponent={() => LevelFormScreen} />
+      </Root.Navigator>
+    </NavigationContainer>
   );
 }

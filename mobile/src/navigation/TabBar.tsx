@@ -6,7 +6,12 @@ import { Glyph } from '../components/ui/Glyph';
 import { extent, palette } from '../theme';
 import type { TabRoutes } from './routes';
 
-const GLYPHS = { Calculator: 'calculator', Settings: 'settings' } as const;
+const GLYPHS = {
+  Calculator: 'calculator',
+  Diary: 'book',
+  Cellar: 'water',
+  Settings: 'settings',
+} as const;
 
 /** Our own bar, because five labels in eight languages need the whole width of a small phone. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {

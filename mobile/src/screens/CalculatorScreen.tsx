@@ -3,15 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { CalculationPage } from '../components/domain/CalculationPage';
 import { FailureNotice } from '../components/domain/FailureNotice';
+import { Stack } from '../components/layout/Stack';
+import { ActionButton } from '../components/ui/ActionButton';
 import { useCalculatorDraft, useUpdateCalculatorDraft } from '../context/CalculatorDraftContext';
-import { useLaunchError } from '../context/LaunchGate';
+import { useLaunch } from '../context/LaunchGate';
 import { useSettings } from '../context/SettingsContext';
 import { useCalculation } from '../hooks/useCalculation';
+import { useAppNavigation } from '../navigation/routes';
 
 export function CalculatorScreen() {
   const { t } = useTranslation();
   const { currency } = useSettings();
-  const launchError = useLaunchError();
+  const launch = useLaunch();
+  const navigation = useAppNavigation();
   const calculation = useCalculation(useCalculatorDraft(), useUpdateCalculatorDraft(), currency);
   const { clear } = calculation.edit;
 
@@ -23,9 +27,22 @@ export function CalculatorScreen() {
     [t, clear],
   );
 
+  const saveButton = useMemo(
+    () => (
+      <Stack atFoot>
+        <ActionButton
+          testID="save-as-milling"
+          label={t('diary.saveAsMilling')}
+          onPress={() => navigation.navigate('MillingForm', { origin: 'calculator' })}
+        />
+      </Stack>
+    ),
+    [t, navigation],
+  );
+
   return (
-    <CalculationPage {...topBar} testID="calculator" calculation={calculation}>
-      {launchError !== null && <FailureNotice error={launchError} during="load" />}
+    <CalculationPage {...topBar} testID="calculator" calculation={calculation} closing={saveButton}>
+      <FailureNotice error={launch.error} during="load" />
     </CalculationPage>
   );
 }

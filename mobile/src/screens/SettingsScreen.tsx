@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { LocaleSettings } from '../components/domain/LocaleSettings';
+import { ReminderSettings } from '../components/domain/ReminderSettings';
 import { ScrollPage } from '../components/layout/ScrollPage';
 
 export function SettingsScreen() {
@@ -8,6 +9,7 @@ export function SettingsScreen() {
   return (
     <ScrollPage testID="settings" title={t('settings.title')}>
       <LocaleSettings />
+      <ReminderSettings />
     </ScrollPage>
   );
 }

@@ -51,7 +51,7 @@ export function CalculationPage(props: CalculationPageProps) {
         onOpen={costsOpen ? undefined : edit.openCosts}
       />
       {costsOpen && <CostFields calculation={calculation} />}
-      {closing && <Stack atFoot>{closing}</Stack>}
+      {closing}
     </ScrollPage>
   );
 }

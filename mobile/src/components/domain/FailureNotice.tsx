@@ -1,21 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StorageError } from '../../services/storageError';
+import { useSettings } from '../../context/SettingsContext';
+import { failureText } from '../../i18n/failureText';
 import { Notice } from '../ui/Notice';
 
 interface FailureNoticeProps {
+  /** Nothing is shown while there is none. */
   error: unknown;
   during: 'load' | 'save';
   children?: ReactNode;
 }
 
-/** Says why storage is unavailable or, failing that, that the load or save did not happen. */
 export function FailureNotice({ error, during, children }: FailureNoticeProps) {
   const { t } = useTranslation();
-  const message = t(`storage.${error instanceof StorageError ? error.trouble : during}`);
+  const { formats } = useSettings();
+  if (!error) return null;
   return (
-    <Notice kind="error" testID="failure" message={message}>
+    <Notice kind="error" testID="failure" message={failureText(error, during, t, formats)}>
       {children}
     </Notice>
   );

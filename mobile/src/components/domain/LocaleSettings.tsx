@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePrompts } from '../../context/PromptContext';
 import { useSettings } from '../../context/SettingsContext';
-import { useAction } from '../../hooks/useAction';
+import { useSettingsChange } from '../../hooks/useSettingsChange';
 import { LANGUAGE_NAMES } from '../../i18n/catalogues';
 import { TapRow } from '../lists/TapRow';
 import { Panel } from '../ui/Panel';
@@ -12,9 +12,9 @@ import { FailureNotice } from './FailureNotice';
 
 export function LocaleSettings() {
   const { t } = useTranslation();
-  const { language, currency, formats, changeSettings } = useSettings();
+  const { language, currency, formats } = useSettings();
   const { choose } = usePrompts();
-  const { run, error } = useAction();
+  const { change, error } = useSettingsChange();
 
   const currencyLabel = (code: string) => {
     const { sign } = formats.currency(code);
@@ -27,7 +27,7 @@ export function LocaleSettings() {
       choices: LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
       selected: language,
     });
-    if (picked) await changeSettings({ language: picked });
+    if (picked) change({ language: picked });
   };
 
   const pickCurrency = async () => {
@@ -39,7 +39,7 @@ export function LocaleSettings() {
       })),
       selected: currency.code,
     });
-    if (picked) await changeSettings({ currency: picked });
+    if (picked) change({ currency: picked });
   };
 
   return (
@@ -49,16 +49,16 @@ export function LocaleSettings() {
           testID="setting-language"
           title={t('settings.language')}
           value={LANGUAGE_NAMES[language]}
-          onPress={() => run(pickLanguage)}
+          onPress={pickLanguage}
         />
         <TapRow
           testID="setting-currency"
           title={t('settings.currency')}
           value={currencyLabel(currency.code)}
-          onPress={() => run(pickCurrency)}
+          onPress={pickCurrency}
         />
       </Panel>
-      {error !== null && <FailureNotice error={error} during="save" />}
+      <FailureNotice error={error} during="save" />
     </>
   );
 }

@@ -30,7 +30,7 @@ export function UnusualYieldNote({ olivesKg, oilAmount, oilUnit, onFix }: Unusua
           testID={`fix-${mixUp.kind}`}
           look="outlined"
           label={t(`calculator.fix.${mixUp.kind}`, {
-            olives: withUnit(formats.exact(mixUp.olivesKg), 'kg'),
+            olives: formats.kilograms(mixUp.olivesKg),
             oil: withUnit(formats.exact(mixUp.oilAmount), oilUnit),
           })}
           onPress={() => onFix(mixUp)}

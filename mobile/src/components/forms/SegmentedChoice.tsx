@@ -12,7 +12,7 @@ interface SegmentedChoiceProps<Value extends string> {
   labelOf(value: Value): string;
   spokenLabelOf?(value: Value): string;
   selected: Value;
-  onSelect(value: Value): void;
+  onSelect(value: NoInfer<Value>): void;
   /** Sits unlabelled beside the large fields, at their height. */
   beside?: boolean;
 }

@@ -16,5 +16,6 @@ export const controlStyles = StyleSheet.create({
   focused: { borderColor: palette.olive, boxShadow: `0 0 0 1px ${palette.olive}` },
   invalid: { borderColor: palette.error, boxShadow: `0 0 0 1px ${palette.error}` },
   pressed: { backgroundColor: palette.oliveWash },
+  inset: { paddingHorizontal: gap.snug, paddingVertical: gap.tight },
   typedText: { color: palette.ink, outlineWidth: 0, outlineStyle: 'solid' },
 });

@@ -37,6 +37,7 @@ export function ChoiceList<Value>({ title, choices, selected, onAnswer }: Choice
             testID={`choice-${String(item.value)}`}
             title={item.label}
             detail={item.detail}
+            role="radio"
             checked={item.value === selected}
             glyph={item.value === selected ? 'checkmark-circle' : null}
             onPress={() => onAnswer(item.value)}

@@ -14,9 +14,11 @@ interface TapRowProps {
   /** Shown under the detail. */
   children?: ReactNode;
   glyph?: GlyphName | null;
+  /** Takes the glyph's place. */
+  end?: ReactNode;
   destructive?: boolean;
   disabled?: boolean;
-  /** Makes it one of a set of choices. */
+  role?: 'button' | 'radio' | 'switch';
   checked?: boolean;
   testID?: string;
 }
@@ -25,7 +27,7 @@ export function TapRow(props: TapRowProps) {
   const { title, value, detail, children, glyph = 'chevron-forward', checked, disabled } = props;
   return (
     <Pressable
-      role={checked === undefined ? 'button' : 'radio'}
+      role={props.role ?? 'button'}
       aria-checked={checked}
       disabled={disabled}
       testID={props.testID}
@@ -50,7 +52,7 @@ export function TapRow(props: TapRowProps) {
         )}
         {children}
       </View>
-      {glyph && <Glyph name={glyph} size={20} />}
+      {props.end ?? (glyph && <Glyph name={glyph} size={20} />)}
     </Pressable>
   );
 }

@@ -8,7 +8,8 @@ import { AppText } from './AppText';
 export interface ConfirmPrompt {
   title: string;
   paragraphs: string[];
-  confirmLabel: string;
+  /** Without one, the dialog only informs. */
+  confirmLabel?: string;
   cancelLabel?: string;
   destructive?: boolean;
 }
@@ -25,15 +26,17 @@ export function Confirmation(props: ConfirmationProps) {
       {paragraphs.map((paragraph) => (
         <AppText key={paragraph}>{paragraph}</AppText>
       ))}
-      <ActionButton
-        testID="confirm"
-        label={confirmLabel}
-        look={destructive ? 'danger' : 'filled'}
-        onPress={() => onAnswer(true)}
-      />
+      {confirmLabel && (
+        <ActionButton
+          testID="confirm"
+          label={confirmLabel}
+          look={destructive ? 'danger' : 'filled'}
+          onPress={() => onAnswer(true)}
+        />
+      )}
       <ActionButton
         testID="cancel"
-        label={cancelLabel ?? t('common.cancel')}
+        label={cancelLabel ?? t(confirmLabel ? 'common.cancel' : 'common.close')}
         look="outlined"
         onPress={() => onAnswer(false)}
       />

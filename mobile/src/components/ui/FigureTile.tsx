@@ -9,6 +9,8 @@ interface FigureTileProps {
   /** A dash stands in while there is none. */
   figure: string | undefined;
   unit?: string;
+  /** Has its row to itself. */
+  wide?: boolean;
   testID?: string;
 }
 
@@ -21,6 +23,7 @@ export const FigureTile = memo(function FigureTile({
   label,
   figure,
   unit,
+  wide = false,
   testID,
 }: FigureTileProps) {
   const flexBasis = useTextWidth(132);
@@ -37,7 +40,7 @@ export const FigureTile = memo(function FigureTile({
         <AppText
           testID={testID}
           variant={
-            figure.length + (unit?.length ?? 0) / 3 > WIDEST_AT_FULL_SIZE
+            figure.length + (unit?.length ?? 0) / 3 > WIDEST_AT_FULL_SIZE * (wide ? 2 : 1)
               ? 'headlineLong'
               : 'headline'
           }

@@ -1,0 +1,44 @@
+import type { Place, PlaceId } from '@olive/core/cellar';
+import { useTranslation } from 'react-i18next';
+
+import { usePrompts } from '../../context/PromptContext';
+import { useSettings } from '../../context/SettingsContext';
+import { levelText, placeName } from '../../i18n/cellarText';
+import type { Cellar } from '../../services/cellarService';
+import { PickerField } from '../forms/PickerField';
+
+interface PlaceFieldProps {
+  id: string;
+  label: string;
+  cellar: Cellar;
+  value: PlaceId;
+  onChange(place: PlaceId): void;
+}
+
+export function PlaceField({ id, label, cellar, value, onChange }: PlaceFieldProps) {
+  const { t } = useTranslation();
+  const { formats } = useSettings();
+  const { choose } = usePrompts();
+  const choiceOf = (place: Place) => ({
+    value: place.id,
+    label: placeName(place, t),
+    detail: levelText(place, t, formats),
+  });
+  const current = choiceOf(cellar.places.find((place) => place.id === value) ?? cellar.unassigned);
+
+  async function pick() {
+    const choices = [cellar.unassigned, ...cellar.containers].map(choiceOf);
+    const picked = await choose({ title: label, choices, selected: value });
+    if (picked !== undefined) onChange(picked);
+  }
+
+  return (
+    <PickerField
+      id={id}
+      label={label}
+      value={current.label}
+      detail={current.detail}
+      onPress={pick}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import type { Query } from '../../hooks/useLiveQuery';
+import { palette } from '../../theme';
+import { FailureNotice } from '../domain/FailureNotice';
+import { ActionButton } from '../ui/ActionButton';
+import { ScrollPage } from './ScrollPage';
+import type { TopBarProps } from './TopBar';
+
+interface WaitingPageProps extends TopBarProps {
+  query: Query<unknown>;
+}
+
+/** A page whose data is still loading, or failed to. */
+export function WaitingPage({ query, ...topBar }: WaitingPageProps) {
+  const { t } = useTranslation();
+  return (
+    <ScrollPage {...topBar}>
+      {query.status === 'failed' ? (
+        <FailureNotice error={query.error} during="load">
+          <ActionButton
+            look="outlined"
+            testID="try-again"
+            label={t('common.tryAgain')}
+            onPress={query.retry}
+          />
+        </FailureNotice>
+      ) : (
+        <ActivityIndicator size="large" color={palette.olive} aria-label={t('common.loading')} />
+      )}
+    </ScrollPage>
+  );
+}

@@ -1,0 +1,13 @@
+import { loadMillNames } from '../services/diaryService';
+import { dataOf, useLiveQuery } from './useLiveQuery';
+
+const MOST_SUGGESTIONS = 3;
+
+/** Past mills whose name holds what has been typed, the latest first. */
+export function useMillSuggestions(typed: string) {
+  const names = dataOf(useLiveQuery(loadMillNames)) ?? [];
+  const wanted = typed.trim().toLowerCase();
+  return names
+    .filter((name) => name !== typed.trim() && name.toLowerCase().includes(wanted))
+    .slice(0, MOST_SUGGESTIONS);
+}

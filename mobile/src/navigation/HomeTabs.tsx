@@ -1,0 +1,21 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { CalculatorScreen } from '../screens/CalculatorScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { CellarStack } from './CellarStack';
+import { DiaryStack } from './DiaryStack';
+import { OWN_TOP_BAR, type TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function HomeTabs() {
+  return (
+    <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={OWN_TOP_BAR}>
+      <Tabs.Screen name="Calculator" component={CalculatorScreen} />
+      <Tabs.Screen name="Diary" getComponent={() => DiaryStack} />
+      <Tabs.Screen name="Cellar" getComponent={() => CellarStack} />
+      <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}

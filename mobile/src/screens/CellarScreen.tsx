@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+
+import { MoveOilButtons } from '../components/domain/MoveOilButtons';
+import { PlaceRow } from '../components/domain/PlaceRow';
+import { RackingBanner } from '../components/domain/RackingBanner';
+import { BlankSlate } from '../components/layout/BlankSlate';
+import { Columns } from '../components/layout/Columns';
+import { ListPage } from '../components/layout/ListPage';
+import { WaitingPage } from '../components/layout/WaitingPage';
+import { ActionButton } from '../components/ui/ActionButton';
+import { FigureTile } from '../components/ui/FigureTile';
+import { Panel } from '../components/ui/Panel';
+import { useSettings } from '../context/SettingsContext';
+import { useCellar } from '../hooks/useCellar';
+import { useAppNavigation } from '../navigation/routes';
+
+export function CellarScreen() {
+  const { t } = useTranslation();
+  const { formats } = useSettings();
+  const navigation = useAppNavigation();
+  const { query, dueForBanner } = useCellar();
+  const title = t('tabs.Cellar');
+
+  if (query.status !== 'ready') return <WaitingPage title={title} query={query} />;
+  const cellar = query.data;
+  const addContainer = (
+    <ActionButton
+      testID="add-container"
+      label={t('cellar.addContainer')}
+      onPress={() => navigation.navigate('ContainerForm', {})}
+    />
+  );
+  return (
+    <ListPage
+      testID="cellar"
+      title={title}
+      above={
+        <>
+          <RackingBanner due={dueForBanner} />
+          <Panel>
+            <Columns>
+              <FigureTile
+                wide
+                testID="cellar-total"
+                label={t('cellar.remaining')}
+                figure={formats.litres(cellar.totalCl)}
+              />
+            </Columns>
+            <MoveOilButtons cellar={cellar} />
+          </Panel>
+        </>
+      }
+      rows={[cellar.unassigned, ...cellar.containers]}
+      keyOf={({ id }) => id ?? 'unassigned'}
+      renderRow={(place) => <PlaceRow place={place} today={cellar.today} />}
+      below={
+        cellar.containers.length > 0 ? (
+          addContainer
+        ) : (
+          <BlankSlate
+            glyph="water-outline"
+            title={t('cellar.empty')}
+            message={t('cellar.emptyHint')}
+          >
+            {addContainer}
+          </BlankSlate>
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { CONTAINER_TYPES } from '@olive/core/cellar';
+import { TEXT_LIMITS } from '@olive/core/text';
+import { useTranslation } from 'react-i18next';
+
+import { AmountRow } from '../components/forms/AmountRow';
+import { FormPage } from '../components/forms/FormPage';
+import { SegmentedChoice } from '../components/forms/SegmentedChoice';
+import { TextField } from '../components/forms/TextField';
+import { Stack } from '../components/layout/Stack';
+import { ActionButton } from '../components/ui/ActionButton';
+import { AppText } from '../components/ui/AppText';
+import { useContainerForm } from '../hooks/useContainerForm';
+import type { ScreenProps } from '../navigation/routes';
+
+export function ContainerFormScreen({ route }: ScreenProps<'ContainerForm'>) {
+  const { t } = useTranslation();
+  const form = useContainerForm(route.params.container);
+  return (
+    <FormPage
+      testID="container-form"
+      title={t(form.remove ? 'cellar.editContainer' : 'cellar.newContainer')}
+      form={form}
+    >
+      <TextField
+        id="name"
+        label={t('cellar.name')}
+        value={form.name}
+        onChange={form.setName}
+        limit={TEXT_LIMITS.name}
+        problem={form.isNameMissing && t('cellar.nameMissing')}
+      />
+      <SegmentedChoice
+        id="type"
+        label={t('cellar.type')}
+        values={CONTAINER_TYPES}
+        labelOf={(type) => t(`containerTypes.${type}`)}
+        selected={form.type}
+        onSelect={form.setType}
+      />
+      <AmountRow amounts={form.amounts} showMissing={form.submission.wasTried} />
+      <AppText variant="small" tone="soft">
+        {t('cellar.rackEveryHint')}
+      </AppText>
+      {form.remove && (
+        <Stack atFoot>
+          <ActionButton
+            look="danger"
+            testID="delete"
+            label={t('common.delete')}
+            onPress={form.remove}
+          />
+        </Stack>
+      )}
+    </FormPage>
+  );
+}

@@ -1,0 +1,225 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  fill,
+  isShown,
+  launch,
+  pickMoment,
+  restart,
+  tap,
+  tapText,
+  textOf,
+  textsOf,
+  typedIn,
+  wait,
+} from '../../test/app';
+import {
+  addContainer,
+  addMilling,
+  choose,
+  giveAway,
+  openPlace,
+  openTab,
+  startMilling,
+} from '../../test/journeys';
+import { phone } from '../../test/phone';
+
+async function cellarTotal() {
+  await openTab('Cellar');
+  return textOf('cellar-total');
+}
+
+async function openMilling(season = '2024/25') {
+  await openTab('Diary');
+  await tap(`season-${season}`);
+  await tap('milling-row');
+}
+
+beforeEach(() => launch('2025-01-15T10:00'));
+
+test('acceptance 1: a fresh install has no millings and 0 L', async () => {
+  await tap('tab-Diary');
+  expect(textOf('blank-slate')).toContain('No millings yet');
+  expect(textOf('add-milling')).toBe('Add milling');
+  expect(await cellarTotal()).toBe('0 L');
+  expect(textOf('blank-slate')).toContain('Add your first');
+});
+
+test('acceptance 5: a milling of 2024-11-10 is in season 2024/25, and its 87.3 L in the cellar', async () => {
+  await tap('unit-L');
+  await fill({ olives: '500', oil: '87.3' });
+  await tap('save-as-milling');
+  await pickMoment('date', '2024-11-10');
+  expect(textOf('destination')).toContain('Unassigned');
+  await tap('save');
+
+  expect(textOf('season')).toContain('Season 2024/25');
+  expect(textOf('milling-row')).toBe('10 Nov 2024 500 87.3 16.0% 17.5');
+  await restart();
+  expect(await cellarTotal()).toBe('87.3 L');
+});
+
+test('acceptance 8: the season average is weighted, 17.5%', async () => {
+  await addMilling({ olives: '500', oil: '80' });
+  await addMilling({ olives: '300', oil: '60' });
+  expect(textOf('season-total')).toBe('Season total 800 152.8 17.5% 19.1');
+  await tap('back');
+  expect(textOf('season-2024/25')).toBe(
+    '2024/25 Millings: 2 Olives 800 kg Oil 152.8 L Average yield 17.5%',
+  );
+});
+
+test('31 August and 1 September are different seasons, listed newest first', async () => {
+  await addMilling({ olives: '100', oil: '10', date: '2024-08-31' });
+  expect(textOf('season')).toContain('Season 2023/24');
+  await addMilling({ olives: '100', oil: '20', date: '2024-09-01' });
+  expect(textOf('year-over-year')).toBe('2024/25 20.0% 2023/24 10.0%');
+});
+
+test('an edit shows all that was entered, in its own currency; the calculator keeps the mill’s terms', async () => {
+  const terms = { millFee: '0.125', minimumFee: '50', millSharePercent: '10' };
+  const entered = { olives: '1000', oil: '200', ...terms, transport: '20', other: '1.5' };
+  await tap('add-costs');
+  await tap('feeBasis-perKg');
+  await fill(entered);
+  await tap('save-as-milling');
+  await fill({ millName: " O'Mill; drop table millings ", notes: '<b>=1+1</b>' });
+  await tap('save');
+  expect(textOf('milling-row')).toContain("O'Mill; drop table millings 1,000 218.3");
+  expect(await cellarTotal()).toBe('196.51 L');
+
+  await tap('tab-Calculator');
+  const inFields = () => Object.fromEntries(Object.keys(entered).map((id) => [id, typedIn(id)]));
+  expect(inFields()).toEqual({ olives: '', oil: '', ...terms, transport: '', other: '' });
+
+  await tap('tab-Settings');
+  await choose('setting-currency', 'TRY');
+  await openMilling();
+  expect(textOf('milling-notes')).toBe('<b>=1+1</b>');
+  expect(textOf('milling-costs')).toContain('Mill fee €0.125/kg');
+  await tap('edit');
+  expect(inFields()).toEqual(entered);
+  expect(textOf('result-costPerLitre')).toBe('€0.75');
+});
+
+test('an edit carries amount, date and destination to the cellar', async () => {
+  await addContainer({ name: 'Drum', capacity: '100' });
+  await addMilling({ olives: '500', oil: '80', unit: 'L' });
+  await tap('milling-row');
+  await tap('edit');
+  await fill({ oil: '90' });
+  await pickMoment('date', '2023-12-01');
+  await choose('destination', 'Drum');
+  await tap('save');
+  expect(textOf('season')).toContain('Season 2023/24');
+
+  await openPlace('Drum');
+  expect(textsOf('history-milling')).toEqual(['Milling +90 L 1 Dec 2023']);
+  expect(await cellarTotal()).toBe('90 L');
+});
+
+test('an edit that would go below zero is blocked; a delete warns, and leaves the negative showing', async () => {
+  await addMilling({ olives: '500', oil: '80', unit: 'L' });
+  await giveAway('unassigned', { litres: '70' });
+  await openMilling();
+  await tap('edit');
+  await fill({ oil: '60' });
+  await tap('save');
+  expect(textOf('failure')).toBe('Unassigned holds 10 L, so it would be 10 L short.');
+  await tap('back');
+  await tap('confirm');
+
+  await tap('delete');
+  expect(textOf('prompt')).toContain('Unassigned will go negative: -70 L');
+  await tap('confirm');
+  expect(textOf('blank-slate')).toContain('No millings yet');
+  expect(await cellarTotal()).toBe('-70 L');
+  expect(textOf('place-unassigned')).toContain('Below zero');
+});
+
+test('oil that does not fit its container can go to Unassigned', async () => {
+  await addContainer({ name: 'Demijohn', capacity: '54' });
+  await addMilling({ olives: '500', oil: '80', unit: 'L', into: 'Demijohn' });
+  expect(textOf('failure')).toContain('capacity of 54 L and holds 0 L. This is 26 L too much.');
+  await tap('use-unassigned');
+  await tap('save');
+  await openPlace('unassigned');
+  expect(textOf('place-level')).toBe('80 L');
+});
+
+test('missing weights and overlong text are named; an unusual yield is confirmed first', async () => {
+  await addMilling({ olives: '500', millName: 'x'.repeat(81) });
+  expect(textOf('problem-oil')).toBe('Oil: enter an amount.');
+  expect(textOf('problem-millName')).toContain('too long');
+  expect(isShown('invalid')).toBe(true);
+
+  await fill({ oil: '8', millName: '' });
+  await tap('save');
+  expect(textOf('prompt')).toContain('Save a yield of 1.6%?');
+  await tap('cancel');
+  expect(isShown('milling-form')).toBe(true);
+  await tap('save');
+  await tap('confirm');
+  expect(textOf('milling-row')).toContain('1.6%');
+});
+
+test('a date in the future is never saved', async () => {
+  await startMilling({ olives: '500', oil: '80' });
+  jest.setSystemTime(new Date('2025-01-14T10:00'));
+  await fill({ oil: '81' });
+  await tap('save');
+  expect(textOf('problem-date')).toBe('The date cannot be in the future.');
+});
+
+test('a failed save keeps the form and writes nothing; a double tap then saves once', async () => {
+  await startMilling({ olives: '500', oil: '80', unit: 'L' });
+  phone.beforeSql = (sql) => {
+    if (sql.startsWith('insert into "movements"')) throw new Error('database or disk is full');
+  };
+  await tap('save');
+  expect(textOf('failure')).toContain('could not be saved');
+  expect(typedIn('olives')).toBe('500');
+
+  phone.beforeSql = () => {};
+  const save = screen.getByTestId('save');
+  await act(async () => [save, save].forEach((button) => fireEvent.press(button)));
+  await wait(100);
+  expect(textsOf('milling-row')).toHaveLength(1);
+  expect(await cellarTotal()).toBe('80 L');
+});
+
+test('leaving asks only once the form has changed', async () => {
+  await tap('save-as-milling');
+  await tap('back');
+  expect(isShown('calculator')).toBe(true);
+
+  await tap('save-as-milling');
+  await fill({ notes: 'Picked in the rain' });
+  await tap('back');
+  await tapText('Keep editing');
+  expect(typedIn('notes')).toBe('Picked in the rain');
+  await tap('back');
+  await tapText('Leave');
+  expect(isShown('calculator')).toBe(true);
+});
+
+test('past mills are suggested', async () => {
+  await addMilling({ olives: '500', oil: '80', millName: 'Village mill', date: '2024-11-01' });
+  await addMilling({ olives: '500', oil: '80', millName: 'Cooperative' });
+  await startMilling({});
+  expect(textsOf('mill-suggestion')).toEqual(['Cooperative', 'Village mill']);
+  await fill({ millName: 'vil' });
+  await tap('mill-suggestion');
+  expect(typedIn('millName')).toBe('Village mill');
+});
+
+test('a diary that cannot be read says so, and loads on a second try', async () => {
+  phone.beforeSql = () => {
+    throw new Error('disk I/O error');
+  };
+  await tap('tab-Diary');
+  expect(textOf('failure')).toContain('could not be read');
+  phone.beforeSql = () => {};
+  await tap('try-again');
+  expect(isShown('add-milling')).toBe(true);
+});

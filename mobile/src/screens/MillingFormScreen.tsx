@@ -1,0 +1,60 @@
+import { TEXT_LIMITS } from '@olive/core/text';
+import { useTranslation } from 'react-i18next';
+
+import { CalculationPage } from '../components/domain/CalculationPage';
+import { MillField } from '../components/domain/MillField';
+import { PlaceField } from '../components/domain/PlaceField';
+import { ReceiptField } from '../components/domain/ReceiptField';
+import { DayField } from '../components/forms/DayField';
+import { FormFooter } from '../components/forms/FormFooter';
+import { TextField } from '../components/forms/TextField';
+import { ActionButton } from '../components/ui/ActionButton';
+import { useMillingForm } from '../hooks/useMillingForm';
+import { useAppNavigation, type ScreenProps } from '../navigation/routes';
+
+export function MillingFormScreen({ route }: ScreenProps<'MillingForm'>) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { form, set, today, calculation, receipt, cellar, submission, doesNotFit, save } =
+    useMillingForm(route.params);
+
+  const remedy = doesNotFit && (
+    <ActionButton
+      look="outlined"
+      testID="use-unassigned"
+      label={t('diary.leaveUnassigned')}
+      onPress={() => set({ containerId: null })}
+    />
+  );
+  return (
+    <CalculationPage
+      testID="milling-form"
+      title={t(form.origin === 'edit' ? 'diary.editMilling' : 'diary.newMilling')}
+      onBack={navigation.goBack}
+      calculation={calculation}
+      showMissing={submission.wasTried}
+      footer={<FormFooter submission={submission} onSave={save} remedy={remedy} />}
+    >
+      <DayField value={form.date} today={today} onChange={(date) => set({ date })} />
+      <MillField value={form.millName} onChange={(millName) => set({ millName })} />
+      {cellar && (
+        <PlaceField
+          id="destination"
+          label={t('diary.destination')}
+          cellar={cellar}
+          value={form.containerId}
+          onChange={(containerId) => set({ containerId })}
+        />
+      )}
+      <ReceiptField picker={receipt} />
+      <TextField
+        multiline
+        id="notes"
+        label={t('diary.notes')}
+        value={form.notes}
+        limit={TEXT_LIMITS.notes}
+        onChange={(notes) => set({ notes })}
+      />
+    </CalculationPage>
+  );
+}

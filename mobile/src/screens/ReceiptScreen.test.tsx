@@ -1,0 +1,116 @@
+import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import path from 'node:path';
+
+import { screen } from '@testing-library/react-native';
+import { openSettings } from 'expo-linking';
+
+import { isShown, launch, restart, tap, textOf, typedIn } from '../../test/app';
+import { camera } from '../../test/fakes/expoImagePicker';
+import { openTab, startMilling } from '../../test/journeys';
+import { phone } from '../../test/phone';
+
+const filesIn = (...folder) => {
+  const full = path.join(phone.folder, ...folder);
+  return existsSync(full) ? readdirSync(full).map((name) => path.join(full, name)) : [];
+};
+const picturesIn = (...folder) =>
+  filesIn(...folder).map((file) => JSON.parse(readFileSync(file, 'utf8')));
+const storedPixels = () => picturesIn('documents', 'receipts').map(({ pixels }) => pixels);
+
+async function saveWithPhoto(source = 'camera') {
+  await tap(`photo-${source}`);
+  await tap('save');
+}
+
+beforeEach(async () => {
+  await launch();
+  await startMilling({ olives: '500', oil: '80', millName: 'Village mill' });
+});
+
+test.each([
+  ['camera', [3000, 4000], [1500, 2000]],
+  ['gallery', [800, 600], [800, 600]],
+])(
+  'a %s photo of %j is stored as a JPEG of %j, without its location',
+  async (source, taken, kept) => {
+    Object.assign(camera.picture, { width: taken[0], height: taken[1] });
+    await saveWithPhoto(source);
+    expect(picturesIn('documents', 'receipts')).toEqual([
+      { format: 'jpeg', width: kept[0], height: kept[1], pixels: 'receipt' },
+    ]);
+    expect(picturesIn('cache').filter(({ location }) => location)).toEqual([]);
+
+    await tap('milling-row');
+    await tap('open-photo');
+    expect(screen.getByTestId('receipt-photo').props.source[0].uri).toContain(
+      '/documents/receipts/',
+    );
+  },
+);
+
+test('with the camera denied, the field says so and the milling still saves', async () => {
+  camera.userAllows = false;
+  await tap('photo-camera');
+  expect(textOf('photo-denied')).toContain('Permission needed');
+  await tap('open-settings');
+  expect(openSettings).toHaveBeenCalled();
+  await tap('save');
+  expect(isShown('milling-row')).toBe(true);
+});
+
+test('the old photo goes only once its replacement is committed, and with its milling', async () => {
+  await saveWithPhoto();
+  await tap('milling-row');
+  await tap('edit');
+  camera.picture.pixels = 'sharper';
+  phone.beforeSql = (sql) => {
+    if (sql === 'commit') throw new Error('disk I/O error');
+  };
+  await saveWithPhoto();
+  expect(storedPixels()).toEqual(['receipt']);
+
+  phone.beforeSql = () => {};
+  await tap('save');
+  expect(storedPixels()).toEqual(['sharper']);
+  await tap('milling-row');
+  await tap('delete');
+  await tap('confirm');
+  expect(storedPixels()).toEqual([]);
+});
+
+test('a photo that could not be deleted goes at the next launch', async () => {
+  await saveWithPhoto();
+  await tap('milling-row');
+  phone.beforeFileChange = () => {
+    throw new Error('busy');
+  };
+  await tap('delete');
+  await tap('confirm');
+  expect(storedPixels()).toEqual(['receipt']);
+  phone.beforeFileChange = () => {};
+  await restart();
+  expect(storedPixels()).toEqual([]);
+});
+
+test('the form and its photo survive Android closing the app behind the camera', async () => {
+  camera.closesTheApp = true;
+  await tap('photo-camera');
+  await restart();
+  expect([typedIn('olives'), typedIn('millName')]).toEqual(['500', 'Village mill']);
+  await tap('save');
+  expect(storedPixels()).toEqual(['receipt']);
+  expect(isShown('milling-row')).toBe(true);
+
+  await restart();
+  expect(isShown('calculator')).toBe(true);
+});
+
+test('a photo file that has gone is reported, and the milling stays whole', async () => {
+  await saveWithPhoto();
+  rmSync(filesIn('documents', 'receipts')[0]);
+  await openTab('Diary');
+  await tap('season-2024/25');
+  await tap('milling-row');
+  expect(isShown('photo-missing')).toBe(true);
+  expect(textOf('result-yieldPercent')).toBe('16.0%');
+});
