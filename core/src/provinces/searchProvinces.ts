@@ -1,0 +1,53 @@
+import { OTHER_NAMES } from './otherNames';
+import { PROVINCES, type Country, type Province } from './provinces';
+
+/** Where people know the code by heart, from addresses and number plates. */
+const SEARCHED_BY_CODE: Country[] = ['IT', 'FR', 'TR'];
+
+const WORD_BREAKS = /[\s'’.,/()-]+/;
+
+const foldedWords = (text: string) =>
+  text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    // These three are letters of their own, with no accent to strip.
+    .replace(/ı/g, 'i')
+    .replace(/đ/g, 'd')
+    .replace(/ς/g, 'σ')
+    .split(WORD_BREAKS);
+
+const searchEntryOf = (province: Province) => ({
+  province,
+  code: SEARCHED_BY_CODE.includes(province.country)
+    ? // Paris is 75C, and Lyon 69M.
+      province.key
+        .slice(3)
+        .replace(/^(\d\d)[A-Z]$/, '$1')
+        .toLowerCase()
+    : null,
+  // Joined, so that "laquila" finds L'Aquila.
+  names: [province.name, province.latinName ?? '', ...(OTHER_NAMES[province.key] ?? [])].map(
+    (name) => foldedWords(name).join(''),
+  ),
+});
+
+// Built at the first search, to keep the folding out of the app's launch.
+let searchEntries: ReturnType<typeof searchEntryOf>[] | undefined;
+
+/** The provinces with this code, or with every word of the query in one of their names. */
+export function searchProvinces(query: string, firstCountry?: Country): Province[] {
+  const words = foldedWords(query);
+  const typedCode = words.join('');
+  searchEntries ??= PROVINCES.map(searchEntryOf);
+  const found = searchEntries
+    .filter(
+      ({ code, names }) =>
+        code === typedCode || names.some((name) => words.every((word) => name.includes(word))),
+    )
+    .map(({ province }) => province);
+  return [
+    ...found.filter(({ country }) => country === firstCountry),
+    ...found.filter(({ country }) => country !== firstCountry),
+  ];
+}
