@@ -1,0 +1,5 @@
+export * from './poolApi';
+export * from './readRequests';
+export * from './sharedRecord';
+export * from './statistics';
+export * from './wireSchemas';
