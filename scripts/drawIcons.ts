@@ -18,7 +18,9 @@ const ICONS = [
   { name: 'icon', pixels: 1024, scale: 0.72, colour: GOLD, ground: palette.olive },
   // Android masks an adaptive icon to the middle two thirds.
   { name: 'adaptive-icon', pixels: 1024, scale: 0.5, colour: GOLD },
-  { name: 'splash', pixels: 512, scale: 0.66, colour: palette.olive },
+  // Android tints this one to the wallpaper's colours.
+  { name: 'monochrome-icon', pixels: 1024, scale: 0.5, colour: 'black' },
+  { name: 'splash', pixels: 1024, scale: 0.66, colour: palette.olive },
   // Android draws only a notification icon's outline.
   { name: 'notification-icon', pixels: 96, scale: 0.92, colour: 'white' },
   { name: 'favicon', pixels: 48, scale: 0.84, colour: GOLD, ground: palette.olive },
