@@ -9,14 +9,12 @@ const babel = (caller) => [
 ];
 
 const SOURCE = '\\.[jt]sx?$';
-const ES_MODULES = 'iso-3166|@notifee';
 
 const onNode = (workspace) => ({
   displayName: workspace,
   roots: [`<rootDir>/${workspace}`],
   testMatch: ['**/*.test.ts'],
   transform: { [SOURCE]: babel({ platform: 'web', isServer: true }) },
-  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
 });
 
 function onPhone(platform) {
@@ -28,7 +26,7 @@ function onPhone(platform) {
     roots: ['<rootDir>/mobile'],
     testMatch: ['**/*.test.ts?(x)'],
     transform: { ...preset.transform, [SOURCE]: babel({ platform }) },
-    transformIgnorePatterns: [ignored.replace('(?!(', `(?!(${ES_MODULES}|`), ...alsoIgnored],
+    transformIgnorePatterns: [ignored.replace('(?!(', '(?!(@notifee|'), ...alsoIgnored],
     setupFilesAfterEnv: ['<rootDir>/mobile/test/setup.ts'],
   };
 }

@@ -23,6 +23,7 @@ jest.mock(
   '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
   () => require('./fakes/androidPicker').unusedDialog,
 );
+jest.mock('../src/services/platform/httpPool', () => require('./fakes/network'));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => ({ getLocales: () => require('./phone').phone.locales }));
@@ -38,6 +39,7 @@ export const complaints: string[] = [];
 beforeEach(() => {
   freshInstall();
   installNotifee();
+  process.env.EXPO_PUBLIC_POOL_URL = 'https://pool.example';
   jest.clearAllMocks();
   for (const level of ['error', 'warn'] as const) {
     jest

@@ -1,21 +1,9 @@
+import { foldedWords } from '../text';
 import { OTHER_NAMES } from './otherNames';
 import { PROVINCES, type Country, type Province } from './provinces';
 
 /** Where people know the code by heart, from addresses and number plates. */
 const SEARCHED_BY_CODE: Country[] = ['IT', 'FR', 'TR'];
-
-const WORD_BREAKS = /[\s'’.,/()-]+/;
-
-const foldedWords = (text: string) =>
-  text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    // These three are letters of their own, with no accent to strip.
-    .replace(/ı/g, 'i')
-    .replace(/đ/g, 'd')
-    .replace(/ς/g, 'σ')
-    .split(WORD_BREAKS);
 
 const searchEntryOf = (province: Province) => ({
   province,

@@ -1,1 +1,2 @@
+export * from './folding';
 export * from './freeText';

@@ -18,6 +18,7 @@ import { useCalculation } from './useCalculation';
 import { dataOf, useLiveQuery } from './useLiveQuery';
 import { useOpeningForm } from './useOpeningForm';
 import { useReceiptPicker } from './useReceiptPicker';
+import { useShareChoice } from './useShareChoice';
 import { useSubmission } from './useSubmission';
 import { useToday } from './useToday';
 
@@ -39,6 +40,7 @@ export function useMillingForm(params: RootRoutes['MillingForm']) {
   );
   const calculation = useCalculation(form.draft, updateDraft, formats.currency(form.currency));
   const receipt = useReceiptPicker(form, wasParked, (photo) => set({ photo }));
+  const sharing = useShareChoice(form, (share) => set({ share }));
   const { entry, figures } = calculation;
 
   const submission = useSubmission({
@@ -62,7 +64,9 @@ export function useMillingForm(params: RootRoutes['MillingForm']) {
 
   async function store() {
     if (!entry || !(await isYieldAccepted())) return false;
-    await saveMilling(services, form, entry);
+    const shareProvince = await sharing.settle();
+    if (shareProvince === undefined) return false;
+    await saveMilling(services, { ...form, shareProvince }, entry);
     if (form.origin === 'calculator') updateCalculator(() => draftAfterSave(form.draft));
   }
 
@@ -73,6 +77,7 @@ export function useMillingForm(params: RootRoutes['MillingForm']) {
     today,
     calculation,
     receipt,
+    sharing,
     submission,
     cellar: dataOf(useLiveQuery(loadCellar)),
     doesNotFit: error instanceof CellarRefusal && error.obstacle.kind === 'overCapacity',

@@ -10,7 +10,7 @@ import { useToday } from './useToday';
 
 /** The milling form's state: the form that it was handed, or else a new one. */
 export function useOpeningForm(params: RootRoutes['MillingForm']) {
-  const { newId } = useServices();
+  const { newId, pool } = useServices();
   const { settings, currency } = useSettings();
   const calculatorDraft = useCalculatorDraft();
   const today = useToday();
@@ -29,8 +29,8 @@ export function useOpeningForm(params: RootRoutes['MillingForm']) {
       notes: '',
       containerId: null,
       photo: null,
-      share: settings.shareDefault,
-      shareProvince: settings.province,
+      share: settings.shareDefault && pool !== null,
+      shareProvince: null,
     };
   });
 }

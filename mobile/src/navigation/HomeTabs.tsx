@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { AreaScreen } from '../screens/AreaScreen';
 import { CalculatorScreen } from '../screens/CalculatorScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { CellarStack } from './CellarStack';
@@ -15,6 +16,7 @@ export function HomeTabs() {
       <Tabs.Screen name="Calculator" component={CalculatorScreen} />
       <Tabs.Screen name="Diary" getComponent={() => DiaryStack} />
       <Tabs.Screen name="Cellar" getComponent={() => CellarStack} />
+      <Tabs.Screen name="Area" getComponent={() => AreaScreen} />
       <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tabs.Navigator>
   );

@@ -10,6 +10,7 @@ const GLYPHS = {
   Calculator: 'calculator',
   Diary: 'book',
   Cellar: 'water',
+  Area: 'people',
   Settings: 'settings',
 } as const;
 

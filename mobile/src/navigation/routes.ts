@@ -25,6 +25,7 @@ export type TabRoutes = {
   Calculator: undefined;
   Diary: NavigatorScreenParams<DiaryRoutes> | undefined;
   Cellar: NavigatorScreenParams<CellarRoutes> | undefined;
+  Area: undefined;
   Settings: undefined;
 };
 

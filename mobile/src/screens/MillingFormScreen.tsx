@@ -5,6 +5,7 @@ import { CalculationPage } from '../components/domain/CalculationPage';
 import { MillField } from '../components/domain/MillField';
 import { PlaceField } from '../components/domain/PlaceField';
 import { ReceiptField } from '../components/domain/ReceiptField';
+import { ShareField } from '../components/domain/ShareField';
 import { DayField } from '../components/forms/DayField';
 import { FormFooter } from '../components/forms/FormFooter';
 import { TextField } from '../components/forms/TextField';
@@ -15,7 +16,7 @@ import { useAppNavigation, type ScreenProps } from '../navigation/routes';
 export function MillingFormScreen({ route }: ScreenProps<'MillingForm'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { form, set, today, calculation, receipt, cellar, submission, doesNotFit, save } =
+  const { form, set, today, calculation, receipt, sharing, cellar, submission, doesNotFit, save } =
     useMillingForm(route.params);
 
   const remedy = doesNotFit && (
@@ -55,6 +56,7 @@ export function MillingFormScreen({ route }: ScreenProps<'MillingForm'>) {
         limit={TEXT_LIMITS.notes}
         onChange={(notes) => set({ notes })}
       />
+      <ShareField choice={sharing} />
     </CalculationPage>
   );
 }

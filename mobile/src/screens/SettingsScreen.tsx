@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { LocaleSettings } from '../components/domain/LocaleSettings';
+import { PrivacyStatement } from '../components/domain/PrivacyStatement';
 import { ReminderSettings } from '../components/domain/ReminderSettings';
+import { SharingSettings } from '../components/domain/SharingSettings';
 import { ScrollPage } from '../components/layout/ScrollPage';
 
 export function SettingsScreen() {
@@ -10,6 +12,8 @@ export function SettingsScreen() {
     <ScrollPage testID="settings" title={t('settings.title')}>
       <LocaleSettings />
       <ReminderSettings />
+      <SharingSettings />
+      <PrivacyStatement />
     </ScrollPage>
   );
 }

@@ -13,8 +13,10 @@ import { selectMovement } from './database/movementRows';
 import { obstaclesToReplacing, replaceMovement, replaceUnguarded } from './ledger';
 import { withPhotos, type ReserveNames } from './photoService';
 import { copyPhotoIn } from './platform/photoFiles';
+import { sendPendingShares } from './shareService';
 
-export type MillingDetails = Omit<MillingForm, 'draft' | 'origin'>;
+/** A null `shareProvince` means that the milling is not to be shared. */
+type MillingDetails = Omit<MillingForm, 'draft' | 'origin' | 'share'>;
 
 /** Writes the milling and its inflow together. Saving the same form again is an edit. */
 export function saveMilling(services: Services, details: MillingDetails, entry: MillingEntry) {
@@ -25,7 +27,7 @@ export function saveMilling(services: Services, details: MillingDetails, entry: 
       const before = await selectMilling(tx, details.id);
       const milling: Milling = {
         ...entry,
-        ...sharingAfterSave(before, details.share ? details.shareProvince : null),
+        ...sharingAfterSave(before, details.shareProvince),
         id: details.id,
         date: details.date,
         millName: tidied(details.millName),
@@ -40,6 +42,8 @@ export function saveMilling(services: Services, details: MillingDetails, entry: 
       const inflow = await selectMovement(tx, 'millingId', milling.id);
       await replaceMovement(tx, inflow, inflowOf(milling, inflow?.id ?? services.newId()));
     });
+    // Saving never waits for the network, and a share that does not go out stays pending.
+    void sendPendingShares(services).catch(() => {});
   });
 }
 

@@ -2,6 +2,7 @@ import type { Services } from './createServices';
 import { sweepPhotos } from './photoService';
 import { onForeground } from './platform/foreground';
 import { syncReminders } from './reminderService';
+import { sendPendingShares } from './shareService';
 
 /** Each job derives its work from the data, so one that fails is made good by its next run. */
 const quietly = (job: Promise<unknown>) => void job.catch(() => {});
@@ -10,6 +11,7 @@ const quietly = (job: Promise<unknown>) => void job.catch(() => {});
 export function startUpkeep(services: Services) {
   const onOpening = () => {
     quietly(syncReminders(services, { mayAsk: false }));
+    quietly(sendPendingShares(services));
   };
   const stops = [
     onForeground(onOpening),

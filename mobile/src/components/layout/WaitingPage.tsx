@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import type { Query } from '../../hooks/useLiveQuery';
-import { palette } from '../../theme';
 import { FailureNotice } from '../domain/FailureNotice';
 import { ActionButton } from '../ui/ActionButton';
+import { Spinner } from '../ui/Spinner';
 import { ScrollPage } from './ScrollPage';
 import type { TopBarProps } from './TopBar';
 
@@ -27,7 +26,7 @@ export function WaitingPage({ query, ...topBar }: WaitingPageProps) {
           />
         </FailureNotice>
       ) : (
-        <ActivityIndicator size="large" color={palette.olive} aria-label={t('common.loading')} />
+        <Spinner />
       )}
     </ScrollPage>
   );

@@ -1,11 +1,15 @@
+import { TEXT_LIMITS } from '@olive/core/text';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { gap } from '../../theme';
+import { TextField } from '../forms/TextField';
 import { ActionButton } from '../ui/ActionButton';
+import { AppText } from '../ui/AppText';
 import { TapRow } from './TapRow';
 
-export interface Choice<Value> {
+interface Choice<Value> {
   value: Value;
   label: string;
   detail?: string;
@@ -13,23 +17,46 @@ export interface Choice<Value> {
 
 export interface ChoicePrompt<Value> {
   title: string;
-  choices: Choice<Value>[];
+  /** A function makes the list searchable. */
+  choices: Choice<Value>[] | ((query: string) => Choice<Value>[]);
   selected?: Value;
 }
 
 interface ChoiceListProps<Value> extends ChoicePrompt<Value> {
+  cancelLabel?: string;
   onAnswer(value: Value | undefined): void;
 }
 
-export function ChoiceList<Value>({ title, choices, selected, onAnswer }: ChoiceListProps<Value>) {
+export function ChoiceList<Value>({
+  title,
+  choices,
+  selected,
+  cancelLabel,
+  onAnswer,
+}: ChoiceListProps<Value>) {
   const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const isSearchable = typeof choices === 'function';
   return (
     <>
+      {isSearchable && (
+        <View style={styles.search}>
+          <TextField
+            id="search"
+            label={t('common.search')}
+            value={query}
+            onChange={setQuery}
+            limit={TEXT_LIMITS.name}
+          />
+        </View>
+      )}
       <FlatList
         role="radiogroup"
         aria-label={title}
-        data={choices}
-        initialNumToRender={24}
+        data={isSearchable ? choices(query) : choices}
+        style={isSearchable && styles.steady}
+        initialNumToRender={20}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         keyExtractor={({ value }) => String(value)}
         renderItem={({ item }) => (
@@ -43,12 +70,17 @@ export function ChoiceList<Value>({ title, choices, selected, onAnswer }: Choice
             onPress={() => onAnswer(item.value)}
           />
         )}
+        ListEmptyComponent={
+          <AppText tone="soft" style={styles.search}>
+            {t('common.nothingFound')}
+          </AppText>
+        }
       />
       <View style={styles.foot}>
         <ActionButton
           testID="cancel"
           look="outlined"
-          label={t('common.cancel')}
+          label={cancelLabel ?? t('common.cancel')}
           onPress={() => onAnswer(undefined)}
         />
       </View>
@@ -56,4 +88,9 @@ export function ChoiceList<Value>({ title, choices, selected, onAnswer }: Choice
   );
 }
 
-const styles = StyleSheet.create({ foot: { padding: gap.page } });
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: gap.page, paddingVertical: gap.tight },
+  // Takes all the height there is, so that the search field stays put as the matches thin out.
+  steady: { height: 1000 },
+  foot: { paddingHorizontal: gap.page, paddingVertical: gap.snug },
+});

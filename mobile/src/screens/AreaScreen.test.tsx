@@ -1,0 +1,239 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  comeBack,
+  fill,
+  isShown,
+  launch,
+  restart,
+  tap,
+  textOf,
+  typedIn,
+  wait,
+} from '../../test/app';
+import { network } from '../../test/fakes/network';
+import { addMilling, choose, openTab, startMilling } from '../../test/journeys';
+
+const seed = (province, ...yields) =>
+  network.pool.records.push(
+    ...yields.map((oilKg) => ({
+      province,
+      date: '2024-11-01',
+      season: '2024/25',
+      olivesKg: 100,
+      oilKg,
+    })),
+  );
+
+async function pickProvince(search, key) {
+  await fill({ search });
+  await tap(`choice-${key}`);
+}
+
+async function setProvince(search = 'bari', key = 'IT-BA') {
+  await tap('tab-Settings');
+  await tap('setting-province');
+  await pickProvince(search, key);
+}
+
+async function shareMilling(milling = {}) {
+  await startMilling({ olives: '500', oil: '80', ...milling });
+  await tap('share');
+  await tap('save');
+}
+
+async function shareState() {
+  await openTab('Diary');
+  await tap('season-2024/25');
+  await tap('milling-row');
+  return textOf('share-state');
+}
+
+describe('sharing', () => {
+  beforeEach(() => launch('2025-01-15T10:00'));
+
+  test('acceptance 10: a share made offline is pending, then sent on reopening, with five values', async () => {
+    network.pool.failWith('offline');
+    const share = jest.spyOn(network.pool, 'share');
+    await startMilling({
+      olives: '500',
+      oil: '87.3',
+      unit: 'L',
+      millName: 'Village mill',
+      notes: 'Private',
+    });
+    await tap('add-costs');
+    await fill({ millFee: '60', millSharePercent: '10' });
+    await tap('share');
+    await tap('save');
+    await pickProvince('jaen', 'ES-J');
+    expect(await shareState()).toBe('Pending');
+
+    network.pool.failWith(null);
+    await restart();
+    expect(await shareState()).toBe('Sent');
+    expect(share.mock.lastCall).toStrictEqual([
+      { province: 'ES-J', date: '2025-01-15', season: '2024/25', olivesKg: 500, oilKg: 79.9668 },
+    ]);
+  });
+
+  test('nothing is shared unless asked for, by the switch or by the default', async () => {
+    await setProvince();
+    await addMilling({ olives: '500', oil: '80' });
+    expect(network.pool.records).toEqual([]);
+    await tap('tab-Settings');
+    await tap('setting-share');
+    await startMilling({ olives: '300', oil: '60' });
+    expect(screen.getByTestId('share')).toBeChecked();
+    expect(textOf('share')).toContain('kg of olives and kg of oil. Province: Bari.');
+    await tap('save');
+    expect(network.pool.records).toMatchObject([{ olivesKg: 300 }]);
+  });
+
+  test('backing out of the province picker keeps the form', async () => {
+    await shareMilling();
+    await tap('cancel');
+    expect([isShown('milling-form'), typedIn('oil')]).toEqual([true, '80']);
+  });
+
+  test('saving does not wait for the pool, and shares go one at a time', async () => {
+    await setProvince();
+    const share = jest.spyOn(network.pool, 'share');
+    const release = network.pool.hold();
+    await shareMilling();
+    await shareMilling({ oil: '90' });
+    expect([isShown('season'), share.mock.calls.length]).toEqual([true, 1]);
+    release();
+    await wait();
+    expect(network.pool.records).toHaveLength(2);
+  });
+
+  test('a lost answer is retried on returning, under the province of its opt-in, and counts once', async () => {
+    await setProvince();
+    network.pool.failWith('loseAnswer');
+    await shareMilling();
+    await setProvince('lecce', 'IT-LE');
+    expect(textOf('pending-count')).toBe('1');
+    network.pool.failWith(null);
+    await comeBack();
+    expect(textOf('pending-count')).toBe('0');
+    expect(network.pool.records).toMatchObject([{ province: 'IT-BA' }]);
+  });
+
+  test('a refused share is failed, and only Retry sends it again', async () => {
+    await setProvince();
+    network.pool.failWith('refuse');
+    await shareMilling();
+    network.pool.failWith(null);
+    await restart();
+    expect(await shareState()).toBe('Failed');
+    await tap('tab-Settings');
+    expect(textOf('failed-count')).toBe('1');
+    await tap('retry');
+    expect(await shareState()).toBe('Sent');
+  });
+
+  test.each([
+    ['switching it off', ['edit', 'share', 'save']],
+    ['deleting its milling', ['delete', 'confirm']],
+  ])('%s cancels a pending share', async (_how, taps) => {
+    await setProvince();
+    network.pool.failWith('offline');
+    await shareMilling();
+    for (const testID of ['milling-row', ...taps]) await tap(testID);
+    network.pool.failWith(null);
+    await restart();
+    expect(network.pool.records).toEqual([]);
+  });
+
+  test('a sent milling is never resent; editing or deleting it says that the pool keeps it', async () => {
+    await setProvince();
+    await shareMilling();
+    await tap('milling-row');
+    await tap('edit');
+    expect(textOf('already-shared')).toContain('pool keeps the figures');
+    await fill({ oil: '85' });
+    await tap('save');
+    await tap('milling-row');
+    await tap('delete');
+    expect(textOf('prompt')).toContain('pool keeps the figures');
+    expect(network.pool.records).toMatchObject([{ oilKg: 80 }]);
+  });
+});
+
+describe('comparing', () => {
+  beforeEach(() => launch('2025-01-15T10:00'));
+
+  test('acceptance 11: a province with 3 records has not enough data yet', async () => {
+    seed('GR-CHANIA', 15, 16, 17);
+    await tap('tab-Area');
+    await pickProvince('χανια', 'GR-CHANIA');
+    expect(textOf('not-enough')).toContain('Not enough data yet');
+    expect([textOf('province-count'), isShown('province-median')]).toEqual(['3', false]);
+  });
+
+  test('the season stands beside the province, and from the cache when offline', async () => {
+    seed('IT-BA', 12, 14, 16, 18, 20);
+    await addMilling({ olives: '400', oil: '57' });
+    await setProvince();
+    const figures = () =>
+      ['own-yield', 'province-median', 'province-range', 'province-count', 'province-date'].map(
+        textOf,
+      );
+    await tap('tab-Area');
+    const online = figures();
+    expect(online).toEqual(['14.3%', '16.0%', '14.0% – 18.0%', '5', '15 Jan 2025']);
+
+    network.pool.failWith('offline');
+    await restart('2025-01-20T10:00');
+    await tap('tab-Area');
+    expect([figures(), isShown('offline')]).toEqual([online, true]);
+
+    await choose('area-season', '2023/24');
+    expect([textOf('offline'), isShown('province-median')]).toEqual(['Offline Try again', false]);
+    network.pool.failWith(null);
+    await tap('try-again');
+    expect([textOf('province-count'), isShown('offline')]).toEqual(['0', false]);
+  });
+
+  test('a late answer never lands on another province', async () => {
+    seed('IT-BA', 12, 14, 16, 18, 20);
+    await setProvince();
+    const answerForBari = network.pool.hold();
+    await tap('tab-Area');
+    network.pool.hold()();
+    await tap('province');
+    await pickProvince('lecce', 'IT-LE');
+    answerForBari();
+    await wait();
+    expect(textOf('province-count')).toBe('0');
+  });
+
+  test('the picker can be skipped, and the pool is asked only while Area is on screen', async () => {
+    const stats = jest.spyOn(network.pool, 'stats');
+    await tap('tab-Area');
+    await tap('cancel');
+    expect(textOf('no-comparison')).toContain('Choose your province');
+    await setProvince();
+    await comeBack();
+    expect(stats).not.toHaveBeenCalled();
+  });
+});
+
+test.each([
+  ['no address', '', true],
+  ['a plain-HTTP address in a release', 'http://pool.example', false],
+])(
+  'with %s, comparison is not set up and nothing can be shared',
+  async (_why, address, isDevelopment) => {
+    process.env.EXPO_PUBLIC_POOL_URL = address;
+    await launch();
+    const mode = jest.replaceProperty(globalThis, '__DEV__', isDevelopment);
+    await restart();
+    mode.restore();
+    await tap('tab-Area');
+    expect(textOf('no-comparison')).toContain('not set up');
+    await startMilling({});
+    expect(isShown('share')).toBe(false);
+  },
+);

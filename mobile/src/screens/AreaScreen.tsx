@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+
+import { FailureNotice } from '../components/domain/FailureNotice';
+import { OwnYieldTile } from '../components/domain/OwnYieldTile';
+import { ProvinceComparison } from '../components/domain/ProvinceComparison';
+import { PickerField } from '../components/forms/PickerField';
+import { Columns } from '../components/layout/Columns';
+import { PageFrame } from '../components/layout/PageFrame';
+import { ScrollPage } from '../components/layout/ScrollPage';
+import { WaitingPage } from '../components/layout/WaitingPage';
+import { ChoiceList } from '../components/lists/ChoiceList';
+import { Notice } from '../components/ui/Notice';
+import { Panel } from '../components/ui/Panel';
+import { useArea } from '../hooks/useArea';
+import { useProvincePicker } from '../hooks/useProvincePicker';
+
+export function AreaScreen() {
+  const { t } = useTranslation();
+  const { query, isSetUp, province, isFirstUse, skip, seasonId, pickSeason, ownYield } = useArea();
+  const picker = useProvincePicker();
+  const title = t('tabs.Area');
+
+  if (query.status !== 'ready') return <WaitingPage title={title} query={query} />;
+  if (isFirstUse) {
+    return (
+      <PageFrame testID="area" title={picker.prompt.title}>
+        <ChoiceList
+          {...picker.prompt}
+          cancelLabel={t('area.notNow')}
+          onAnswer={(picked) => (picked ? picker.keep(picked) : skip())}
+        />
+      </PageFrame>
+    );
+  }
+  return (
+    <ScrollPage testID="area" title={title}>
+      {isSetUp && (
+        <PickerField
+          id="province"
+          label={t('area.province')}
+          value={picker.name}
+          onPress={picker.pick}
+        />
+      )}
+      <PickerField
+        id="area-season"
+        label={t('area.season')}
+        value={seasonId}
+        onPress={pickSeason}
+      />
+      <FailureNotice error={picker.error} during="save" />
+      {isSetUp && province ? (
+        <ProvinceComparison
+          key={province + seasonId}
+          province={province}
+          seasonId={seasonId}
+          ownYield={ownYield}
+        />
+      ) : (
+        <Panel>
+          <Columns>
+            <OwnYieldTile ownYield={ownYield} />
+          </Columns>
+          <Notice
+            testID="no-comparison"
+            message={t(isSetUp ? 'area.chooseToCompare' : 'area.notSetUp')}
+          />
+        </Panel>
+      )}
+    </ScrollPage>
+  );
+}

@@ -1,0 +1,2 @@
+/** The server that serves the preview is its pool too. */
+export const poolAddress = (): string | null => location.origin;
