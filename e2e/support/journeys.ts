@@ -1,0 +1,78 @@
+import type { App } from './test';
+
+/** Tapping the current tab again goes back to its first screen. */
+export const openTab = (app: App, name: string) => app.tap(`tab-${name}`, `tab-${name}`);
+
+export async function choose(app: App, fieldTestId: string, label: string | RegExp) {
+  await app.tap(fieldTestId);
+  await app.get('prompt').getByRole('radio').filter({ hasText: label }).click();
+  await app.get('prompt').waitFor({ state: 'hidden' });
+}
+
+export async function save(app: App) {
+  await app.tap('save');
+  await app.get('save').waitFor({ state: 'hidden' });
+}
+
+export async function addMilling(app: App, { unit = 'kg', into = '', ...texts }) {
+  await openTab(app, 'Diary');
+  await app.tap('add-milling', `unit-${unit}`);
+  await app.fill(texts);
+  if (into) await choose(app, 'destination', into);
+  await save(app);
+}
+
+export async function addContainer(app: App, { type = 'drum', ...texts }) {
+  await openTab(app, 'Cellar');
+  await app.tap('add-container', `type-${type}`);
+  await app.fill(texts);
+  await save(app);
+}
+
+export async function pickProvince(app: App, search: string, key: string) {
+  await app.fill({ search });
+  await app.tap(`choice-${key}`);
+}
+
+/** Other growers' shares, through the real API. */
+export async function seedPool({ page }: App, province: string, yields: number[]) {
+  for (const oilKg of yields) {
+    const data = { province, date: '2024-11-01', season: '2024/25', olivesKg: 100, oilKg };
+    await page.request.post('/shares', { data, failOnStatusCode: true });
+  }
+}
+
+/** Attaches a large JPEG of a receipt, with a location in its Exif block. */
+export async function attachReceipt(app: App) {
+  const dataUrl = await app.page.evaluate(() => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 1800, height: 2400 });
+    const pen = canvas.getContext('2d')!;
+    pen.fillStyle = '#f3efe2';
+    pen.fillRect(0, 0, canvas.width, canvas.height);
+    Object.assign(pen, { fillStyle: '#222', font: '160px monospace' });
+    ['OLIVE  500 kg', 'OLIO    80 kg'].forEach((line, row) =>
+      pen.fillText(line, 240, 900 + row * 300),
+    );
+    return canvas.toDataURL('image/jpeg');
+  });
+  const jpeg = Buffer.from(dataUrl.split(',')[1]!, 'base64');
+  const exif = Buffer.from('Exif\0\0II*\0\x08\0\0\0\0\0\0\0\0\0GPS 41.1N 16.9E');
+  const header = Buffer.from([0xff, 0xe1, 0, exif.length + 2]);
+  const buffer = Buffer.concat([jpeg.subarray(0, 2), header, exif, jpeg.subarray(2)]);
+
+  const choosing = app.page.waitForEvent('filechooser');
+  await app.tap('photo-gallery');
+  await (await choosing).setFiles({ name: 'receipt.jpg', mimeType: 'image/jpeg', buffer });
+  await app.get('open-photo').waitFor();
+}
+
+/** The bytes of the stored photo on the milling screen that is open. */
+export async function shownPhoto(app: App) {
+  const bytes = await app
+    .get('open-photo')
+    .locator('img')
+    .evaluate(async ({ src }: HTMLImageElement) => [
+      ...new Uint8Array(await (await fetch(src)).arrayBuffer()),
+    ]);
+  return Buffer.from(bytes);
+}
