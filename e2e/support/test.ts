@@ -16,13 +16,6 @@ export function appOn(page: Page) {
     async tap(...testIds: string[]) {
       for (const testId of testIds) await get(testId).click();
     },
-    tapText: (text: string | RegExp) =>
-      page
-        .getByRole('button')
-        .or(page.getByRole('radio'))
-        .filter({ hasText: text })
-        .first()
-        .click(),
     async fill(texts: Record<string, string>) {
       for (const [testId, text] of Object.entries(texts)) await get(testId).fill(text);
     },

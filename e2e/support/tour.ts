@@ -1,0 +1,118 @@
+import {
+  addContainer,
+  addMilling,
+  attachReceipt,
+  choose,
+  openTab,
+  pickProvince,
+  save,
+  seedPool,
+} from './journeys';
+import type { App } from './test';
+
+/** Waits for the element that shows the screen is ready, then inspects it under a name. */
+export type Look = (name: string, readyTestId: string) => Promise<void>;
+
+async function emptyScreens(app: App, look: Look) {
+  await look('calculator-empty', 'olives');
+  await app.tap('tab-Diary');
+  await look('diary-empty', 'blank-slate');
+  await app.tap('tab-Cellar');
+  await look('cellar-empty', 'blank-slate');
+  await app.tap('place-unassigned');
+  await look('unassigned-empty', 'place-level');
+  await app.tap('tab-Area');
+  await look('area-first-use', 'search');
+  await app.tap('cancel');
+  await look('area-skipped', 'no-comparison');
+}
+
+async function calculatorAndForm(app: App, look: Look) {
+  await app.tap('tab-Calculator');
+  await app.fill({ olives: '80', oil: '500' });
+  await look('calculator-unusual', 'result-unusualYield');
+  await app.tap('add-costs', 'feeBasis-per100Kg');
+  await app.fill({
+    olives: '1.250',
+    oil: '187,5',
+    millFee: '18,50',
+    transport: '-2',
+    millSharePercent: '10',
+  });
+  await look('calculator-problem', 'problem-transport');
+  await app.fill({ transport: '20' });
+  await look('calculator-costs', 'result-costPerLitre');
+
+  await app.tap('save-as-milling');
+  await app.fill({
+    date: '2024-11-10',
+    millName: 'Frantoio Sociale Cooperativo',
+    notes: 'Coratina, Ogliarola',
+  });
+  await attachReceipt(app);
+  await app.tap('share');
+  await look('milling-form', 'open-photo');
+  await app.tap('back');
+  await look('leave-form', 'prompt');
+  await app.tap('cancel', 'save');
+  await look('province-picker', 'search');
+  await pickProvince(app, 'bari', 'IT-BA');
+}
+
+async function diary(app: App, look: Look) {
+  await app.tap('milling-row');
+  await look('milling', 'open-photo');
+  await app.tap('open-photo');
+  await look('receipt', 'receipt');
+  await app.tap('back', 'delete');
+  await look('delete-milling', 'prompt');
+  await app.tap('cancel');
+  await addMilling(app, { olives: '640', oil: '92', date: '2023-11-04' });
+  await addMilling(app, { olives: '320', oil: '54', date: '2024-12-01' });
+  await look('season', 'season-total');
+  await app.tap('back');
+  await look('diary', 'season-2024/25');
+}
+
+async function cellar(app: App, look: Look) {
+  await openTab(app, 'Cellar');
+  await app.tap('add-container', 'save');
+  await look('container-form', 'invalid');
+  await app.tap('back');
+  await addContainer(app, { name: 'Inox', capacity: '200' });
+  await addContainer(app, { name: 'Damigiana', type: 'demijohn', capacity: '54' });
+
+  await app.tap('transfer', 'all', 'isRacking', 'save');
+  await look('transfer-form', 'failure');
+  await app.fill({ litres: '150', sediment: '2,5', date: '2024-12-02' });
+  await save(app);
+  await app.tap('hand-out', 'kind-sale');
+  await choose(app, 'from', 'Inox');
+  await app.fill({ litres: '15', pricePerL: '12', recipient: 'Trattoria' });
+  await look('hand-out-form', 'pricePerL');
+  await save(app);
+  await look('cellar', 'racking-banner');
+  await app.tap('place-Inox');
+  await look('container', 'history-sale');
+  await app.tap('correct-level');
+  await look('level-form', 'level');
+  await app.tap('back');
+}
+
+async function areaAndSettings(app: App, look: Look) {
+  await app.tap('tab-Area');
+  await look('area-few', 'not-enough');
+  await seedPool(app, 'IT-BA', [12, 14.5, 16.4, 18, 20]);
+  await app.tap('tab-Settings');
+  await look('settings', 'pending-count');
+  await app.tap('setting-language');
+  await look('language-picker', 'prompt');
+  await app.tap('cancel', 'tab-Area');
+  await look('area', 'province-median');
+}
+
+/** Visits every screen, empty and then full. */
+export async function tour(app: App, look: Look) {
+  for (const part of [emptyScreens, calculatorAndForm, diary, cellar, areaAndSettings])
+    await part(app, look);
+}
