@@ -35,6 +35,26 @@ const ONLY_SERVICE_TYPES = {
   message: 'Call a service from a hook.',
 };
 
+const lacking = (where) => ({
+  ...where,
+  message: 'Hermes lacks this, though Node and browsers have it.',
+});
+const NOT_IN_HERMES = [
+  ...['toSorted', 'formatToParts', 'formatRange'].map((property) => lacking({ property })),
+  ...['Object', 'Map'].map((object) => lacking({ object, property: 'groupBy' })),
+  lacking({ object: 'Array', property: 'fromAsync' }),
+  ...[
+    'PluralRules',
+    'DisplayNames',
+    'RelativeTimeFormat',
+    'ListFormat',
+    'Locale',
+    'Segmenter',
+    'DurationFormat',
+    'supportedValuesOf',
+  ].map((property) => lacking({ object: 'Intl', property })),
+];
+
 module.exports = defineConfig([
   globalIgnores(['**/dist/', 'mobile/{android,ios,.expo}/', 'test-results/']),
   expo,
@@ -54,6 +74,12 @@ module.exports = defineConfig([
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
     },
+  },
+
+  {
+    files: ['{core,mobile}/src/**', 'mobile/{App.tsx,index.ts}'],
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
   },
 
   layer(

@@ -46,7 +46,7 @@ export function ContainerFormScreen({ route }: ScreenProps<'ContainerForm'>) {
           <ActionButton
             look="danger"
             testID="delete"
-            label={t('common.delete')}
+            label={t('cellar.deleteContainer')}
             onPress={form.remove}
           />
         </Stack>

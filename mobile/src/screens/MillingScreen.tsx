@@ -50,7 +50,7 @@ export function MillingScreen({ route }: ScreenProps<'Milling'>) {
         <ActionButton
           look="danger"
           testID="delete"
-          label={t('common.delete')}
+          label={t('diary.deleteMilling')}
           onPress={() => remove(milling)}
         />
       </Stack>

@@ -2,6 +2,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { extent, gap, palette, useTextWidth } from '../../theme';
 import { AppText } from '../ui/AppText';
+import { Glyph } from '../ui/Glyph';
 
 interface TableRowProps {
   /** The text columns, on a line of their own. */
@@ -22,9 +23,16 @@ export function TableRow({ lead, cells, look, spokenLabel, onPress, testID }: Ta
   const flexBasis = useTextWidth(64);
   const content = (
     <>
-      <AppText variant={look === 'head' ? 'label' : 'strong'} tone={onPress ? 'olive' : 'ink'}>
-        {lead}
-      </AppText>
+      <View style={styles.leadLine}>
+        <AppText
+          variant={look === 'head' ? 'label' : 'strong'}
+          tone={onPress ? 'olive' : 'ink'}
+          style={styles.lead}
+        >
+          {lead}
+        </AppText>
+        {onPress && <Glyph name="chevron-forward" size={20} />}
+      </View>
       <View style={styles.cells}>
         {cells.map((cell, column) => (
           <AppText key={column} variant={VARIANTS[look]} style={[styles.cell, { flexBasis }]}>
@@ -61,6 +69,8 @@ const styles = StyleSheet.create({
   row: { minHeight: extent.row, paddingHorizontal: gap.snug, paddingVertical: gap.tight },
   shaded: { backgroundColor: palette.tile },
   pressed: { backgroundColor: palette.oliveWash },
+  leadLine: { flexDirection: 'row', alignItems: 'center' },
+  lead: { flex: 1 },
   cells: { flexDirection: 'row', flexWrap: 'wrap', columnGap: gap.hair },
   cell: { flexGrow: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

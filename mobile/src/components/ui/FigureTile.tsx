@@ -14,8 +14,9 @@ interface FigureTileProps {
   testID?: string;
 }
 
-// What fits half of a small phone at full size, counting a unit's letter as a third of a digit.
-const WIDEST_AT_FULL_SIZE = 6.9;
+// Characters that fit a small phone at headline size, a unit's letter counting as a third:
+// in half a row at the usual text size, and in a whole row at twice that size.
+const ROOM = { half: 6.9, wide: 8 };
 /** Twice the headline size is already far larger than any other text, and still fits the page. */
 const LARGEST_SCALE = 2;
 
@@ -40,7 +41,7 @@ export const FigureTile = memo(function FigureTile({
         <AppText
           testID={testID}
           variant={
-            figure.length + (unit?.length ?? 0) / 3 > WIDEST_AT_FULL_SIZE * (wide ? 2 : 1)
+            figure.length + (unit?.length ?? 0) / 3 > (wide ? ROOM.wide : ROOM.half)
               ? 'headlineLong'
               : 'headline'
           }
