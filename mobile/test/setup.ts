@@ -25,7 +25,9 @@ jest.mock(
 );
 jest.mock('../src/services/platform/httpPool', () => require('./fakes/network'));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => require('./fakes/expoCrypto'));
+jest.mock('expo-sharing', () => require('./fakes/expoSharing'));
+jest.mock('expo-document-picker', () => require('./fakes/expoDocumentPicker'));
 jest.mock('expo-localization', () => ({ getLocales: () => require('./phone').phone.locales }));
 jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => {} }));
 jest.mock(

@@ -1,5 +1,6 @@
 import type { Services } from './createServices';
 import { sweepPhotos } from './photoService';
+import { removeLeftoverFiles } from './platform/cacheFolders';
 import { onForeground } from './platform/foreground';
 import { syncReminders } from './reminderService';
 import { sendPendingShares } from './shareService';
@@ -19,5 +20,6 @@ export function startUpkeep(services: Services) {
   ];
   onOpening();
   quietly(sweepPhotos(services));
+  quietly(removeLeftoverFiles());
   return () => stops.forEach((stop) => stop());
 }

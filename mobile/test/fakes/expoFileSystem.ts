@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-import { phone } from '../phone';
+import { phone, whenAppIsKilled } from '../phone';
 
 // expo-file-system on real files, refusing what its native side refuses.
 
@@ -45,7 +45,63 @@ export class Directory extends Entry {
   }
 }
 
+export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
+
+/** Handles that the app has opened and not yet closed. */
+export const openHandles = new Set<FileHandle>();
+whenAppIsKilled(() => openHandles.forEach((handle) => handle.close()));
+
+class FileHandle {
+  offset = 0;
+  private readonly path: string;
+  private descriptor: number;
+
+  // As on iOS, the file has to exist, and opening it to write does not empty it.
+  constructor(filePath: string, mode: string) {
+    const { O_RDONLY, O_WRONLY } = fs.constants;
+    this.path = filePath;
+    this.descriptor = fs.openSync(filePath, mode === FileMode.ReadOnly ? O_RDONLY : O_WRONLY);
+    openHandles.add(this);
+  }
+
+  readBytes(length: number) {
+    const bytes = new Uint8Array(length);
+    const count = fs.readSync(this.descriptor, bytes, 0, length, this.offset);
+    this.offset += count;
+    return bytes.subarray(0, count);
+  }
+
+  writeBytes(bytes: Uint8Array) {
+    phone.beforeFileChange('write', this.path);
+    this.offset += fs.writeSync(this.descriptor, bytes, 0, bytes.length, this.offset);
+  }
+
+  close() {
+    if (openHandles.delete(this)) fs.closeSync(this.descriptor);
+    this.descriptor = -1;
+  }
+}
+
 export class File extends Entry {
+  get size() {
+    return this.stat()?.size ?? 0;
+  }
+
+  create({ intermediates = false, overwrite = false } = {}) {
+    phone.beforeFileChange('create', this.path);
+    if (intermediates) fs.mkdirSync(path.dirname(this.path), { recursive: true });
+    fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
+  }
+
+  open(mode: string) {
+    return new FileHandle(this.path, mode);
+  }
+
+  async bytes() {
+    const { buffer, byteOffset, length } = fs.readFileSync(this.path);
+    return new Uint8Array(buffer, byteOffset, length);
+  }
+
   get exists() {
     return this.stat()?.isFile() ?? false;
   }

@@ -1,5 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { writeWhole } from './fileHandles';
+import type { Bytes } from './fileTypes';
+
 const folder = () => new Directory(Paths.document, 'receipts');
 
 const fileNamed = (name: string) => new File(folder(), name);
@@ -23,3 +26,14 @@ export async function removePhoto(name: string) {
   const file = fileNamed(name);
   if (file.exists) file.delete();
 }
+
+/** In bytes. Null if the file is gone. */
+export async function photoSize(name: string): Promise<number | null> {
+  const file = fileNamed(name);
+  return file.exists ? file.size : null;
+}
+
+export const readPhoto = (name: string): Promise<Bytes> => fileNamed(name).bytes();
+
+export const writePhoto = (name: string, bytes: Bytes) =>
+  writeWhole(fileNamed(name), (append) => append(bytes));

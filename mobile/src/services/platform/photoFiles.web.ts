@@ -1,3 +1,5 @@
+import type { Bytes } from './fileTypes';
+
 const folder = async () =>
   (await navigator.storage.getDirectory()).getDirectoryHandle('receipts', { create: true });
 
@@ -9,7 +11,7 @@ function nullIfMissing(error: unknown) {
 const fileNamed = async (name: string) =>
   (await folder()).getFileHandle(name).then((handle) => handle.getFile(), nullIfMissing);
 
-async function write(name: string, content: FileSystemWriteChunkType) {
+export async function writePhoto(name: string, content: FileSystemWriteChunkType) {
   const handle = await (await folder()).getFileHandle(name, { create: true });
   const stream = await handle.createWritable();
   await stream.write(content);
@@ -17,7 +19,7 @@ async function write(name: string, content: FileSystemWriteChunkType) {
 }
 
 export async function copyPhotoIn(uri: string, name: string) {
-  await write(name, await (await fetch(uri)).blob());
+  await writePhoto(name, await (await fetch(uri)).blob());
 }
 
 /** Null if the file is gone. */
@@ -28,4 +30,12 @@ export async function photoUri(name: string): Promise<string | null> {
 
 export async function removePhoto(name: string) {
   await (await folder()).removeEntry(name).catch(nullIfMissing);
+}
+
+/** In bytes. Null if the file is gone. */
+export const photoSize = async (name: string) => (await fileNamed(name))?.size ?? null;
+
+export async function readPhoto(name: string): Promise<Bytes> {
+  const handle = await (await folder()).getFileHandle(name);
+  return new Uint8Array(await (await handle.getFile()).arrayBuffer());
 }

@@ -1,0 +1,255 @@
+import { truncateSync, writeFileSync } from 'node:fs';
+
+import { BackupRefusal } from '@olive/core/backup';
+import fc from 'fast-check';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+
+import { documentPicker } from '../../test/fakes/expoDocumentPicker';
+import {
+  backUp,
+  enterHousehold,
+  enterMilling,
+  everythingIn,
+  filesIn,
+  ignoreProgress,
+  photoBytes,
+  restoreFrom,
+  servicesOn,
+  settleShare,
+} from '../../test/household';
+import { freshInstall, killApp, phone } from '../../test/phone';
+import { createBackup, loadLastBackupDay } from './backupService';
+import { sweepPhotos } from './photoService';
+import { pickBackup, restoreBackup } from './restoreService';
+
+const MB = 1024 * 1024;
+
+let archive, backedUp;
+let services, current;
+
+/** A phone in use, whose data is not the backup's. */
+async function anotherPhone() {
+  freshInstall();
+  services = servicesOn('2025-02-01T10:00');
+  await enterMilling(services, 'own', { photo: photoBytes('own') });
+  current = await everythingIn(services);
+}
+
+beforeEach(async () => {
+  const source = servicesOn();
+  await enterHousehold(source);
+  backedUp = await everythingIn(source);
+  archive = await backUp(source);
+  await anotherPhone();
+});
+
+test('a restore replaces everything, under fresh photo names, and leaves no file behind', async () => {
+  const summary = await restoreFrom(services, archive);
+
+  expect(summary).toEqual({
+    madeOn: '2025-01-15',
+    counts: { millings: 3, photos: 2, containers: 3, movements: 8 },
+    missingPhotos: 0,
+  });
+  expect(await everythingIn(services)).toEqual(backedUp);
+  expect(backedUp.places.find(({ id }) => id === 'tin').balanceCl).toBe(-500);
+  for (const name of filesIn('documents', 'receipts')) {
+    expect(Object.keys(unzipSync(archive))).not.toContain(`photos/${name}`);
+  }
+  expect(filesIn('cache', 'DocumentPicker')).toEqual([]);
+});
+
+test('checking a backup, or backing out of the picker, changes nothing', async () => {
+  expect(await pickBackup(services, ignoreProgress)).toBeNull();
+  documentPicker.file = archive;
+  await pickBackup(services, ignoreProgress);
+  expect(await everythingIn(services)).toEqual(current);
+});
+
+test('a share sent since the backup was made stays sent', async () => {
+  await restoreFrom(services, archive);
+  await settleShare(services, 'second', 'sent');
+
+  await restoreFrom(services, archive);
+
+  const { millings } = await everythingIn(services);
+  expect(millings.map((each) => [each.id, each.shareState, each.shareRemoteId])).toEqual([
+    ['earlier', 'failed', null],
+    ['first', 'sent', 'remote-first'],
+    ['second', 'sent', 'remote-second'],
+  ]);
+});
+
+test('the last backup is the restored one, unless this phone has made a later one', async () => {
+  await restoreFrom(services, archive);
+  expect(await loadLastBackupDay(services)).toBe('2025-01-15');
+  await backUp(services);
+  await restoreFrom(services, archive);
+  expect(await loadLastBackupDay(services)).toBe('2025-02-01');
+});
+
+test('photos that span several batches come back whole, with progress that only rises', async () => {
+  for (const [index, size] of [3 * MB, 5 * MB, 0, MB, 2 * MB].entries()) {
+    await enterMilling(services, `large-${index}`, { photo: Buffer.alloc(size, `photo ${index}`) });
+  }
+  const before = await everythingIn(services);
+  let ticks = 0;
+  const slow = { ...services, now: () => new Date(Date.UTC(2025, 1, 1) + 100 * ticks++) };
+  const [writing, checking, restoring] = [[], [], []];
+
+  await createBackup(slow, (fraction) => writing.push(fraction));
+  documentPicker.file = await backUp(services);
+  const backup = await pickBackup(slow, (fraction) => checking.push(fraction));
+  await restoreBackup(slow, backup, (fraction) => restoring.push(fraction));
+
+  expect(JSON.stringify(await everythingIn(services)) === JSON.stringify(before)).toBe(true);
+  for (const fractions of [writing, checking, restoring]) {
+    expect(new Set(fractions).size).toBeGreaterThan(6);
+    expect(fractions).toEqual([...fractions].sort((a, b) => a - b));
+    expect(fractions.at(-1)).toBeLessThanOrEqual(1);
+  }
+});
+
+describe('a file that is refused changes nothing', () => {
+  const rezipped = (change) => {
+    const entries = unzipSync(archive);
+    change(entries, Object.keys(entries)[0]);
+    return zipSync(entries, { level: 0 });
+  };
+  const edited = (change) =>
+    rezipped((entries) => {
+      const manifest = JSON.parse(strFromU8(entries['backup.json']));
+      change(manifest, entries);
+      entries['backup.json'] = strToU8(JSON.stringify(manifest));
+    });
+  const flippedAt = (text) => {
+    const copy = archive.slice();
+    copy[Buffer.from(archive).indexOf(text)] ^= 1;
+    return copy;
+  };
+  /** Entries whose index declares a size that they do not hold. */
+  const declaring = (count, megabytes) => {
+    const filler = Array.from({ length: count }, (_, index) => [
+      `${index}`,
+      new Uint8Array(80_000),
+    ]);
+    const zip = Buffer.from(zipSync(Object.fromEntries(filler), { level: 0 }));
+    for (let at = -1; (at = zip.indexOf('PK\x01\x02', at + 1)) >= 0;) {
+      zip.writeUInt16LE(8, at + 10);
+      zip.writeUInt32LE(megabytes * MB, at + 24);
+    }
+    return zip;
+  };
+  const manyEntries = () =>
+    rezipped((entries) => {
+      for (let index = 0; index < 9998; index++) entries[index] = new Uint8Array();
+    });
+  const sparseFile = (path) => {
+    writeFileSync(path, archive);
+    truncateSync(path, 512 * MB + 1);
+  };
+  const escaping = ({ contents: { photos, millings } }, entries) => {
+    const name = '../../SQLite/olive-yield.db';
+    entries[`photos/${name}`] = entries[`photos/${photos[0].name}`];
+    millings[1].photoName = photos[0].name = name;
+  };
+
+  test.each([
+    ['an empty file', 'notAZip', () => new Uint8Array()],
+    ['a photo', 'notAZip', () => Buffer.alloc(100_000, 'JFIF')],
+    ['a download cut short', 'incomplete', () => archive.slice(0, -30)],
+    ['an empty zip', 'foreign', () => zipSync({})],
+    ["another app's zip", 'foreign', () => zipSync({ 'notes.txt': strToU8('oil') })],
+    ["another app's backup", 'foreign', () => zipSync({ 'backup.json': strToU8('{"a":1}') })],
+    [
+      'two backups',
+      'severalBackups',
+      () => zipSync({ a: unzipSync(archive), b: unzipSync(archive) }),
+    ],
+    ['a flipped byte in a photo', 'damagedPhoto', () => flippedAt('firstPK')],
+    ['a flipped byte in a name', 'damaged', () => flippedAt('Steel drum')],
+    ['a flipped byte in the syntax', 'damaged', () => flippedAt('{"format"')],
+    [
+      'a photo taken out',
+      'damagedPhoto',
+      () => rezipped((entries, photo) => delete entries[photo]),
+    ],
+    ['a newer version', 'newerVersion', () => edited((manifest) => (manifest.schemaVersion = 2))],
+    ['a broken reference', 'brokenReference', () => edited((m) => m.contents.containers.pop())],
+    ["a path in a photo's name", 'pathInName', () => edited(escaping)],
+    ['10,001 entries', 'tooManyEntries', manyEntries],
+    ['over 512 MB packed', 'tooLarge', () => sparseFile],
+    ['over 512 MB unpacked', 'tooLarge', () => declaring(9, 60)],
+    ['an entry over 64 MB', 'entryTooLarge', () => declaring(1, 65)],
+  ])('%s: %s', async (_, fault, file) => {
+    await expect(restoreFrom(services, file())).rejects.toMatchObject({ fault });
+    expect(await everythingIn(services)).toEqual(current);
+    expect(filesIn('cache', 'DocumentPicker')).toEqual([]);
+  });
+});
+
+test('a mutated archive ends in a whole restore or an untouched app', async () => {
+  const sources = { stored: archive, deflated: zipSync({ folder: unzipSync(archive) }) };
+  const mutation = fc.record({
+    source: fc.constantFrom('stored', 'deflated'),
+    kind: fc.constantFrom('flip', 'flip', 'overwrite', 'insert', 'remove', 'truncate'),
+    // From either end, so that the zip's index gets its share.
+    at: fc.oneof(fc.nat(1_000_000), fc.integer({ min: -400, max: -1 })),
+    bytes: fc.uint8Array({ minLength: 1, maxLength: 6 }),
+  });
+  const outcomes = new Set();
+
+  for (const { source, kind, at, bytes } of fc.sample(mutation, { seed: 12, numRuns: 500 })) {
+    const mutant = [...sources[source]];
+    const index = (at + mutant.length) % mutant.length;
+    if (kind === 'flip') mutant[index] ^= 1 << (bytes[0] % 8);
+    else if (kind === 'truncate') mutant.length = index;
+    else
+      mutant.splice(
+        index,
+        kind === 'insert' ? 0 : bytes.length,
+        ...(kind === 'remove' ? [] : bytes),
+      );
+
+    const refusal = await restoreFrom(services, Uint8Array.from(mutant)).then(
+      () => null,
+      (error) => error,
+    );
+    if (refusal) expect(refusal).toBeInstanceOf(BackupRefusal);
+    expect(await everythingIn(services)).toEqual(refusal ? current : backedUp);
+    if (!refusal) await anotherPhone();
+    outcomes.add(refusal?.fault ?? 'restored');
+  }
+  expect([...outcomes]).toEqual(
+    expect.arrayContaining(['restored', 'incomplete', 'damaged', 'damagedPhoto', 'invalidValue']),
+  );
+});
+
+test.each(['one failure', 'a kill'])(
+  '%s at any step leaves the old data or the new',
+  async (how) => {
+    const ends = new Set();
+    // Each round fails one step later, until a round ends before reaching its step.
+    for (let failing = 1, steps = 0; steps >= failing - 1; failing++) {
+      await anotherPhone();
+      steps = 0;
+      phone.beforeSql = phone.beforeFileChange = () => {
+        // After a kill nothing more runs, not even the clean-up.
+        if (++steps === failing || (how === 'a kill' && steps > failing))
+          throw new Error('Stopped');
+      };
+      const end = await restoreFrom(services, archive).then(
+        () => 'new',
+        () => 'old',
+      );
+
+      phone.beforeSql = phone.beforeFileChange = () => {};
+      killApp();
+      const relaunched = servicesOn();
+      await sweepPhotos(relaunched);
+      expect(await everythingIn(relaunched)).toEqual(end === 'new' ? backedUp : current);
+      ends.add(end);
+    }
+    expect([...ends]).toEqual(['old', 'new']);
+  },
+);
