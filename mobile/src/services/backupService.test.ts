@@ -146,7 +146,7 @@ describe('random data', () => {
     );
   const date = fc.constantFrom('1950-01-01', '2024-02-29', '2024-08-31', '2024-09-01');
   const currency = fc.constantFrom('EUR', 'TRY');
-  const province = fc.option(fc.constantFrom('IT-BA', 'TR-09'));
+  const province = fc.option(fc.constantFrom('IT-BA', 'GR-ANATOLIKI-ATTIKI'));
   const containerId = fc.constantFrom('a', 'b', 'c');
   const place = fc.option(containerId, { freq: 3 });
   const millingId = fc.constantFrom('m1', 'm2', 'm3', 'm4');
