@@ -89,7 +89,7 @@ test('the last backup is the restored one, unless this phone has made a later on
 });
 
 test('photos that span several batches come back whole, with progress that only rises', async () => {
-  for (const [index, size] of [3 * MB, 5 * MB, 0, MB, 2 * MB].entries()) {
+  for (const [index, size] of [3 * MB, 9 * MB, 0, MB, 2 * MB].entries()) {
     await enterMilling(services, `large-${index}`, { photo: Buffer.alloc(size, `photo ${index}`) });
   }
   const before = await everythingIn(services);

@@ -6,7 +6,7 @@ import type { Advance } from '../progress';
 import type { BackupZip } from './zipReader';
 
 // Each batch reads the archive's whole index again, so one photo at a time would be quadratic.
-const BATCH_BYTES = 4 * 1024 * 1024;
+const BATCH_BYTES = 8 * 1024 * 1024;
 
 function batchesOf(photos: PhotoRecord[]) {
   const batches: PhotoRecord[][] = [];
