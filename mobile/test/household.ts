@@ -25,6 +25,7 @@ export const ignoreProgress = () => {};
 export const servicesOn = (now = '2025-01-15T10:00') => ({
   ...createServices(),
   now: () => new Date(now),
+  pool: null,
 });
 
 export const phonePath = (...names: string[]) => path.join(phone.folder, ...names);

@@ -1,0 +1,66 @@
+import {
+  lastRackedOn,
+  nextRackingOn,
+  toLitres,
+  type Centilitres,
+  type Movement,
+  type Place,
+  type StockedContainer,
+} from '@olive/core/cellar';
+import type { Milling } from '@olive/core/diary';
+
+import type { StoredMovement } from '../database/postingRows';
+import { day, figure, tableOf, text, type Cell } from './table';
+import { inUnit, type Wording } from './wording';
+
+const litres = (amount: Centilitres | null) => (amount === null ? null : figure(toLitres(amount)));
+
+/** Unassigned has a row too, so that the column of litres adds up to the cellar's total. */
+export function containersTable(places: (Place | StockedContainer)[], wording: Wording) {
+  const { t, place, yesOrNo } = wording;
+  const ifContainer =
+    (cellOf: (container: StockedContainer) => Cell) => (row: Place | StockedContainer) =>
+      'type' in row ? cellOf(row) : null;
+  return tableOf(t('sheets.containers'), places, (row) => row, [
+    [t('cellar.name'), ({ id }) => place(id)],
+    [t('cellar.type'), ifContainer(({ type }) => text(t(`containerTypes.${type}`)))],
+    [inUnit(t('cellar.capacity'), 'L'), ({ capacityCl }) => litres(capacityCl)],
+    [inUnit(t('cellar.holds'), 'L'), ({ balanceCl }) => litres(balanceCl)],
+    [
+      inUnit(t('cellar.rackEvery'), t('cellar.days')),
+      ifContainer((each) => figure(each.rackIntervalDays)),
+    ],
+    [t('cellar.lastRacked'), ifContainer((each) => day(lastRackedOn(each)))],
+    [t('cellar.nextRacking'), ifContainer((each) => day(nextRackingOn(each)))],
+    [t('sheets.addedOn'), ifContainer(({ addedOn }) => day(addedOn))],
+    [t('sheets.archived'), ifContainer(({ archived }) => yesOrNo(archived))],
+  ]);
+}
+
+const leavesAPlace = ({ kind }: Movement) => kind !== 'milling' && kind !== 'adjust';
+const entersAPlace = ({ kind }: Movement) => kind !== 'give' && kind !== 'sale';
+
+/** Oldest first, and within a day in the order of entry. */
+export function movementsTable(movements: StoredMovement[], millings: Milling[], wording: Wording) {
+  const { t, place, yesOrNo } = wording;
+  const millNames = new Map<string | null, string>(
+    millings.map((each) => [each.id, each.millName]),
+  );
+  const byDate = [...movements].sort(
+    (a, b) => Number(a.date > b.date) - Number(a.date < b.date) || a.seq - b.seq,
+  );
+  const isTransfer = ({ kind }: Movement) => kind === 'transfer';
+  return tableOf(t('sheets.movements'), byDate, (row) => row, [
+    [t('forms.date'), ({ date }) => day(date)],
+    [t('cellar.type'), ({ kind }) => text(t(`movementKinds.${kind}`))],
+    [t('cellar.from'), (row) => (leavesAPlace(row) ? place(row.fromContainerId) : null)],
+    [t('cellar.to'), (row) => (entersAPlace(row) ? place(row.toContainerId) : null)],
+    [inUnit(t('figures.oil'), 'L'), ({ amountCl }) => litres(amountCl)],
+    [inUnit(t('cellar.sediment'), 'L'), (row) => (isTransfer(row) ? litres(row.lossCl) : null)],
+    [t('cellar.racking'), (row) => (isTransfer(row) ? yesOrNo(row.isRacking) : null)],
+    [t('diary.mill'), ({ millingId }) => text(millNames.get(millingId))],
+    [t('cellar.recipient'), ({ recipient }) => text(recipient)],
+    [t('cellar.pricePerLitre'), ({ pricePerL }) => figure(pricePerL)],
+    [t('settings.currency'), ({ currency }) => text(currency)],
+  ]);
+}
