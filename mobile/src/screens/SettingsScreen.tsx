@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { DataSettings } from '../components/domain/DataSettings';
 import { LocaleSettings } from '../components/domain/LocaleSettings';
 import { PrivacyStatement } from '../components/domain/PrivacyStatement';
 import { ReminderSettings } from '../components/domain/ReminderSettings';
@@ -13,6 +14,7 @@ export function SettingsScreen() {
       <LocaleSettings />
       <ReminderSettings />
       <SharingSettings />
+      <DataSettings />
       <PrivacyStatement />
     </ScrollPage>
   );

@@ -1,0 +1,142 @@
+import { readFileSync } from 'node:fs';
+
+import ExcelJS from 'exceljs';
+
+import {
+  doubleTextSize,
+  expectAccessible,
+  expectNothingClipped,
+  photograph,
+} from './support/inspect';
+import {
+  addContainer,
+  addMilling,
+  attachReceipt,
+  choose,
+  openTab,
+  save,
+  shownPhoto,
+} from './support/journeys';
+import { expect, test, type App } from './support/test';
+
+async function download(app: App, row: string) {
+  await openTab(app, 'Settings');
+  const downloading = app.page.waitForEvent('download');
+  await app.tap(row);
+  const file = await downloading;
+  await app.get('data-outcome').waitFor();
+  return { name: file.suggestedFilename(), path: await file.path() };
+}
+
+async function upload(app: App, buffer: Buffer) {
+  await openTab(app, 'Settings');
+  const choosing = app.page.waitForEvent('filechooser');
+  await app.tap('restore');
+  await (await choosing).setFiles({ name: 'renamed', mimeType: 'text/plain', buffer });
+}
+
+async function openMilling(app: App) {
+  await openTab(app, 'Diary');
+  await app.tap('season-2024/25', 'milling-row');
+}
+
+/** Which of the words can be found in any file of the browser's storage. */
+const wordsInStorage = ({ page }: App, words: string[]) =>
+  page.evaluate(async (sought) => {
+    async function textIn(folder): Promise<string> {
+      let text = '';
+      for await (const entry of folder.values()) {
+        text += entry.kind === 'file' ? await (await entry.getFile()).text() : await textIn(entry);
+      }
+      return text;
+    }
+    const stored = await textIn(await navigator.storage.getDirectory());
+    return sought.filter((word) => stored.includes(word));
+  }, words);
+
+test('acceptance 12: after backup, delete all and restore, millings, photos and containers reappear', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await addContainer(app, { name: 'Steel drum', capacity: '200' });
+  await openTab(app, 'Diary');
+  await app.tap('add-milling', 'unit-L');
+  await app.fill({ olives: '500', oil: '87.3', date: '2024-11-10', millName: 'Village mill' });
+  await choose(app, 'destination', 'Steel drum');
+  await attachReceipt(app);
+  await save(app);
+  await openMilling(app);
+  const photo = await shownPhoto(app);
+  const traces = ['Steel drum', 'Village mill', 'JFIF'];
+  expect(await wordsInStorage(app, traces)).toEqual(traces);
+
+  const backup = await download(app, 'backup');
+  expect(backup.name).toMatch(/^olive-yield-backup-\d{4}-\d\d-\d\d\.zip$/);
+  await app.tap('delete-all', 'confirm');
+  await expect(app.get('data-outcome')).toHaveText('All data was deleted.');
+  expect(await wordsInStorage(app, traces)).toEqual([]);
+  await openTab(app, 'Diary');
+  await expect(app.get('diary')).toContainText('No millings yet');
+
+  await upload(app, readFileSync(backup.path));
+  await app.tap('confirm');
+  await expect(app.get('data-outcome')).toContainText('was restored');
+  await page.reload();
+  await openMilling(app);
+  await expect(app.get('milling')).toContainText('Village mill');
+  expect((await shownPhoto(app)).equals(photo)).toBe(true);
+  await openTab(app, 'Cellar');
+  await expect(app.get('place-Steel drum')).toContainText('87.3');
+});
+
+for (const timezoneId of ['Europe/Madrid', 'Pacific/Kiritimati', 'America/Los_Angeles']) {
+  test.describe(timezoneId, () => {
+    test.use({ timezoneId });
+
+    test('the spreadsheet downloads with the right day, numbers and text', async ({ app }) => {
+      await app.open();
+      await addMilling(app, {
+        olives: '500',
+        oil: '80',
+        date: '2024-11-10',
+        millName: '=1+1 ελιά 🫒',
+      });
+
+      const { path } = await download(app, 'export');
+
+      const workbook = await new ExcelJS.Workbook().xlsx.readFile(path);
+      const cells = workbook.getWorksheet('Millings')!.getRow(2).values as unknown[];
+      const day = new Date('2024-11-10T00:00:00Z');
+      expect(cells.slice(1, 9)).toEqual([day, '2024/25', '=1+1 ελιά 🫒', 500, 80, 87.3, 16, 17.5]);
+    });
+  });
+}
+
+for (const [variant, locale] of Object.entries({ en: 'en', 'el-200': 'el' })) {
+  test.describe(variant, () => {
+    test.use({ locale });
+
+    test('the questions and outcomes are not clipped or inaccessible', async ({ app, page }, {
+      project,
+    }) => {
+      async function look(name: string, testId: string) {
+        await app.get(testId).waitFor();
+        await photograph(page, `${project.outputDir}/screens/${variant}/${name}.png`);
+        await expectNothingClipped(page);
+        await expectAccessible(page);
+      }
+      await app.open();
+      if (variant === 'el-200') await doubleTextSize(page);
+
+      const backup = readFileSync((await download(app, 'backup')).path);
+      await look('backup-made', 'data-outcome');
+      await upload(app, backup.subarray(0, 100));
+      await look('restore-refused', 'data-outcome');
+      await upload(app, backup);
+      await look('restore-question', 'prompt');
+      await app.tap('cancel', 'delete-all');
+      await look('delete-question', 'prompt');
+    });
+  });
+}
