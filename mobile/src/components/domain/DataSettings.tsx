@@ -14,6 +14,7 @@ import { FillBar } from '../ui/FillBar';
 import type { GlyphName } from '../ui/Glyph';
 import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
+import { Spinner } from '../ui/Spinner';
 
 const ROWS: { task: DataTask; testID: string; glyph: GlyphName }[] = [
   { task: 'export', testID: 'export', glyph: 'grid-outline' },
@@ -77,12 +78,18 @@ export function DataSettings() {
   );
 }
 
+/** The system turns the spinner, so it also moves during a library call that cannot pause. */
 function TaskProgress({ step, fraction }: DataProgress) {
   const { t } = useTranslation();
   const percent = useSettings().formats.exactPercent(Math.floor(fraction * 100));
   return (
     <>
-      <AppText testID="data-progress">{t(`data.progress.${step}`, { percent })}</AppText>
+      <View style={styles.step}>
+        <Spinner />
+        <AppText testID="data-progress" style={styles.stepText}>
+          {t(`data.progress.${step}`, { percent })}
+        </AppText>
+      </View>
       {step !== 'deleting' && <FillBar fraction={fraction} />}
     </>
   );
@@ -90,4 +97,6 @@ function TaskProgress({ step, fraction }: DataProgress) {
 
 const styles = StyleSheet.create({
   status: { padding: gap.snug, gap: gap.tight },
+  step: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: gap.snug },
+  stepText: { flexShrink: 1 },
 });
