@@ -21,7 +21,9 @@ type MillingDetails = Omit<MillingForm, 'draft' | 'origin' | 'share'>;
 /** Writes the milling and its inflow together. Saving the same form again is an edit. */
 export function saveMilling(services: Services, details: MillingDetails, entry: MillingEntry) {
   return withPhotos(services, async (reserveNames) => {
-    const photoName = await storedPhotoName(details.photo, reserveNames);
+    const { photo } = details;
+    const freshName =
+      photo && 'freshUri' in photo ? await copyIn(photo.freshUri, reserveNames) : null;
     const savedAt = services.now().toISOString();
     await services.store.write(async (tx) => {
       const before = await selectMilling(tx, details.id);
@@ -34,7 +36,8 @@ export function saveMilling(services: Services, details: MillingDetails, entry: 
         notes: tidied(details.notes),
         currency: details.currency,
         containerId: details.containerId,
-        photoName,
+        // Not the name that the form remembers: a restore may have renamed the file since.
+        photoName: photo && (freshName ?? before?.photoName ?? null),
         createdAt: before?.createdAt ?? savedAt,
         updatedAt: savedAt,
       };
@@ -47,10 +50,9 @@ export function saveMilling(services: Services, details: MillingDetails, entry: 
   });
 }
 
-async function storedPhotoName(photo: MillingDetails['photo'], reserveNames: ReserveNames) {
-  if (photo === null || 'storedName' in photo) return photo?.storedName ?? null;
+async function copyIn(uri: string, reserveNames: ReserveNames) {
   const [name = null] = await reserveNames(1);
-  if (name) await copyPhotoIn(photo.freshUri, name);
+  if (name) await copyPhotoIn(uri, name);
   return name;
 }
 
