@@ -1,7 +1,6 @@
 export * from './calculate';
 export * from './costFigures';
 export * from './draft';
-export * from './draftSchema';
 export * from './entry';
 export * from './mixUps';
 export * from './readDraft';

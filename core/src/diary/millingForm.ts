@@ -1,27 +1,20 @@
-import * as z from 'zod/mini';
-
-import { draftOfEntry, draftSchema } from '../calculator';
+import { draftOfEntry, type MillingDraft } from '../calculator';
 import type { Language } from '../locale';
 import type { Milling } from './milling';
 
+/** A photo already in the app's storage, or one just taken and still in the cache. */
+export type ReceiptPhoto = { storedName: string } | { freshUri: string };
+
 /** All that the milling form holds. It is stored while the camera is open. */
-export const millingFormSchema = z.object({
-  id: z.string(),
-  origin: z.enum(['calculator', 'diary', 'edit']),
-  draft: draftSchema,
-  currency: z.string(),
-  date: z.string(),
-  millName: z.string(),
-  notes: z.string(),
-  containerId: z.nullable(z.string()),
-  photo: z.nullable(
-    z.union([z.object({ storedName: z.string() }), z.object({ freshUri: z.string() })]),
-  ),
-  share: z.boolean(),
-  shareProvince: z.nullable(z.string()),
-});
-export type MillingForm = z.infer<typeof millingFormSchema>;
-export type ReceiptPhoto = NonNullable<MillingForm['photo']>;
+export interface MillingForm extends Pick<
+  Milling,
+  'id' | 'currency' | 'date' | 'millName' | 'notes' | 'containerId' | 'shareProvince'
+> {
+  origin: 'calculator' | 'diary' | 'edit';
+  draft: MillingDraft;
+  photo: ReceiptPhoto | null;
+  share: boolean;
+}
 
 export const formOfMilling = (milling: Milling, language: Language): MillingForm => ({
   id: milling.id,

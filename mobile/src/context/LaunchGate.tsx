@@ -1,6 +1,6 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 
-import { loadLaunchState, type LaunchState } from '../services/launchService';
+import { loadPreferences, type Preferences } from '../services/settingsService';
 import { CalculatorDraftProvider } from './CalculatorDraftContext';
 import { useServices } from './ServicesContext';
 import { SettingsProvider } from './SettingsContext';
@@ -10,7 +10,7 @@ const PATIENCE_MS = 3000;
 
 /** What storage held at launch, or why it did not open. Neither, while it is still opening. */
 interface Launch {
-  stored?: LaunchState;
+  stored?: Preferences;
   error?: unknown;
 }
 
@@ -29,7 +29,7 @@ export function LaunchGate({ children }: LaunchGateProps) {
 
   useEffect(() => {
     const timer = setTimeout(() => setLaunch({}), PATIENCE_MS);
-    loadLaunchState(services)
+    loadPreferences(services)
       .then((stored) => setLaunch({ stored }))
       .catch((error: unknown) => setLaunch({ error }))
       .finally(() => clearTimeout(timer));

@@ -48,6 +48,13 @@ export const formatsFor = remembered((language: Language) => {
       }),
   );
 
+  // iOS has no formatToParts, so the sign is what is left of a formatted zero.
+  const currencySign = remembered((code: string) =>
+    money(code)
+      .format(0)
+      .replace(/0[.,]00/, '')
+      .trim(),
+  );
   const exact = (value: Decimal | number) => number('exact').format(Number(value));
 
   return {
@@ -59,14 +66,14 @@ export const formatsFor = remembered((language: Language) => {
     percent: (value: Decimal) => number('percent').format(Number(`${value}e-2`)),
     exactPercent: (value: Decimal | number) => number('exactPercent').format(Number(`${value}e-2`)),
     money: (value: Decimal, currency: string) => money(currency).format(Number(value)),
-    // iOS has no formatToParts, so the sign is what is left of a formatted zero.
     currency: remembered((code: string): Currency => ({
       code,
-      sign: money(code)
-        .format(0)
-        .replace(/0[.,]00/, '')
-        .trim(),
+      get sign() {
+        return currencySign(code);
+      },
     })),
+    /** Builds the calculator's formatters ahead of the first keystroke. */
+    warmUp: () => void [number('percent'), number('tenths')],
   };
 });
 

@@ -1,10 +1,7 @@
-import { DEFAULT_SETTINGS, settingsSchema } from '@olive/core/settings';
-
-import { lastBackupDay, noteBackupDay } from './backup/lastBackup';
 import { summaryOf } from './backup/summary';
 import { writeArchive } from './backup/writeArchive';
 import type { Services } from './createServices';
-import { selectPreferences } from './database/preferenceRows';
+import { putPreferences, selectPreferences } from './database/preferenceRows';
 import { selectRecordCounts, selectRecords } from './database/recordRows';
 import { withPhotos } from './photoService';
 import { pacing, type OnProgress } from './progress';
@@ -12,7 +9,8 @@ import { pacing, type OnProgress } from './progress';
 export type { BackupSummary } from './backup/summary';
 export type { RecordCounts } from './database/recordRows';
 
-export const loadLastBackupDay = ({ store }: Services) => lastBackupDay(store.db);
+export const loadLastBackupDay = async ({ store }: Services) =>
+  (await store.preferences()).lastBackupOn;
 
 export const loadRecordCounts = ({ store }: Services) => selectRecordCounts(store.db);
 
@@ -23,7 +21,7 @@ export async function createBackup(services: Services, onProgress: OnProgress) {
   // No milling can drop or change its photo between the snapshot and the last file read.
   const { name, contents, handOver } = await withPhotos(services, async () => {
     const snapshot = await store.read(async (db) => ({
-      settings: await selectPreferences(db, settingsSchema.shape, DEFAULT_SETTINGS),
+      settings: (await selectPreferences(db)).settings,
       ...(await selectRecords(db)),
     }));
     return writeArchive(snapshot, now(), advance);
@@ -33,6 +31,6 @@ export async function createBackup(services: Services, onProgress: OnProgress) {
 
   const summary = summaryOf(contents);
   // The backup exists whether or not its date can be noted.
-  await store.write((tx) => noteBackupDay(tx, summary.madeOn)).catch(() => {});
+  await store.write((tx) => putPreferences(tx, { lastBackupOn: summary.madeOn })).catch(() => {});
   return { fileName: name, ...summary };
 }

@@ -1,10 +1,9 @@
 import { plannedReminders } from '@olive/core/cellar';
-import * as z from 'zod/mini';
 
 import { translatorFor } from '../i18n/translator';
 import type { Services } from './createServices';
 import { selectContainers } from './database/containerRows';
-import { putPreferences, selectPreferences } from './database/preferenceRows';
+import { putPreferences } from './database/preferenceRows';
 import { loadNotifier } from './platform/notifier';
 import { loadSettings, localeOf } from './settingsService';
 
@@ -20,11 +19,7 @@ export async function notificationAccess({ store }: Services): Promise<Notificat
   if (isAllowed === undefined) return 'unavailable';
   if (isAllowed) return 'allowed';
   // Android reports "never asked" as denied.
-  const { notificationsAsked } = await selectPreferences(
-    store.db,
-    { notificationsAsked: z.boolean() },
-    { notificationsAsked: false },
-  );
+  const { notificationsAsked } = await store.preferences();
   return notificationsAsked ? 'denied' : 'notAsked';
 }
 

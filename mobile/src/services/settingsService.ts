@@ -1,11 +1,14 @@
-import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@olive/core/settings';
+import type { Settings } from '@olive/core/settings';
 
 import type { Services } from './createServices';
-import { putPreferences, selectPreferences } from './database/preferenceRows';
+import { putPreferences } from './database/preferenceRows';
 import { deviceLocale } from './platform/deviceLocale';
 
-export const loadSettings = ({ store }: Services) =>
-  selectPreferences(store.db, settingsSchema.shape, DEFAULT_SETTINGS);
+export type { Preferences } from './database/preferenceRows';
+
+export const loadPreferences = ({ store }: Services) => store.preferences();
+
+export const loadSettings = async ({ store }: Services) => (await store.preferences()).settings;
 
 export const saveSettings = ({ store }: Services, change: Partial<Settings>) =>
   store.write((tx) => putPreferences(tx, change));

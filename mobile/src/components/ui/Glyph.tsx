@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps } from 'react';
+import { useDeferredValue, type ComponentProps } from 'react';
+import { View } from 'react-native';
 
 import { palette } from '../../theme';
 
@@ -13,5 +14,11 @@ interface GlyphProps {
 
 /** Always decoration: the control that holds it carries the label. */
 export function Glyph({ name, color = palette.olive, size = 24 }: GlyphProps) {
-  return <Ionicons name={name} color={color} size={size} aria-hidden />;
+  // Its room is kept, so a screen need not wait for its icons, or shift when their font loads.
+  const isDrawn = useDeferredValue(true, false);
+  return (
+    <View aria-hidden style={{ width: size, height: size, justifyContent: 'center' }}>
+      {isDrawn && <Ionicons name={name} color={color} size={size} />}
+    </View>
+  );
 }

@@ -3,11 +3,10 @@ import type { BackupContents } from '@olive/core/backup';
 import { insertContainers } from '../database/containerRows';
 import { insertMillings } from '../database/millingRows';
 import { insertMovements } from '../database/movementRows';
-import { putPreferences } from '../database/preferenceRows';
+import { putPreferences, selectPreferences } from '../database/preferenceRows';
 import { deleteRecords, selectSentShares } from '../database/recordRows';
 import type { Database } from '../database/tables';
 import type { Advance } from '../progress';
-import { lastBackupDay, noteBackupDay } from './lastBackup';
 import { summaryOf } from './summary';
 
 /** `storedNames` maps a photo's name in the backup to that of its new file. */
@@ -35,5 +34,6 @@ export async function swapRecords(
   await putPreferences(tx, { ...contents.settings, parkedForm: null });
 
   const { madeOn } = summaryOf(contents);
-  if (madeOn > ((await lastBackupDay(tx)) ?? '')) await noteBackupDay(tx, madeOn);
+  const { lastBackupOn } = await selectPreferences(tx);
+  if (madeOn > (lastBackupOn ?? '')) await putPreferences(tx, { lastBackupOn: madeOn });
 }

@@ -1,29 +1,48 @@
-import type * as z from 'zod/mini';
+import { EMPTY_DRAFT, type MillingDraft } from '@olive/core/calculator';
+import type { Day } from '@olive/core/calendar';
+import type { MillingForm } from '@olive/core/diary';
+import { DEFAULT_SETTINGS, type Settings } from '@olive/core/settings';
 
-import type { Database } from './tables';
+import type { Database, Tables } from './tables';
 
-/** Reads the keys of `defaults`. A value that is missing or invalid reads as its default. */
-export async function selectPreferences<Values extends object>(
-  db: Database,
-  shape: { [Key in keyof Values]: z.ZodMiniType<Values[Key]> },
-  defaults: Values,
-): Promise<Values> {
-  const rows = await db
-    .selectFrom('preferences')
-    .selectAll()
-    .where('key', 'in', Object.keys(defaults))
-    .execute();
-  const values = { ...defaults };
-  for (const row of rows) {
-    const key = row.key as keyof Values;
-    const schema: z.ZodMiniType<Values[keyof Values]> = shape[key];
-    const parsed = schema.safeParse(JSON.parse(row.json));
-    if (parsed.success) values[key] = parsed.data;
-  }
-  return values;
+/** What the app remembers besides the grower's settings. */
+interface Remembered {
+  calculatorDraft: MillingDraft;
+  /** A milling form that was open when Android closed the app behind the camera. */
+  parkedForm: MillingForm | null;
+  notificationsAsked: boolean;
+  lastBackupOn: Day | null;
 }
 
-export async function putPreferences(db: Database, values: object) {
+export interface Preferences extends Remembered {
+  settings: Settings;
+}
+
+/** Each setting and each remembered value is a row; one that is missing has its default. */
+export function preferencesOf(rows: Tables['preferences'][]): Preferences {
+  const stored: Partial<Settings & Remembered> = Object.fromEntries(
+    rows.map(({ key, json }) => [key, JSON.parse(json)]),
+  );
+  const {
+    calculatorDraft = EMPTY_DRAFT,
+    parkedForm = null,
+    notificationsAsked = false,
+    lastBackupOn = null,
+    ...settings
+  } = stored;
+  return {
+    calculatorDraft,
+    parkedForm,
+    notificationsAsked,
+    lastBackupOn,
+    settings: { ...DEFAULT_SETTINGS, ...settings },
+  };
+}
+
+export const selectPreferences = async (db: Database) =>
+  preferencesOf(await db.selectFrom('preferences').selectAll().execute());
+
+export async function putPreferences(db: Database, values: Partial<Settings & Remembered>) {
   await db
     .replaceInto('preferences')
     .values(Object.entries(values).map(([key, value]) => ({ key, json: JSON.stringify(value) })))
