@@ -39,7 +39,7 @@ export function SettingsProvider({ stored, children }: SettingsProviderProps) {
   useEffect(() => {
     const adopt = (fresh: Settings) =>
       setChanged((current) => (isSame(current ?? atLaunch, fresh) ? current : fresh));
-    return services.store.onWrite(() => void loadSettings(services).then(adopt, () => {}));
+    return services.store.onWrite(() => loadSettings(services).then(adopt, () => {}));
   }, [services, atLaunch]);
 
   const changeSettings = useCallback(

@@ -34,6 +34,14 @@ test('work that overlaps a failing transaction neither joins it nor is undone by
   expect(told).toHaveBeenCalledTimes(2);
 });
 
+test('a write ends only once its listeners have caught up', async () => {
+  const store = createStore();
+  let seen = [];
+  store.onWrite(async () => void (seen = await keysIn(store)));
+  await store.write((tx) => putPreferences(tx, { fresh: 1 }));
+  expect(seen).toEqual(['fresh']);
+});
+
 test.each([
   ['comes from a newer app', 'create table future (x); pragma user_version = 99', 'newerVersion'],
   ['cannot be migrated', 'create table preferences (x)', 'unreadable'],
