@@ -76,3 +76,19 @@ export async function shownPhoto(app: App) {
     ]);
   return Buffer.from(bytes);
 }
+
+export async function download(app: App, row: string) {
+  await openTab(app, 'Settings');
+  const downloading = app.page.waitForEvent('download');
+  await app.tap(row);
+  const file = await downloading;
+  await app.get('data-outcome').waitFor();
+  return { name: file.suggestedFilename(), path: await file.path() };
+}
+
+export async function upload(app: App, buffer: Buffer) {
+  await openTab(app, 'Settings');
+  const choosing = app.page.waitForEvent('filechooser');
+  await app.tap('restore');
+  await (await choosing).setFiles({ name: 'renamed', mimeType: 'text/plain', buffer });
+}

@@ -1,12 +1,16 @@
+import { readFileSync } from 'node:fs';
+
 import {
   addContainer,
   addMilling,
   attachReceipt,
   choose,
+  download,
   openTab,
   pickProvince,
   save,
   seedPool,
+  upload,
 } from './journeys';
 import type { App } from './test';
 
@@ -111,8 +115,26 @@ async function areaAndSettings(app: App, look: Look) {
   await look('area', 'province-median');
 }
 
+async function backupAndRestore(app: App, look: Look) {
+  const backup = readFileSync((await download(app, 'backup')).path);
+  await look('backup-made', 'data-outcome');
+  await upload(app, backup.subarray(0, 100));
+  await look('restore-refused', 'data-outcome');
+  await upload(app, backup);
+  await look('restore-question', 'prompt');
+  await app.tap('cancel', 'delete-all');
+  await look('delete-question', 'prompt');
+}
+
 /** Visits every screen, empty and then full. */
 export async function tour(app: App, look: Look) {
-  for (const part of [emptyScreens, calculatorAndForm, diary, cellar, areaAndSettings])
+  for (const part of [
+    emptyScreens,
+    calculatorAndForm,
+    diary,
+    cellar,
+    areaAndSettings,
+    backupAndRestore,
+  ])
     await part(app, look);
 }
