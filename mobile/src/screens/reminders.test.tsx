@@ -117,3 +117,11 @@ test('an overdue reminder takes the next reminder hour, and follows hour, langua
   await tap('setting-reminders');
   expect(scheduled()).toEqual([]);
 });
+
+test('a container’s name stays text in its notification', async () => {
+  const name = '<b>A</b> &amp; {{name}} $t(common.back)';
+  await launch('2025-01-15T10:00');
+  await addContainer({ ...DRUM, name });
+  await setLevel(name, '50');
+  expect(scheduled()).toEqual([dueAt('2025-02-14 09:00', name)]);
+});

@@ -29,6 +29,12 @@ async function settings() {
   return { authorizationStatus: status };
 }
 
+/** Android shows the text as HTML. */
+const asDisplayed = (text) =>
+  Platform.OS === 'android'
+    ? text.replace(/<.*?>/g, '').replaceAll('&lt;', '<').replaceAll('&amp;', '&')
+    : text;
+
 const nativeSide = {
   ANDROID_API_LEVEL: 35,
   addListener() {},
@@ -49,7 +55,7 @@ const nativeSide = {
     if (Platform.OS === 'android' && !notifications.channels.has(android.channelId)) {
       throw new Error('No such channel');
     }
-    notifications.pending.set(id, { body, timestamp });
+    notifications.pending.set(id, { body: asDisplayed(body), timestamp });
     if (notifications.pending.size > 50) throw new Error('Too many pending notifications');
   },
 };

@@ -1,5 +1,5 @@
 import type * as Notifee from '@notifee/react-native';
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 
 interface PlannedNotification {
   id: string;
@@ -18,6 +18,10 @@ interface Notifier {
 }
 
 const CHANNEL_ID = 'racking';
+
+/** On Android, Notifee reads a notification's text as HTML, and a container's name is in it. */
+const asPlainText = (text: string) =>
+  Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
 
 /** Null in a build without Notifee's native side. */
 export function loadNotifier(): Notifier | null {
@@ -55,7 +59,7 @@ export function loadNotifier(): Notifier | null {
         };
         // No alarmManager option: Android then needs no exact-alarm permission.
         await notifee.createTriggerNotification(
-          { id, title, body, android },
+          { id, title: asPlainText(title), body: asPlainText(body), android },
           { type: TriggerType.TIMESTAMP, timestamp: at.getTime() },
         );
       }
