@@ -1,4 +1,4 @@
-import { createContext, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useMemo, useRef, useState, type ReactNode } from 'react';
 
 import { PromptDialog } from '../components/layout/PromptDialog';
 import { ChoiceList, type ChoicePrompt } from '../components/lists/ChoiceList';
@@ -26,6 +26,8 @@ interface PromptProviderProps {
 export function PromptProvider({ children }: PromptProviderProps) {
   const [shown, setShown] = useState<{ title: string; body: ReactNode; dismiss(): void }>();
 
+  const dismissEarlier = useRef(() => {});
+
   const prompts = useMemo<Prompts>(() => {
     const ask = <Answer,>(
       title: string,
@@ -40,6 +42,9 @@ export function PromptProvider({ children }: PromptProviderProps) {
           resolve(value);
         };
         const prompt = { title, body: render(answer), dismiss: () => answer(undefined) };
+        // A question that is pushed aside counts as declined, so that its asker does not wait for ever.
+        dismissEarlier.current();
+        dismissEarlier.current = prompt.dismiss;
         setShown(prompt);
       });
 
