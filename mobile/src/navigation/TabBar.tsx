@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { Glyph } from '../components/ui/Glyph';
 import { extent, palette } from '../theme';
@@ -13,6 +13,9 @@ const GLYPHS = {
   Area: 'people',
   Settings: 'settings',
 } as const;
+
+// VoiceOver has no tab role, and would not say that the label can be tapped.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Our own bar, because five labels in eight languages need the whole width of a small phone. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
@@ -31,7 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Pressable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isCurrent}
               testID={`tab-${name}`}
               accessibilityShowsLargeContentViewer

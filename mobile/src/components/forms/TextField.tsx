@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { extent, textStyles } from '../../theme';
+import { extent, textSize } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { controlStyles } from './controlStyles';
 import { FieldProblem } from './FieldProblem';
@@ -48,7 +48,7 @@ export function TextField({
           controlStyles.box,
           controlStyles.inset,
           controlStyles.typedText,
-          textStyles.body,
+          styles.text,
           multiline && styles.multiline,
           isFocused && controlStyles.focused,
           Boolean(message) && controlStyles.invalid,
@@ -60,5 +60,7 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
+  // No line height: on iOS it pushes an input's text off centre.
+  text: { fontSize: textSize(16) },
   multiline: { minHeight: 2 * extent.touch, textAlignVertical: 'top' },
 });
