@@ -1,16 +1,15 @@
 import type { MillingFigures } from '@olive/core/calculator';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '../context/SettingsContext';
+import { translatorFor } from '../i18n/translator';
 import { unusualYieldText } from '../i18n/unusualYieldText';
 import { announce } from '../services/platform/screenReader';
 import { TYPING_PAUSE_MS } from './useSettled';
 
 /** Tells a screen reader the main results once typing pauses. */
 export function useSpokenResults(figures: MillingFigures, currencyCode: string) {
-  const { t } = useTranslation();
-  const { formats } = useSettings();
+  const { language, formats } = useSettings();
   const { yieldPercent, litresPer100Kg, costPerLitre, unusualYield } = figures;
   const results = [yieldPercent, litresPer100Kg, costPerLitre, unusualYield].join();
   const lastSpoken = useRef(results);
@@ -19,6 +18,7 @@ export function useSpokenResults(figures: MillingFigures, currencyCode: string) 
     if (results === lastSpoken.current) return;
     const timer = setTimeout(() => {
       lastSpoken.current = results;
+      const { t } = translatorFor(language);
       const sentences = [
         yieldPercent && `${t('figures.yieldPercent')}: ${formats.percent(yieldPercent)}.`,
         litresPer100Kg && `${t('figures.litresPer100Kg')}: ${formats.tenths(litresPer100Kg)}.`,
@@ -29,5 +29,14 @@ export function useSpokenResults(figures: MillingFigures, currencyCode: string) 
       if (sentences.length > 0) announce(sentences.join(' '));
     }, TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [results, yieldPercent, litresPer100Kg, costPerLitre, unusualYield, currencyCode, formats, t]);
+  }, [
+    results,
+    yieldPercent,
+    litresPer100Kg,
+    costPerLitre,
+    unusualYield,
+    currencyCode,
+    formats,
+    language,
+  ]);
 }

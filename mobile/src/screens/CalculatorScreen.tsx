@@ -14,35 +14,29 @@ import { useAppNavigation } from '../navigation/routes';
 export function CalculatorScreen() {
   const { t } = useTranslation();
   const { currency } = useSettings();
-  const launch = useLaunch();
+  const { error } = useLaunch();
   const navigation = useAppNavigation();
   const calculation = useCalculation(useCalculatorDraft(), useUpdateCalculatorDraft(), currency);
   const { clear } = calculation.edit;
 
-  const topBar = useMemo(
+  // None of this changes with a keystroke.
+  const page = useMemo(
     () => ({
       title: t('calculator.title'),
       action: { label: t('calculator.clear'), testID: 'clear', onPress: clear },
+      children: <FailureNotice error={error} during="load" />,
+      closing: (
+        <Stack atFoot>
+          <ActionButton
+            testID="save-as-milling"
+            label={t('diary.saveAsMilling')}
+            onPress={() => navigation.navigate('MillingForm', { origin: 'calculator' })}
+          />
+        </Stack>
+      ),
     }),
-    [t, clear],
+    [t, clear, error, navigation],
   );
 
-  const saveButton = useMemo(
-    () => (
-      <Stack atFoot>
-        <ActionButton
-          testID="save-as-milling"
-          label={t('diary.saveAsMilling')}
-          onPress={() => navigation.navigate('MillingForm', { origin: 'calculator' })}
-        />
-      </Stack>
-    ),
-    [t, navigation],
-  );
-
-  return (
-    <CalculationPage {...topBar} testID="calculator" calculation={calculation} closing={saveButton}>
-      <FailureNotice error={launch.error} during="load" />
-    </CalculationPage>
-  );
+  return <CalculationPage {...page} testID="calculator" calculation={calculation} />;
 }

@@ -1,22 +1,25 @@
 import { FEE_BASES, isFieldShown, kindOfField, type DraftField } from '@olive/core/calculator';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Calculation } from '../../hooks/useCalculation';
+import { usePageCalculation } from '../../context/CalculationContext';
 import type { AmountSpec } from '../forms/AmountFeedback';
 import { AmountGroup } from '../forms/AmountGroup';
 import { SegmentedChoice } from '../forms/SegmentedChoice';
 import { CostTotals } from './CostTotals';
 
-interface CostFieldsProps {
-  calculation: Calculation;
-}
-
 const ROWS = [['millFee', 'minimumFee'], ['transport', 'other'], ['millSharePercent']] as const;
 
-export function CostFields({ calculation }: CostFieldsProps) {
+export function CostFields() {
+  const { costsOpen } = usePageCalculation();
+  // At launch they follow a moment after the weights and the yield, which are needed first.
+  const isLaunched = useDeferredValue(true, false);
+  return costsOpen && isLaunched && <OpenCostFields />;
+}
+
+function OpenCostFields() {
   const { t } = useTranslation();
-  const { draft, readings, figures, currency, edit } = calculation;
+  const { draft, readings, figures, currency, edit } = usePageCalculation();
   const { feeBasis } = draft;
 
   const rows = useMemo(() => {
@@ -54,7 +57,11 @@ export function CostFields({ calculation }: CostFieldsProps) {
     <>
       {basisChoice}
       <AmountGroup rows={rows} typed={draft} readings={readings} onChange={edit.amount} />
-      <CostTotals figures={figures} currencyCode={currency.code} />
+      <CostTotals
+        billedFee={figures.billedFee}
+        totalCost={figures.totalCost}
+        currencyCode={currency.code}
+      />
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFigureLabels } from '../../hooks/useFigureLabels';
 import { SectionTitle } from '../layout/SectionTitle';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
@@ -17,9 +16,8 @@ export const CostHeadline = memo(function CostHeadline({
   onOpen,
 }: CostHeadlineProps) {
   const { t } = useTranslation();
-  const labels = useFigureLabels();
   return (
-    <SectionTitle title={labels.costPerLitre}>
+    <SectionTitle title={t('figures.costPerLitre')}>
       {onOpen && (
         <ActionButton
           look="link"

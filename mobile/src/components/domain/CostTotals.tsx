@@ -1,29 +1,35 @@
-import type { MillingFigures } from '@olive/core/calculator';
+import type { Decimal } from '@olive/core/numbers';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '../../context/SettingsContext';
-import { useFigureLabels } from '../../hooks/useFigureLabels';
 import { FigureRow } from '../ui/FigureRow';
 
 interface CostTotalsProps {
-  figures: MillingFigures;
+  billedFee: Decimal | undefined;
+  totalCost: Decimal | undefined;
   currencyCode: string;
 }
 
-export function CostTotals({ figures: { billedFee, totalCost }, currencyCode }: CostTotalsProps) {
+export const CostTotals = memo(function CostTotals({
+  billedFee,
+  totalCost,
+  currencyCode,
+}: CostTotalsProps) {
+  const { t } = useTranslation();
   const { formats } = useSettings();
-  const labels = useFigureLabels();
   return (
     <>
       {billedFee && (
-        <FigureRow testID="billed-fee" label={labels.billedFee}>
+        <FigureRow testID="billed-fee" label={t('figures.billedFee')}>
           {formats.money(billedFee, currencyCode)}
         </FigureRow>
       )}
       {totalCost && (
-        <FigureRow testID="result-totalCost" label={labels.totalCost}>
+        <FigureRow testID="result-totalCost" label={t('figures.totalCost')}>
           {formats.money(totalCost, currencyCode)}
         </FigureRow>
       )}
     </>
   );
-}
+});

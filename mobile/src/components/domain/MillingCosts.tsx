@@ -40,7 +40,11 @@ export function MillingCosts({ milling, figures }: MillingCostsProps) {
             {text}
           </FigureRow>
         ))}
-        <CostTotals figures={figures} currencyCode={currency} />
+        <CostTotals
+          billedFee={figures.billedFee}
+          totalCost={figures.totalCost}
+          currencyCode={currency}
+        />
       </Panel>
     </>
   );

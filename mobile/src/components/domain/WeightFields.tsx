@@ -2,19 +2,18 @@ import { OIL_UNITS } from '@olive/core/calculator';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Calculation } from '../../hooks/useCalculation';
+import { usePageCalculation } from '../../context/CalculationContext';
 import type { AmountSpec } from '../forms/AmountFeedback';
 import { AmountGroup } from '../forms/AmountGroup';
 import { SegmentedChoice } from '../forms/SegmentedChoice';
 
 interface WeightFieldsProps {
-  calculation: Calculation;
   showMissing: boolean;
 }
 
-export function WeightFields({ calculation, showMissing }: WeightFieldsProps) {
+export function WeightFields({ showMissing }: WeightFieldsProps) {
   const { t } = useTranslation();
-  const { draft, readings, edit } = calculation;
+  const { draft, readings, edit } = usePageCalculation();
   const { unit } = draft;
 
   const rows = useMemo<AmountSpec<'olives' | 'oil'>[][]>(

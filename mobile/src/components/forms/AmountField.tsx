@@ -52,7 +52,6 @@ export const AmountField = memo(function AmountField(props: AmountFieldProps) {
     }),
     [id, label, unit, nextId, events, t],
   );
-  const caption = useMemo(() => <AppText variant="label">{label}</AppText>, [label]);
   const suffix = useMemo(
     () => (
       <Pressable aria-hidden tabIndex={-1} onPress={() => events.focus(id)} style={styles.unit}>
@@ -64,7 +63,7 @@ export const AmountField = memo(function AmountField(props: AmountFieldProps) {
 
   return (
     <View style={[controlStyles.labelled, styles.field, { flexBasis }]}>
-      {caption}
+      <AppText variant="label">{label}</AppText>
       <View
         style={[
           controlStyles.box,

@@ -1,5 +1,5 @@
 import { isRefused, type AmountReading, type TypedAmount } from '@olive/core/numbers';
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 
 import { Columns } from '../layout/Columns';
@@ -7,7 +7,7 @@ import { AmountFeedback, type AmountSpec } from './AmountFeedback';
 import { AmountField, type AmountFieldEvents } from './AmountField';
 import { controlStyles } from './controlStyles';
 
-export interface AmountGroupProps<Id extends string> {
+interface AmountGroupProps<Id extends string> {
   rows: AmountSpec<Id>[][];
   typed: Record<Id, TypedAmount>;
   readings: Record<Id, AmountReading>;
@@ -19,8 +19,7 @@ export interface AmountGroupProps<Id extends string> {
   beside?: ReactNode;
 }
 
-/** Rows of number fields, chained by the keypad's Next key, each row above its messages. */
-export function AmountGroup<Id extends string>(props: AmountGroupProps<Id>) {
+function Group<Id extends string>(props: AmountGroupProps<Id>): ReactNode {
   const { rows, typed, readings, onChange, showMissing, large = false, beside } = props;
   const [editingId, setEditingId] = useState<string | null>(null);
   const [inputs] = useState(() => new Map<string, TextInput | null>());
@@ -76,3 +75,18 @@ export function AmountGroup<Id extends string>(props: AmountGroupProps<Id>) {
     </View>
   ));
 }
+
+/** `typed` and `readings` change with every field of a form, but a group shows only its own. */
+function showsTheSame(before: AmountGroupProps<string>, after: AmountGroupProps<string>) {
+  const OTHER_PROPS = ['rows', 'onChange', 'showMissing', 'large', 'beside'] as const;
+  const isUnchanged = ({ id }: AmountSpec) =>
+    before.typed[id] === after.typed[id] &&
+    JSON.stringify(before.readings[id]) === JSON.stringify(after.readings[id]);
+  return (
+    OTHER_PROPS.every((prop) => before[prop] === after[prop]) &&
+    after.rows.flat().every(isUnchanged)
+  );
+}
+
+/** Rows of number fields, chained by the keypad's Next key, each row above its messages. */
+export const AmountGroup = memo(Group, showsTheSame) as typeof Group;

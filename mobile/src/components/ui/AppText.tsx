@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { palette, textStyles } from '../../theme';
@@ -7,9 +8,14 @@ interface AppTextProps extends TextProps {
   tone?: TextTone;
 }
 
-export function AppText({ variant = 'body', tone = 'ink', style, ...rest }: AppTextProps) {
+export const AppText = memo(function AppText({
+  variant = 'body',
+  tone = 'ink',
+  style,
+  ...rest
+}: AppTextProps) {
   return <Text {...rest} style={[textStyles[variant], tones[tone], style]} />;
-}
+});
 
 const tones = StyleSheet.create({
   ink: { color: palette.ink },

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
-import { corner, gap, palette, useTextWidth } from '../../theme';
+import { corner, gap, palette, textSize, useTextWidth } from '../../theme';
 import { AppText } from './AppText';
 
 interface FigureTileProps {
@@ -49,7 +49,7 @@ export const FigureTile = memo(function FigureTile({
           maxFontSizeMultiplier={LARGEST_SCALE}
         >
           {figure}
-          {unit && <AppText variant="small">{` ${unit}`}</AppText>}
+          {unit && <Text style={styles.unit}>{` ${unit}`}</Text>}
         </AppText>
       )}
     </View>
@@ -65,5 +65,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.control,
     backgroundColor: palette.tile,
   },
+  // No line height of its own: Android would give it to the whole line, and clip the figure.
+  unit: { fontSize: textSize(14), fontWeight: '400', color: palette.ink },
   dash: { fontWeight: '300' },
 });
