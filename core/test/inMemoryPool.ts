@@ -11,7 +11,7 @@ import {
 } from '../src/pool';
 
 /** `loseAnswer` does the work, so a share is stored, and then fails as the network would. */
-export type PoolFault = 'offline' | 'refuse' | 'loseAnswer';
+type PoolFault = 'offline' | 'refuse' | 'loseAnswer';
 
 /** The pool for tests: it checks, merges and counts records by the same rules as the server. */
 export function createInMemoryPool(now = () => new Date()) {
@@ -65,5 +65,3 @@ export function createInMemoryPool(now = () => new Date()) {
     },
   };
 }
-
-export type InMemoryPool = ReturnType<typeof createInMemoryPool>;

@@ -15,7 +15,7 @@ import {
 import type { App } from './test';
 
 /** Waits for the element that shows the screen is ready, then inspects it under a name. */
-export type Look = (name: string, readyTestId: string) => Promise<void>;
+type Look = (name: string, readyTestId: string) => Promise<void>;
 
 async function emptyScreens(app: App, look: Look) {
   await look('calculator-empty', 'olives');

@@ -2,7 +2,7 @@ import type { Day } from '@olive/core/calendar';
 import { countedRatios, yieldRatioOf, type SharedRecord, type Weights } from '@olive/core/pool';
 import type { Database } from 'better-sqlite3';
 
-export type StoredShare = SharedRecord & { id: string; createdAt: Day };
+type StoredShare = SharedRecord & { id: string; createdAt: Day };
 type Selection = Pick<SharedRecord, 'province' | 'season'>;
 
 const IN_SELECTION = 'FROM shares WHERE province = @province AND season = @season';

@@ -8,7 +8,7 @@ const FORMAT = 'olive-oil-yield-tracker-backup';
 const SCHEMA_VERSION = 1;
 
 /** The SHA-256 of the text's UTF-8, in hex. */
-export type HashText = (text: string) => Promise<string>;
+type HashText = (text: string) => Promise<string>;
 
 // Every version keeps `format` and `schemaVersion`, so that an older app can say it is too old.
 const envelopeSchema = z.looseObject({ format: z.literal(FORMAT) });

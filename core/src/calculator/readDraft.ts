@@ -18,9 +18,9 @@ import { isFieldShown, type DraftField, type MillingDraft } from './draft';
 import type { FeeBasis, MillingEntry } from './entry';
 import { exactOilKg, isUsualYield } from './yieldFigures';
 
-export type DraftReadings = Record<DraftField, AmountReading>;
+type DraftReadings = Record<DraftField, AmountReading>;
 
-export interface ReadDraft {
+interface ReadDraft {
   readings: DraftReadings;
   partialEntry: PartialEntry;
   /** Present once both weights are valid and no other field is refused. */

@@ -2,7 +2,7 @@ import type { Centilitres } from './centilitres';
 import type { Place } from './container';
 import type { Posting } from './postings';
 
-export interface Obstacle {
+interface Obstacle {
   kind: 'overCapacity' | 'short' | 'capacityTooSmall' | 'notEmpty';
   /** As it stands before the change. */
   place: Place;

@@ -2,8 +2,7 @@ import type { Day } from '../calendar';
 import type { Decimal } from '../numbers';
 import type { Centilitres } from './centilitres';
 
-export const MOVEMENT_KINDS = ['milling', 'transfer', 'give', 'sale', 'adjust'] as const;
-export type MovementKind = (typeof MOVEMENT_KINDS)[number];
+type MovementKind = 'milling' | 'transfer' | 'give' | 'sale' | 'adjust';
 
 export interface Movement {
   id: string;

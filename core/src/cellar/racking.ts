@@ -29,7 +29,7 @@ export function isBannerDue(container: StockedContainer, today: Day) {
   return due !== null && due <= today;
 }
 
-export interface Reminder {
+interface Reminder {
   container: StockedContainer;
   at: Date;
 }

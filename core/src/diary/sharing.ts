@@ -1,8 +1,5 @@
-export const SHARE_STATES = ['off', 'pending', 'sent', 'failed'] as const;
-export type ShareState = (typeof SHARE_STATES)[number];
-
 export interface Sharing {
-  shareState: ShareState;
+  shareState: 'off' | 'pending' | 'sent' | 'failed';
   /** Fixed when the grower opts in; null while sharing is off. */
   shareProvince: string | null;
   shareRemoteId: string | null;

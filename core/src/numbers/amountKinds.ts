@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import type { Decimal } from './decimal';
 
-export interface AmountLimits {
+interface AmountLimits {
   min: Decimal;
   max: Decimal;
   decimals: number;

@@ -1,2 +1,2 @@
-export { COUNTRY_OF_LANGUAGE, provinceByKey, type Country, type Province } from './provinces';
+export { COUNTRY_OF_LANGUAGE, provinceByKey } from './provinces';
 export * from './searchProvinces';

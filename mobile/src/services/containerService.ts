@@ -16,10 +16,7 @@ import {
 } from './database/containerRows';
 import type { Database } from './database/tables';
 
-export type ContainerDetails = Pick<
-  Container,
-  'id' | 'name' | 'type' | 'capacityCl' | 'rackIntervalDays'
->;
+type ContainerDetails = Pick<Container, 'id' | 'name' | 'type' | 'capacityCl' | 'rackIntervalDays'>;
 
 const findContainer = async (db: Database, id: string) =>
   (await selectContainers(db)).find((container) => container.id === id);

@@ -7,7 +7,7 @@ import { putPreferences } from './database/preferenceRows';
 import { loadNotifier } from './platform/notifier';
 import { loadSettings, localeOf } from './settingsService';
 
-export type NotificationAccess = 'allowed' | 'notAsked' | 'denied' | 'unavailable';
+type NotificationAccess = 'allowed' | 'notAsked' | 'denied' | 'unavailable';
 
 // Notifee refuses a moment that has passed by the time it is scheduled.
 const SCHEDULING_MARGIN_MS = 5000;

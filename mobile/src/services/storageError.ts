@@ -1,4 +1,4 @@
-export type StorageTrouble = 'unreadable' | 'newerVersion' | 'needsHttps' | 'openElsewhere';
+type StorageTrouble = 'unreadable' | 'newerVersion' | 'needsHttps' | 'openElsewhere';
 
 /** The database could not be opened. It has been left as it was. */
 export class StorageError extends Error {

@@ -1,4 +1,4 @@
-export const gap = { hair: 4, tight: 8, snug: 12, page: 16, wide: 24, vast: 32 } as const;
+export const gap = { hair: 4, tight: 8, snug: 12, page: 16 } as const;
 
 export const corner = { control: 8, card: 12 } as const;
 

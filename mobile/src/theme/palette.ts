@@ -4,7 +4,6 @@ export const palette = {
   card: '#FFFFFF',
   ink: '#2A3328',
   softInk: '#4A5548',
-  placeholder: '#6B7568',
   olive: '#556B2F',
   oliveDeep: '#3F5122',
   oliveWash: '#EDF0E3',

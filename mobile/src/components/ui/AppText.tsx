@@ -26,4 +26,4 @@ const tones = StyleSheet.create({
   onOlive: { color: palette.card },
 });
 
-export type TextTone = keyof typeof tones;
+type TextTone = keyof typeof tones;
