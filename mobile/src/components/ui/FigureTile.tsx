@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { corner, gap, palette, textSize, useTextWidth } from '../../theme';
+import { corner, gap, palette, useTextWidth } from '../../theme';
 import { AppText } from './AppText';
 
 interface FigureTileProps {
@@ -38,19 +38,20 @@ export const FigureTile = memo(function FigureTile({
           –
         </AppText>
       ) : (
-        <AppText
-          testID={testID}
-          variant={
-            figure.length + (unit?.length ?? 0) / 3 > (wide ? ROOM.wide : ROOM.half)
-              ? 'headlineLong'
-              : 'headline'
-          }
-          tone="olive"
-          maxFontSizeMultiplier={LARGEST_SCALE}
-        >
-          {figure}
-          {unit && <Text style={styles.unit}>{` ${unit}`}</Text>}
-        </AppText>
+        <View testID={testID} style={styles.figureAndUnit}>
+          <AppText
+            variant={
+              figure.length + (unit?.length ?? 0) / 3 > (wide ? ROOM.wide : ROOM.half)
+                ? 'headlineLong'
+                : 'headline'
+            }
+            tone="olive"
+            maxFontSizeMultiplier={LARGEST_SCALE}
+          >
+            {figure}
+          </AppText>
+          {unit && <AppText variant="small">{`\u00a0${unit}`}</AppText>}
+        </View>
       )}
     </View>
   );
@@ -65,7 +66,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.control,
     backgroundColor: palette.tile,
   },
-  // No line height of its own: Android would give it to the whole line, and clip the figure.
-  unit: { fontSize: textSize(14), fontWeight: '400', color: palette.ink },
+  // Side by side and not nested, because Android gives nested text's line height to the whole line.
+  figureAndUnit: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
   dash: { fontWeight: '300' },
 });
