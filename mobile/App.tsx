@@ -2,7 +2,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { CrashGuard } from './src/components/layout/CrashGuard';
 import { LaunchGate } from './src/context/LaunchGate';
 import { PromptProvider } from './src/context/PromptContext';
 import { ServicesContext } from './src/context/ServicesContext';
@@ -16,11 +15,9 @@ export default function App() {
       <StatusBar style="dark" />
       <ServicesContext value={services}>
         <LaunchGate>
-          <CrashGuard>
-            <PromptProvider>
-              <RootNavigator />
-            </PromptProvider>
-          </CrashGuard>
+          <PromptProvider>
+            <RootNavigator />
+          </PromptProvider>
         </LaunchGate>
       </ServicesContext>
     </SafeAreaProvider>

@@ -21,8 +21,13 @@ export async function launch(now = '2025-01-15T10:00') {
 }
 
 export async function restart(now?: string) {
-  await screen.unmountAsync();
   killApp();
+  await remount(now);
+}
+
+/** As when Android recreates the activity: the screens start anew, and the process lives on. */
+export async function remount(now?: string) {
+  await screen.unmountAsync();
   await launch(now);
 }
 

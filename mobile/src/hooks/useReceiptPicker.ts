@@ -36,6 +36,13 @@ export function useReceiptPicker(
     if (returns > 0) void parkForm(services, null);
   }, [services, returns]);
 
+  // iOS closes the app when the camera is allowed in its settings.
+  useEffect(() => {
+    if (!isDenied) return;
+    void parkForm(services, form);
+    return () => void parkForm(services, null);
+  }, [services, isDenied, form, returns]);
+
   const recover = useEffectEvent(() => receive(recoverPhoto));
   useEffect(() => {
     if (wasParked) void recover();

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import { useLaunch } from '../context/LaunchGate';
 import { useServices } from '../context/ServicesContext';
 import { useSettings } from '../context/SettingsContext';
 import { startUpkeep } from '../services/upkeepService';
@@ -10,14 +11,16 @@ const AFTER_LAUNCH_MS = 200;
 export function useUpkeep() {
   const services = useServices();
   const { formats } = useSettings();
-  const warmUp = useEffectEvent(() => formats.warmUp());
+  const { stored } = useLaunch();
+  const start = useEffectEvent(() => {
+    formats.warmUp();
+    // Storage that has not answered yet may hold one.
+    return startUpkeep(services, { hasParkedForm: stored?.parkedForm !== null });
+  });
 
   useEffect(() => {
     let stop = () => clearTimeout(timer);
-    const timer = setTimeout(() => {
-      warmUp();
-      stop = startUpkeep(services);
-    }, AFTER_LAUNCH_MS);
+    const timer = setTimeout(() => (stop = start()), AFTER_LAUNCH_MS);
     return () => stop();
-  }, [services]);
+  }, []);
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
+import { CrashGuard } from '../components/layout/CrashGuard';
 import { useLaunch } from '../context/LaunchGate';
 import { useUpkeep } from '../hooks/useUpkeep';
 import { ContainerFormScreen } from '../screens/ContainerFormScreen';
@@ -38,7 +39,10 @@ export function RootNavigator() {
       initialState={reopenedForm ?? undefined}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Root.Navigator screenOptions={OWN_TOP_BAR}>
+      <Root.Navigator
+        screenOptions={OWN_TOP_BAR}
+        screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+      >
         <Root.Screen name="Home" component={HomeTabs} />
         <Root.Screen name="MillingForm" getComponent={() => MillingFormScreen} />
         <Root.Screen name="Receipt" getComponent={() => ReceiptScreen} />

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 
-import { isShown, launch, restart, tap, textOf, typedIn } from '../../test/app';
+import { isShown, launch, remount, restart, tap, textOf, typedIn } from '../../test/app';
 import { camera } from '../../test/fakes/expoImagePicker';
 import { openTab, startMilling } from '../../test/journeys';
 import { phone } from '../../test/phone';
@@ -15,6 +15,8 @@ const filesIn = (...folder) => {
 };
 const picturesIn = (...folder) =>
   filesIn(...folder).map((file) => JSON.parse(readFileSync(file, 'utf8')));
+const cachedPictures = () =>
+  ['ImagePicker', 'ImageManipulator'].flatMap((name) => picturesIn('cache', name));
 const storedPixels = () => picturesIn('documents', 'receipts').map(({ pixels }) => pixels);
 
 async function saveWithPhoto(source = 'camera') {
@@ -38,7 +40,7 @@ test.each([
     expect(picturesIn('documents', 'receipts')).toEqual([
       { format: 'jpeg', width: kept[0], height: kept[1], pixels: 'receipt' },
     ]);
-    expect(picturesIn('cache').filter(({ location }) => location)).toEqual([]);
+    expect(cachedPictures()).toEqual([]);
 
     await tap('milling-row');
     await tap('open-photo');
@@ -56,6 +58,39 @@ test('with the camera denied, the field says so and the milling still saves', as
   expect(openSettings).toHaveBeenCalled();
   await tap('save');
   expect(isShown('milling-row')).toBe(true);
+});
+
+test('a refusal of storage, on an old Android, also reads as permission needed', async () => {
+  camera.userAllowsStorage = false;
+  await tap('photo-camera');
+  expect(textOf('photo-denied')).toContain('Permission needed');
+});
+
+test('the form survives iOS closing the app when the camera is allowed, but not its own saving', async () => {
+  camera.userAllows = false;
+  await tap('photo-camera');
+  await restart();
+  expect(typedIn('millName')).toBe('Village mill');
+  await tap('photo-camera');
+  await tap('save');
+  await restart();
+  expect(isShown('calculator')).toBe(true);
+});
+
+test('when Android destroys only the activity, the stuck picker is rebuilt and the form kept', async () => {
+  const reload = (globalThis.expo.reloadAppAsync = jest.fn(async () => {}));
+  camera.closesTheApp = true;
+  await tap('photo-camera');
+  camera.pendingResult = null;
+  await remount();
+  expect(reload).toHaveBeenCalledTimes(1);
+
+  await restart();
+  await tap('save');
+  expect([textOf('milling-row'), reload.mock.calls.length]).toEqual([
+    expect.stringContaining('Village mill'),
+    1,
+  ]);
 });
 
 test('the old photo goes only once its replacement is committed, and with its milling', async () => {
@@ -103,6 +138,13 @@ test('the form and its photo survive Android closing the app behind the camera',
 
   await restart();
   expect(isShown('calculator')).toBe(true);
+});
+
+test('a photo that was never saved goes at the next launch', async () => {
+  await tap('photo-camera');
+  expect(cachedPictures()).toHaveLength(1);
+  await restart();
+  expect(cachedPictures()).toEqual([]);
 });
 
 test('a photo file that has gone is reported, and the milling stays whole', async () => {

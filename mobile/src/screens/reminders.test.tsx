@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { comeBack, fill, isShown, launch, pickMoment, restart, tap, textOf } from '../../test/app';
 import { installNotifee, notifications, scheduled } from '../../test/fakes/notifeeNative';
 import {
@@ -25,6 +27,14 @@ test('acceptance 9: with notifications denied, Cellar shows the banner the next 
   await tap('setting-reminders');
   await tap('tab-Cellar');
   expect(isShown('racking-banner')).toBe(false);
+});
+
+test('on Android, switching off the reminders’ channel brings the banner', async () => {
+  await launch('2025-01-15T10:00');
+  await addContainer({ ...DRUM, rackInterval: '1' });
+  notifications.blockedChannels.add('racking');
+  await comeBack('2025-01-16T07:00');
+  expect(isShown('racking-banner')).toBe(Platform.OS === 'android');
 });
 
 test('a build without Notifee works, and reminds by banner until marked racked', async () => {

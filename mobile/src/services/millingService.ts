@@ -13,6 +13,7 @@ import { selectMovement } from './database/movementRows';
 import { obstaclesToReplacing, replaceMovement, replaceUnguarded } from './ledger';
 import { withPhotos, type ReserveNames } from './photoService';
 import { copyPhotoIn } from './platform/photoFiles';
+import { discardCachedCopy } from './platform/pickedFiles';
 import { sendPendingShares } from './shareService';
 
 /** A null `shareProvince` means that the milling is not to be shared. */
@@ -45,6 +46,7 @@ export function saveMilling(services: Services, details: MillingDetails, entry: 
       const inflow = await selectMovement(tx, 'millingId', milling.id);
       await replaceMovement(tx, inflow, inflowOf(milling, inflow?.id ?? services.newId()));
     });
+    if (photo && 'freshUri' in photo) discardCachedCopy(photo.freshUri);
     // Saving never waits for the network, and a share that does not go out stays pending.
     void sendPendingShares(services).catch(() => {});
   });

@@ -1,6 +1,6 @@
 import type { Services } from './createServices';
 import { sweepPhotos } from './photoService';
-import { removeLeftoverFiles } from './platform/cacheFolders';
+import { removeLeftoverFiles, removeUnsavedPhotos } from './platform/cacheFolders';
 import { onForeground } from './platform/foreground';
 import { syncReminders } from './reminderService';
 import { sendPendingShares } from './shareService';
@@ -9,7 +9,7 @@ import { sendPendingShares } from './shareService';
 const quietly = (job: Promise<unknown>) => void job.catch(() => {});
 
 /** Starts the work that no screen waits for, and returns how to stop it. */
-export function startUpkeep(services: Services) {
+export function startUpkeep(services: Services, { hasParkedForm }: { hasParkedForm: boolean }) {
   const onOpening = () => {
     quietly(syncReminders(services, { mayAsk: false }));
     quietly(sendPendingShares(services));
@@ -21,5 +21,6 @@ export function startUpkeep(services: Services) {
   onOpening();
   quietly(sweepPhotos(services));
   quietly(removeLeftoverFiles());
+  if (!hasParkedForm) quietly(removeUnsavedPhotos());
   return () => stops.forEach((stop) => stop());
 }

@@ -127,3 +127,10 @@ export const Paths = {
     return sandboxFolder('cache');
   },
 };
+
+/** Where another module's fake puts a file: in that module's own folder of the cache. */
+export function cacheUri(folderName: string, fileName: string) {
+  const folder = new Directory(Paths.cache, folderName);
+  folder.create({ idempotent: true });
+  return folder.uri + fileName;
+}

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
-import { Paths } from './expoFileSystem';
+import { cacheUri } from './expoFileSystem';
 
 // A picture here is JSON. As on a phone, decoding keeps the pixels and drops all else.
 
@@ -22,7 +22,7 @@ function sharedObject(methods) {
 
 function imageRef({ width, height, pixels }) {
   const saveAsync = async ({ format }) => {
-    const uri = `${Paths.cache.uri}${randomUUID()}.jpg`;
+    const uri = cacheUri('ImageManipulator', `${randomUUID()}.jpg`);
     writeFileSync(fileURLToPath(uri), JSON.stringify({ format, width, height, pixels }));
     return { uri, width, height };
   };

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 
 import { whenPhoneIsWiped } from '../phone';
-import { Paths } from './expoFileSystem';
+import { cacheUri } from './expoFileSystem';
 
 const defaults = () => ({
   userAllows: true,
@@ -11,6 +11,8 @@ const defaults = () => ({
   picture: { width: 3000, height: 4000, pixels: 'receipt', location: '41.1N 16.9E' },
   /** Android closes the app behind the camera: the call never returns, and its result waits. */
   closesTheApp: false,
+  /** Android 9 and older also ask for storage, as the camera opens. */
+  userAllowsStorage: true,
   pendingResult: null,
 });
 
@@ -24,7 +26,7 @@ export async function requestCameraPermissionsAsync() {
 
 export async function launchImageLibraryAsync() {
   if (!camera.picture) return { canceled: true, assets: null };
-  const uri = `${Paths.cache.uri}${randomUUID()}.heic`;
+  const uri = cacheUri('ImagePicker', `${randomUUID()}.heic`);
   writeFileSync(new URL(uri).pathname, JSON.stringify(camera.picture));
   const result = { canceled: false, assets: [{ uri, width: 0, height: 0 }] };
   if (!camera.closesTheApp) return result;
@@ -34,6 +36,11 @@ export async function launchImageLibraryAsync() {
 
 export async function launchCameraAsync() {
   if (!camera.isGranted) throw new Error('Missing camera permission');
+  if (!camera.userAllowsStorage) {
+    throw Object.assign(new Error('User rejected permissions'), {
+      code: 'ERR_USER_REJECTED_PERMISSIONS',
+    });
+  }
   return launchImageLibraryAsync();
 }
 

@@ -15,7 +15,10 @@ whenAppIsKilled(() => {
 const bindable = (value) => (typeof value === 'boolean' ? Number(value) : (value ?? null));
 
 /** expo-sqlite's async calls on real SQLite: one shared connection, foreign keys off, no queue. */
-export async function openDatabaseAsync(name: string) {
+export async function openDatabaseAsync(name: string, { useNewConnection = false } = {}) {
+  if (!useNewConnection && connections.size > 0) {
+    throw new Error('On Android this handle dies when the earlier one is collected');
+  }
   await phone.beforeOpen();
   mkdirSync(path.dirname(databasePath(name)), { recursive: true });
   const connection = new Database(databasePath(name), { timeout: 0 });

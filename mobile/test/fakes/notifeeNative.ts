@@ -8,6 +8,7 @@ const defaults = () => ({
   userAllows: true,
   timesAsked: 0,
   channels: new Set(),
+  blockedChannels: new Set(),
   pending: new Map(),
 });
 
@@ -45,6 +46,7 @@ const nativeSide = {
     return settings();
   },
   createChannel: async ({ id }) => void notifications.channels.add(id),
+  isChannelBlocked: async (id) => notifications.blockedChannels.has(id),
   getTriggerNotificationIds: async () => [...notifications.pending.keys()],
   cancelTriggerNotification: async (id) => void notifications.pending.delete(id),
   cancelAllNotificationsWithIds: async (ids) =>

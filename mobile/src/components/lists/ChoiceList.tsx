@@ -1,13 +1,16 @@
 import { TEXT_LIMITS } from '@olive/core/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 
 import { gap } from '../../theme';
 import { TextField } from '../forms/TextField';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { TapRow } from './TapRow';
+
+// In a browser, "on-drag" would also close it whenever the list shrinks and scrolls.
+const KEYBOARD_DISMISSAL = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 interface Choice<Value> {
   value: Value;
@@ -57,6 +60,8 @@ export function ChoiceList<Value>({
         style={isSearchable && styles.steady}
         initialNumToRender={20}
         windowSize={5}
+        automaticallyAdjustKeyboardInsets
+        keyboardDismissMode={KEYBOARD_DISMISSAL}
         keyboardShouldPersistTaps="handled"
         keyExtractor={({ value }) => String(value)}
         renderItem={({ item }) => (

@@ -7,7 +7,9 @@ export async function openMigrated(): Promise<SqliteFile> {
   try {
     file = await openSqliteFile();
     await migrate(file);
-    await file.execAsync('pragma journal_mode = wal; pragma foreign_keys = on');
+    await file.execAsync(
+      'pragma journal_mode = wal; pragma foreign_keys = on; pragma busy_timeout = 2000',
+    );
     return file;
   } catch (cause) {
     // Closing also rolls back a migration that stopped halfway.

@@ -36,7 +36,10 @@ export function loadNotifier(): Notifier | null {
 
     async isAllowed() {
       const { authorizationStatus } = await notifee.getNotificationSettings();
-      return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+      return (
+        authorizationStatus >= AuthorizationStatus.AUTHORIZED &&
+        !(await notifee.isChannelBlocked(CHANNEL_ID))
+      );
     },
 
     async askPermission() {

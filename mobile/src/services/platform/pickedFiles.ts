@@ -7,8 +7,11 @@ import type { PickedFile } from './fileTypes';
 /** Deletes a picker's own copy of a file. Anything outside the app's cache is not ours to touch. */
 export function discardCachedCopy(uri: string) {
   if (!uri.startsWith(Paths.cache.uri)) return;
-  const file = new File(uri);
-  if (file.exists) file.delete();
+  try {
+    new File(uri).delete();
+  } catch {
+    // It has served its purpose, and a later launch clears the pickers' folders.
+  }
 }
 
 export function openPickedDocument({ uri }: DocumentPickerAsset): Omit<PickedFile, 'discard'> {

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
@@ -18,17 +19,36 @@ export type PhotoOutcome = { freshUri: string } | 'cancelled' | 'denied';
 const LONGEST_SIDE = 2000;
 const JPEG_QUALITY = 0.7;
 
+let isPickerOpen = false;
+
+async function openPicker(launch: () => Promise<ImagePickerResult>) {
+  isPickerOpen = true;
+  return asReceipt(await launch().finally(() => (isPickerOpen = false)));
+}
+
 /** The gallery needs no permission: the system's picker hands over only the chosen photo. */
 export async function pickPhoto(source: PhotoSource): Promise<PhotoOutcome> {
-  if (source === 'gallery') return asReceipt(await launchImageLibraryAsync());
+  if (source === 'gallery') return openPicker(launchImageLibraryAsync);
   const { granted } = await requestCameraPermissionsAsync();
-  return granted ? asReceipt(await launchCameraAsync()) : 'denied';
+  if (!granted) return 'denied';
+  return openPicker(launchCameraAsync).catch((error: { code?: string }) => {
+    // Android 9 and older ask for storage as well, at this point.
+    if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return 'denied';
+    throw error;
+  });
 }
 
 /** The photo that was being taken when Android closed the app. */
 export async function recoverPhoto(): Promise<PhotoOutcome> {
+  const isStuck = isPickerOpen;
+  isPickerOpen = false;
   const pending = await getPendingResultAsync();
-  return pending && 'canceled' in pending ? asReceipt(pending) : 'cancelled';
+  if (pending && 'canceled' in pending) return asReceipt(pending);
+  if (!isStuck) return 'cancelled';
+  // Android destroyed only the activity. The picker now waits for an answer that cannot come, and
+  // cancels every call until it is rebuilt. Never settling keeps the form parked for the reload.
+  await reloadAppAsync();
+  return new Promise(() => {});
 }
 
 /** Always encodes the pixels anew, even of a small photo, which leaves its location behind. */

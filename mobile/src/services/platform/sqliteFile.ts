@@ -9,5 +9,7 @@ export type SqliteFile = Pick<
 
 export async function openSqliteFile(): Promise<SqliteFile> {
   await claimStorage();
-  return openDatabaseAsync('olive-yield.db');
+  // Android remounts the app when it recreates the activity. A shared connection would then be
+  // closed under the new mount as soon as the old one's handle was collected.
+  return openDatabaseAsync('olive-yield.db', { useNewConnection: true });
 }
