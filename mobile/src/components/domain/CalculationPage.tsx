@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 
 import { CalculationContext } from '../../context/CalculationContext';
 import type { Calculation } from '../../hooks/useCalculation';
@@ -46,8 +46,11 @@ export function CalculationPage({
   calculation,
   ...layout
 }: LayoutProps & { calculation: Calculation }) {
+  // The weights come first. Figures need number formats, which are slow to build the first time.
+  const isFirstFrame = useDeferredValue(false, true);
+  const shown = isFirstFrame ? { ...calculation, figures: {}, costsOpen: false } : calculation;
   return (
-    <CalculationContext value={calculation}>
+    <CalculationContext value={shown}>
       <Layout {...layout} />
     </CalculationContext>
   );

@@ -1,5 +1,5 @@
 import { FEE_BASES, isFieldShown, kindOfField, type DraftField } from '@olive/core/calculator';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePageCalculation } from '../../context/CalculationContext';
@@ -10,12 +10,7 @@ import { CostTotals } from './CostTotals';
 
 const ROWS = [['millFee', 'minimumFee'], ['transport', 'other'], ['millSharePercent']] as const;
 
-export function CostFields() {
-  const { costsOpen } = usePageCalculation();
-  // At launch they follow a moment after the weights and the yield, which are needed first.
-  const isLaunched = useDeferredValue(true, false);
-  return costsOpen && isLaunched && <OpenCostFields />;
-}
+export const CostFields = () => usePageCalculation().costsOpen && <OpenCostFields />;
 
 function OpenCostFields() {
   const { t } = useTranslation();
