@@ -250,6 +250,6 @@ test.each(['one failure', 'a kill'])(
       expect(await everythingIn(relaunched)).toEqual(end === 'new' ? backedUp : current);
       ends.add(end);
     }
-    expect([...ends]).toEqual(['old', 'new']);
+    expect(ends).toEqual(new Set(['old', 'new']));
   },
 );
