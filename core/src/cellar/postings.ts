@@ -7,23 +7,19 @@ export interface Posting {
   changeCl: Centilitres;
 }
 
-/** Every balance comes from these. The kind decides whether a null is Unassigned or outside. */
+// The kind decides what a null container means: Unassigned at an end that is in the cellar,
+// and outside at one that is not.
+export const leavesAPlace = ({ kind }: Movement) => kind !== 'milling' && kind !== 'adjust';
+export const entersAPlace = ({ kind }: Movement) => kind !== 'give' && kind !== 'sale';
+
+/** Every balance comes from these. */
 export function postingsOf(movement: Movement): Posting[] {
-  const inflow = { place: movement.toContainerId, changeCl: movement.amountCl };
-  const outflow = {
-    place: movement.fromContainerId,
-    changeCl: -(movement.amountCl + movement.lossCl),
-  };
-  switch (movement.kind) {
-    case 'milling':
-    case 'adjust':
-      return [inflow];
-    case 'give':
-    case 'sale':
-      return [outflow];
-    case 'transfer':
-      return [outflow, inflow];
-  }
+  const { fromContainerId, toContainerId, amountCl, lossCl } = movement;
+  const postings: Posting[] = [];
+  if (leavesAPlace(movement))
+    postings.push({ place: fromContainerId, changeCl: -(amountCl + lossCl) });
+  if (entersAPlace(movement)) postings.push({ place: toContainerId, changeCl: amountCl });
+  return postings;
 }
 
 /** What replacing one movement by another does to each place. Either may be absent. */

@@ -23,8 +23,8 @@ type MillingDetails = Omit<MillingForm, 'draft' | 'origin' | 'share'>;
 export function saveMilling(services: Services, details: MillingDetails, entry: MillingEntry) {
   return withPhotos(services, async (reserveNames) => {
     const { photo } = details;
-    const freshName =
-      photo && 'freshUri' in photo ? await copyIn(photo.freshUri, reserveNames) : null;
+    const freshUri = photo && 'freshUri' in photo ? photo.freshUri : null;
+    const freshName = freshUri ? await copyIn(freshUri, reserveNames) : null;
     const savedAt = services.now().toISOString();
     await services.store.write(async (tx) => {
       const before = await selectMilling(tx, details.id);
@@ -46,7 +46,7 @@ export function saveMilling(services: Services, details: MillingDetails, entry: 
       const inflow = await selectMovement(tx, 'millingId', milling.id);
       await replaceMovement(tx, inflow, inflowOf(milling, inflow?.id ?? services.newId()));
     });
-    if (photo && 'freshUri' in photo) discardCachedCopy(photo.freshUri);
+    if (freshUri) discardCachedCopy(freshUri);
     // Saving never waits for the network, and a share that does not go out stays pending.
     void sendPendingShares(services).catch(() => {});
   });

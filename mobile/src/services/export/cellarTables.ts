@@ -1,5 +1,8 @@
 import {
+  entersAPlace,
+  isContainer,
   lastRackedOn,
+  leavesAPlace,
   nextRackingOn,
   toLitres,
   type Centilitres,
@@ -16,11 +19,10 @@ import { inUnit, type Wording } from './wording';
 const litres = (amount: Centilitres | null) => (amount === null ? null : figure(toLitres(amount)));
 
 /** Unassigned has a row too, so that the column of litres adds up to the cellar's total. */
-export function containersTable(places: (Place | StockedContainer)[], wording: Wording) {
+export function containersTable(places: Place[], wording: Wording) {
   const { t, place, yesOrNo } = wording;
-  const ifContainer =
-    (cellOf: (container: StockedContainer) => Cell) => (row: Place | StockedContainer) =>
-      'type' in row ? cellOf(row) : null;
+  const ifContainer = (cellOf: (container: StockedContainer) => Cell) => (row: Place) =>
+    isContainer(row) ? cellOf(row) : null;
   return tableOf(t('sheets.containers'), places, (row) => row, [
     [t('cellar.name'), ({ id }) => place(id)],
     [t('cellar.type'), ifContainer(({ type }) => text(t(`containerTypes.${type}`)))],
@@ -36,9 +38,6 @@ export function containersTable(places: (Place | StockedContainer)[], wording: W
     [t('sheets.archived'), ifContainer(({ archived }) => yesOrNo(archived))],
   ]);
 }
-
-const leavesAPlace = ({ kind }: Movement) => kind !== 'milling' && kind !== 'adjust';
-const entersAPlace = ({ kind }: Movement) => kind !== 'give' && kind !== 'sale';
 
 /** Oldest first, and within a day in the order of entry. */
 export function movementsTable(movements: StoredMovement[], millings: Milling[], wording: Wording) {
