@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-import type { Calculation } from '../hooks/useCalculation';
+import type { Calculation } from '../hooks/calculator/useCalculation';
 import { useRequired } from './requiredContext';
 
 /** Lets a keystroke reach the fields and figures without redrawing the page around them. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { usePrompts } from '../context/PromptContext';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from './routes';
 import { useAction } from './useAction';
 
 interface FormState {

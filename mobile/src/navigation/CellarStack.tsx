@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CellarScreen } from '../screens/CellarScreen';
 import { MillingScreen } from '../screens/MillingScreen';
 import { PlaceScreen } from '../screens/PlaceScreen';
-import { OWN_TOP_BAR, type CellarRoutes } from './routes';
+import { OWN_TOP_BAR, type CellarRoutes } from '../hooks/routes';
 
 const Stack = createNativeStackNavigator<CellarRoutes>();
 

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { DiaryScreen } from '../screens/DiaryScreen';
 import { MillingScreen } from '../screens/MillingScreen';
 import { SeasonScreen } from '../screens/SeasonScreen';
-import { OWN_TOP_BAR, type DiaryRoutes } from './routes';
+import { OWN_TOP_BAR, type DiaryRoutes } from '../hooks/routes';
 
 const Stack = createNativeStackNavigator<DiaryRoutes>();
 

@@ -5,7 +5,7 @@ import { CalculatorScreen } from '../screens/CalculatorScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { CellarStack } from './CellarStack';
 import { DiaryStack } from './DiaryStack';
-import { OWN_TOP_BAR, type TabRoutes } from './routes';
+import { OWN_TOP_BAR, type TabRoutes } from '../hooks/routes';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();

@@ -15,7 +15,7 @@ import { ReceiptScreen } from '../screens/ReceiptScreen';
 import { TransferFormScreen } from '../screens/TransferFormScreen';
 import { palette } from '../theme';
 import { HomeTabs } from './HomeTabs';
-import { OWN_TOP_BAR, type RootRoutes } from './routes';
+import { OWN_TOP_BAR, type RootRoutes } from '../hooks/routes';
 
 // Phones have this on already. It keeps a browser's Tab key out of screens that are not showing.
 if (Platform.OS === 'web') enableScreens();

@@ -4,7 +4,7 @@ import { Platform, Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { Glyph } from '../components/ui/Glyph';
 import { extent, palette } from '../theme';
-import type { TabRoutes } from './routes';
+import type { TabRoutes } from '../hooks/routes';
 
 const GLYPHS = {
   Calculator: 'calculator',

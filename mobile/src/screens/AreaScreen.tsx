@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { FailureNotice } from '../components/domain/FailureNotice';
-import { OwnYieldTile } from '../components/domain/OwnYieldTile';
-import { ProvinceComparison } from '../components/domain/ProvinceComparison';
+import { FailureNotice } from '../components/ui/FailureNotice';
+import { OwnYieldTile } from '../components/area/OwnYieldTile';
+import { ProvinceComparison } from '../components/area/ProvinceComparison';
 import { PickerField } from '../components/forms/PickerField';
 import { Columns } from '../components/layout/Columns';
 import { PageFrame } from '../components/layout/PageFrame';
@@ -11,8 +11,8 @@ import { WaitingPage } from '../components/layout/WaitingPage';
 import { ChoiceList } from '../components/lists/ChoiceList';
 import { Notice } from '../components/ui/Notice';
 import { Panel } from '../components/ui/Panel';
-import { useArea } from '../hooks/useArea';
-import { useProvincePicker } from '../hooks/useProvincePicker';
+import { useArea } from '../hooks/area/useArea';
+import { useProvincePicker } from '../hooks/area/useProvincePicker';
 
 export function AreaScreen() {
   const { t } = useTranslation();

@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CalculationPage } from '../components/domain/CalculationPage';
-import { FailureNotice } from '../components/domain/FailureNotice';
+import { CalculationPage } from '../components/calculator/CalculationPage';
+import { FailureNotice } from '../components/ui/FailureNotice';
 import { Stack } from '../components/layout/Stack';
 import { ActionButton } from '../components/ui/ActionButton';
 import { useCalculatorDraft, useUpdateCalculatorDraft } from '../context/CalculatorDraftContext';
 import { useLaunch } from '../context/LaunchGate';
 import { useSettings } from '../context/SettingsContext';
-import { useCalculation } from '../hooks/useCalculation';
-import { useAppNavigation } from '../navigation/routes';
+import { useCalculation } from '../hooks/calculator/useCalculation';
+import { useAppNavigation } from '../hooks/routes';
 
 export function CalculatorScreen() {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { MoveOilButtons } from '../components/domain/MoveOilButtons';
-import { PlaceRow } from '../components/domain/PlaceRow';
-import { RackingBanner } from '../components/domain/RackingBanner';
+import { MoveOilButtons } from '../components/cellar/MoveOilButtons';
+import { PlaceRow } from '../components/cellar/PlaceRow';
+import { RackingBanner } from '../components/cellar/RackingBanner';
 import { BlankSlate } from '../components/layout/BlankSlate';
 import { Columns } from '../components/layout/Columns';
 import { ListPage } from '../components/layout/ListPage';
@@ -11,8 +11,8 @@ import { ActionButton } from '../components/ui/ActionButton';
 import { FigureTile } from '../components/ui/FigureTile';
 import { Panel } from '../components/ui/Panel';
 import { useSettings } from '../context/SettingsContext';
-import { useCellar } from '../hooks/useCellar';
-import { useAppNavigation } from '../navigation/routes';
+import { useCellar } from '../hooks/cellar/useCellar';
+import { useAppNavigation } from '../hooks/routes';
 
 export function CellarScreen() {
   const { t } = useTranslation();

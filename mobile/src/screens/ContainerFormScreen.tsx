@@ -9,8 +9,8 @@ import { TextField } from '../components/forms/TextField';
 import { Stack } from '../components/layout/Stack';
 import { ActionButton } from '../components/ui/ActionButton';
 import { AppText } from '../components/ui/AppText';
-import { useContainerForm } from '../hooks/useContainerForm';
-import type { ScreenProps } from '../navigation/routes';
+import { useContainerForm } from '../hooks/cellar/useContainerForm';
+import type { ScreenProps } from '../hooks/routes';
 
 export function ContainerFormScreen({ route }: ScreenProps<'ContainerForm'>) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { AddMillingButton } from '../components/domain/AddMillingButton';
-import { NoMillings } from '../components/domain/NoMillings';
-import { SeasonRow } from '../components/domain/SeasonRow';
+import { AddMillingButton } from '../components/diary/AddMillingButton';
+import { NoMillings } from '../components/diary/NoMillings';
+import { SeasonRow } from '../components/diary/SeasonRow';
 import { ListPage } from '../components/layout/ListPage';
 import { ScrollPage } from '../components/layout/ScrollPage';
 import { WaitingPage } from '../components/layout/WaitingPage';
-import { useSeasons } from '../hooks/useDiary';
+import { useSeasons } from '../hooks/diary/useDiary';
 
 export function DiaryScreen() {
   const { t } = useTranslation();

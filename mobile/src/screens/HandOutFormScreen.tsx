@@ -1,15 +1,15 @@
 import { TEXT_LIMITS } from '@olive/core/text';
 import { useTranslation } from 'react-i18next';
 
-import { PlaceField } from '../components/domain/PlaceField';
-import { TakeAllButton } from '../components/domain/TakeAllButton';
+import { PlaceField } from '../components/cellar/PlaceField';
+import { TakeAllButton } from '../components/cellar/TakeAllButton';
 import { AmountRow } from '../components/forms/AmountRow';
 import { DayField } from '../components/forms/DayField';
 import { FormPage } from '../components/forms/FormPage';
 import { SegmentedChoice } from '../components/forms/SegmentedChoice';
 import { TextField } from '../components/forms/TextField';
-import { HAND_OUT_KINDS, useHandOutForm } from '../hooks/useHandOutForm';
-import type { ScreenProps } from '../navigation/routes';
+import { HAND_OUT_KINDS, useHandOutForm } from '../hooks/cellar/useHandOutForm';
+import type { ScreenProps } from '../hooks/routes';
 
 export function HandOutFormScreen({ route }: ScreenProps<'HandOutForm'>) {
   const { t } = useTranslation();

@@ -6,9 +6,9 @@ import { AppText } from '../components/ui/AppText';
 import { FigureRow } from '../components/ui/FigureRow';
 import { Panel } from '../components/ui/Panel';
 import { useSettings } from '../context/SettingsContext';
-import { useLevelForm } from '../hooks/useLevelForm';
+import { useLevelForm } from '../hooks/cellar/useLevelForm';
 import { levelText, placeName } from '../i18n/cellarText';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../hooks/routes';
 
 export function LevelFormScreen({ route }: ScreenProps<'LevelForm'>) {
   const { t } = useTranslation();

@@ -1,17 +1,17 @@
 import { TEXT_LIMITS } from '@olive/core/text';
 import { useTranslation } from 'react-i18next';
 
-import { CalculationPage } from '../components/domain/CalculationPage';
-import { MillField } from '../components/domain/MillField';
-import { PlaceField } from '../components/domain/PlaceField';
-import { ReceiptField } from '../components/domain/ReceiptField';
-import { ShareField } from '../components/domain/ShareField';
+import { CalculationPage } from '../components/calculator/CalculationPage';
+import { MillField } from '../components/diary/MillField';
+import { PlaceField } from '../components/cellar/PlaceField';
+import { ReceiptField } from '../components/diary/ReceiptField';
+import { ShareField } from '../components/area/ShareField';
 import { DayField } from '../components/forms/DayField';
 import { FormFooter } from '../components/forms/FormFooter';
 import { TextField } from '../components/forms/TextField';
 import { ActionButton } from '../components/ui/ActionButton';
-import { useMillingForm } from '../hooks/useMillingForm';
-import { useAppNavigation, type ScreenProps } from '../navigation/routes';
+import { useMillingForm } from '../hooks/diary/useMillingForm';
+import { useAppNavigation, type ScreenProps } from '../hooks/routes';
 
 export function MillingFormScreen({ route }: ScreenProps<'MillingForm'>) {
   const { t } = useTranslation();

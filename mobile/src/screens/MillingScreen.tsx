@@ -1,19 +1,19 @@
 import { calculate } from '@olive/core/calculator';
 import { useTranslation } from 'react-i18next';
 
-import { FailureNotice } from '../components/domain/FailureNotice';
-import { MillingCosts } from '../components/domain/MillingCosts';
-import { MillingFacts } from '../components/domain/MillingFacts';
-import { ReceiptPreview } from '../components/domain/ReceiptPreview';
-import { YieldReadout } from '../components/domain/YieldReadout';
+import { FailureNotice } from '../components/ui/FailureNotice';
+import { MillingCosts } from '../components/diary/MillingCosts';
+import { MillingFacts } from '../components/diary/MillingFacts';
+import { ReceiptPreview } from '../components/diary/ReceiptPreview';
+import { YieldReadout } from '../components/calculator/YieldReadout';
 import { ScrollPage } from '../components/layout/ScrollPage';
 import { SectionTitle } from '../components/layout/SectionTitle';
 import { Stack } from '../components/layout/Stack';
 import { WaitingPage } from '../components/layout/WaitingPage';
 import { ActionButton } from '../components/ui/ActionButton';
 import { AppText } from '../components/ui/AppText';
-import { useMilling } from '../hooks/useMilling';
-import { useAppNavigation, type ScreenProps } from '../navigation/routes';
+import { useMilling } from '../hooks/diary/useMilling';
+import { useAppNavigation, type ScreenProps } from '../hooks/routes';
 
 export function MillingScreen({ route }: ScreenProps<'Milling'>) {
   const { t } = useTranslation();

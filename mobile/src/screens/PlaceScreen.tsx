@@ -1,9 +1,9 @@
 import { isContainer } from '@olive/core/cellar';
 import { useTranslation } from 'react-i18next';
 
-import { FailureNotice } from '../components/domain/FailureNotice';
-import { MoveOilButtons } from '../components/domain/MoveOilButtons';
-import { PlaceSummary } from '../components/domain/PlaceSummary';
+import { FailureNotice } from '../components/ui/FailureNotice';
+import { MoveOilButtons } from '../components/cellar/MoveOilButtons';
+import { PlaceSummary } from '../components/cellar/PlaceSummary';
 import { ButtonGrid } from '../components/layout/ButtonGrid';
 import { ListPage } from '../components/layout/ListPage';
 import { SectionTitle } from '../components/layout/SectionTitle';
@@ -11,9 +11,9 @@ import { WaitingPage } from '../components/layout/WaitingPage';
 import { TapRow } from '../components/lists/TapRow';
 import { ActionButton } from '../components/ui/ActionButton';
 import { AppText } from '../components/ui/AppText';
-import { usePlace } from '../hooks/usePlace';
+import { usePlace } from '../hooks/cellar/usePlace';
 import { placeName } from '../i18n/cellarText';
-import { useAppNavigation, type ScreenProps } from '../navigation/routes';
+import { useAppNavigation, type ScreenProps } from '../hooks/routes';
 
 export function PlaceScreen({ route }: ScreenProps<'Place'>) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PageFrame } from '../components/layout/PageFrame';
-import { useAppNavigation, type ScreenProps } from '../navigation/routes';
+import { useAppNavigation, type ScreenProps } from '../hooks/routes';
 
 export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
   const { t } = useTranslation();

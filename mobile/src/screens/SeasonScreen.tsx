@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { AddMillingButton } from '../components/domain/AddMillingButton';
-import { NoMillings } from '../components/domain/NoMillings';
-import { SeasonTableRow, type SeasonTableEntry } from '../components/domain/SeasonTableRow';
-import { YearOverYear } from '../components/domain/YearOverYear';
+import { AddMillingButton } from '../components/diary/AddMillingButton';
+import { NoMillings } from '../components/diary/NoMillings';
+import { SeasonTableRow, type SeasonTableEntry } from '../components/diary/SeasonTableRow';
+import { YearOverYear } from '../components/diary/YearOverYear';
 import { ListPage } from '../components/layout/ListPage';
 import { ScrollPage } from '../components/layout/ScrollPage';
 import { WaitingPage } from '../components/layout/WaitingPage';
-import { useSeason } from '../hooks/useDiary';
-import { useAppNavigation, type ScreenProps } from '../navigation/routes';
+import { useSeason } from '../hooks/diary/useDiary';
+import { useAppNavigation, type ScreenProps } from '../hooks/routes';
 
 const keyOf = (entry: SeasonTableEntry) =>
   entry === 'head' ? entry : 'id' in entry ? entry.id : 'total';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { DataSettings } from '../components/domain/DataSettings';
-import { LocaleSettings } from '../components/domain/LocaleSettings';
-import { PrivacyStatement } from '../components/domain/PrivacyStatement';
-import { ReminderSettings } from '../components/domain/ReminderSettings';
-import { SharingSettings } from '../components/domain/SharingSettings';
+import { DataSettings } from '../components/settings/DataSettings';
+import { LocaleSettings } from '../components/settings/LocaleSettings';
+import { PrivacyStatement } from '../components/settings/PrivacyStatement';
+import { ReminderSettings } from '../components/settings/ReminderSettings';
+import { SharingSettings } from '../components/settings/SharingSettings';
 import { ScrollPage } from '../components/layout/ScrollPage';
 
 export function SettingsScreen() {

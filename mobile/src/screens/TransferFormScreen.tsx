@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { PlaceField } from '../components/domain/PlaceField';
-import { TakeAllButton } from '../components/domain/TakeAllButton';
+import { PlaceField } from '../components/cellar/PlaceField';
+import { TakeAllButton } from '../components/cellar/TakeAllButton';
 import { AmountRow } from '../components/forms/AmountRow';
 import { DayField } from '../components/forms/DayField';
 import { FieldProblem } from '../components/forms/FieldProblem';
 import { FormPage } from '../components/forms/FormPage';
 import { SwitchRow } from '../components/lists/SwitchRow';
 import { Panel } from '../components/ui/Panel';
-import { useTransferForm } from '../hooks/useTransferForm';
-import type { ScreenProps } from '../navigation/routes';
+import { useTransferForm } from '../hooks/cellar/useTransferForm';
+import type { ScreenProps } from '../hooks/routes';
 
 export function TransferFormScreen({ route }: ScreenProps<'TransferForm'>) {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Submission } from '../../hooks/useSubmission';
 import { extent, gap, palette } from '../../theme';
-import { FailureNotice } from '../domain/FailureNotice';
+import { FailureNotice } from '../ui/FailureNotice';
 import { ActionButton } from '../ui/ActionButton';
 import { Notice } from '../ui/Notice';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Submission } from '../../hooks/useSubmission';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../hooks/routes';
 import { ScrollPage } from '../layout/ScrollPage';
 import { FormFooter } from './FormFooter';
 

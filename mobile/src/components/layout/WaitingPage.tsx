@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Query } from '../../hooks/useLiveQuery';
-import { FailureNotice } from '../domain/FailureNotice';
+import { FailureNotice } from '../ui/FailureNotice';
 import { ActionButton } from '../ui/ActionButton';
 import { Spinner } from '../ui/Spinner';
 import { ScrollPage } from './ScrollPage';

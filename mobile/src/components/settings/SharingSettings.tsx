@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+
+import { useProvincePicker } from '../../hooks/area/useProvincePicker';
+import { useSharingSettings } from '../../hooks/settings/useSharingSettings';
+import { SectionTitle } from '../layout/SectionTitle';
+import { SwitchRow } from '../lists/SwitchRow';
+import { TapRow } from '../lists/TapRow';
+import { ActionButton } from '../ui/ActionButton';
+import { FigureRow } from '../ui/FigureRow';
+import { Notice } from '../ui/Notice';
+import { Panel } from '../ui/Panel';
+import { FailureNotice } from '../ui/FailureNotice';
+
+export function SharingSettings() {
+  const { t } = useTranslation();
+  const province = useProvincePicker();
+  const { isSetUp, shareDefault, setShareDefault, unsent, retry, isRetrying, error } =
+    useSharingSettings();
+  const title = <SectionTitle title={t('sharing.title')} />;
+  if (!isSetUp) {
+    return (
+      <>
+        {title}
+        <Notice message={t('area.notSetUp')} />
+      </>
+    );
+  }
+  return (
+    <>
+      {title}
+      <Panel flush>
+        <TapRow
+          testID="setting-province"
+          title={t('area.province')}
+          value={province.name}
+          onPress={province.pick}
+        />
+        <SwitchRow
+          testID="setting-share"
+          title={t('sharing.byDefault')}
+          detail={t('sharing.whatLeaves')}
+          isOn={shareDefault}
+          onChange={setShareDefault}
+        />
+      </Panel>
+      {unsent && (
+        <Panel>
+          <FigureRow testID="pending-count" label={t('sharing.pendingCount')}>
+            {String(unsent.pending)}
+          </FigureRow>
+          {unsent.failed > 0 && (
+            <FigureRow testID="failed-count" label={t('sharing.failedCount')}>
+              {String(unsent.failed)}
+            </FigureRow>
+          )}
+          <ActionButton
+            look="outlined"
+            testID="retry"
+            label={t(isRetrying ? 'sharing.sending' : 'sharing.retry')}
+            disabled={isRetrying || unsent.pending + unsent.failed === 0}
+            onPress={retry}
+          />
+        </Panel>
+      )}
+      <FailureNotice error={error ?? province.error} during="save" />
+    </>
+  );
+}
