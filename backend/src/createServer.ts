@@ -4,9 +4,11 @@ import { answerError } from './controllers/answerError';
 import { describeApi } from './controllers/openApi';
 import { poolController } from './controllers/poolController';
 import { previewController } from './controllers/previewController';
+import { warnOfUntrustedProxy } from './controllers/proxyWarning';
 import type { Environment } from './environment';
 import { openPoolFile } from './repositories/poolFile';
 import { createShareRepository } from './repositories/shareRepository';
+import { createDailyAllowance } from './services/dailyAllowance';
 import { createPoolService } from './services/poolService';
 
 interface ServerOptions {
@@ -16,7 +18,7 @@ interface ServerOptions {
 }
 
 export async function createServer(
-  { DATA_DIR, SHARES_PER_MINUTE, TRUST_PROXY }: Environment,
+  { DATA_DIR, SHARES_PER_MINUTE, RECORDS_PER_DAY, TRUST_PROXY }: Environment,
   { previewDir, now = () => new Date() }: ServerOptions = {},
 ) {
   const server = Fastify({
@@ -27,13 +29,18 @@ export async function createServer(
     requestTimeout: 30_000,
   });
   server.setErrorHandler(answerError);
+  warnOfUntrustedProxy(server);
   if (previewDir) await server.register(previewController, { previewDir });
   await describeApi(server);
 
   const database = openPoolFile(DATA_DIR);
   server.addHook('onClose', async () => void database.close());
   await server.register(poolController, {
-    pool: createPoolService(createShareRepository(database), now),
+    pool: createPoolService(
+      createShareRepository(database),
+      createDailyAllowance(RECORDS_PER_DAY),
+      now,
+    ),
     sharesPerMinute: SHARES_PER_MINUTE,
   });
   return server;

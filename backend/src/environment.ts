@@ -31,7 +31,8 @@ const schema = z.object({
   HOST: z._default(filled, '127.0.0.1'),
   DATA_DIR: z._default(filled, './data'),
   SHARES_PER_MINUTE: z._default(wholeNumber(1, 1_000_000_000), 120),
-  TRUST_PROXY: z._default(addresses, []),
+  RECORDS_PER_DAY: z._default(wholeNumber(1, 1_000_000_000), 10),
+  TRUST_PROXY: z._default(addresses, ['127.0.0.1', '::1']),
 });
 
 export type Environment = z.infer<typeof schema>;

@@ -15,5 +15,7 @@ Environment:
   HOST               Address to listen on (default ${defaults.HOST})
   DATA_DIR           Folder of the pool's database (default ${defaults.DATA_DIR})
   SHARES_PER_MINUTE  Shares taken from one address (default ${defaults.SHARES_PER_MINUTE})
+  RECORDS_PER_DAY    New records taken from one address for one province and season
+                     (default ${defaults.RECORDS_PER_DAY})
   TRUST_PROXY        IP addresses or CIDR ranges of the proxies in front, separated
-                     by commas, whose X-Forwarded-For is believed (default none)`;
+                     by commas, whose X-Forwarded-For is believed (default ${defaults.TRUST_PROXY.join(',')})`;

@@ -40,7 +40,9 @@ async function expectOneLineFailure({ ended }, cause) {
 test('--help names every setting', async () => {
   const { code, stdout } = await run({}, ['--help']).ended;
   expect(code).toBe(0);
-  expect(stdout).toMatch(/--pool-only.*PORT.*HOST.*DATA_DIR.*SHARES_PER_MINUTE.*TRUST_PROXY/s);
+  expect(stdout).toMatch(
+    /--pool-only.*PORT.*HOST.*DATA_DIR.*SHARES_PER_MINUTE.*RECORDS_PER_DAY.*TRUST_PROXY/s,
+  );
 });
 
 test.each(['SIGTERM', 'SIGINT'])(
@@ -61,7 +63,7 @@ test.each(['SIGTERM', 'SIGINT'])(
 
 test('being killed under load loses no acknowledged share, and retries count once', async () => {
   const [SENDERS, EACH, KILL_AFTER] = [8, 40, 120];
-  const variables = { DATA_DIR: emptyFolder(), SHARES_PER_MINUTE: '1000' };
+  const variables = { DATA_DIR: emptyFolder(), SHARES_PER_MINUTE: '1000', RECORDS_PER_DAY: '1000' };
   const sendAll = (send) =>
     Promise.allSettled(
       Array.from({ length: SENDERS }, async (_, sender) => {

@@ -82,13 +82,27 @@ describe('the limit on shares', () => {
     expect((await post(server)).statusCode).toBe(200);
   });
 
-  test('is per address, and ignores X-Forwarded-For with no proxy declared', async () => {
+  test('believes a proxy on the same machine by default, and logs nothing', async () => {
+    const warning = jest.spyOn(console, 'warn');
+    const { server } = await startPool();
+    const phones = Array.from({ length: 300 }, (_, index) => [
+      '127.0.0.1',
+      `127.1.${index >> 8}.${index % 256}`,
+    ]);
+    expect(new Set(await statuses(server, phones))).toEqual(new Set([200]));
+    expect(warning).not.toHaveBeenCalled();
+  });
+
+  test('is per address, and says once that it ignores another peer’s X-Forwarded-For', async () => {
+    const warning = jest.spyOn(console, 'warn').mockImplementation(() => {});
     const { server } = await startPool({ SHARES_PER_MINUTE: '1' });
     const senders = [['127.0.0.2', '127.0.1.1'], ['127.0.0.2', '127.0.1.2'], ['127.0.0.3']];
     expect(await statuses(server, senders)).toEqual([200, 503, 200]);
+    expect(warning.mock.calls).toEqual([[expect.stringMatching(/^\D*TRUST_PROXY\D*$/)]]);
   });
 
   test('believes only what a declared proxy itself added', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
     const { server } = await startPool({ SHARES_PER_MINUTE: '1', TRUST_PROXY: '127.0.0.1, ::1' });
     const throughProxy = ['127.0.1.1', '127.0.1.2', '127.0.1.3, 127.0.1.1'];
     expect(
@@ -130,6 +144,17 @@ test('a broken database is a 500, logged without the sender', async () => {
     expect.stringMatching(/^POST \/shares failed: .*no such table/),
   ]);
   expect(JSON.stringify(log.mock.calls)).not.toMatch(/127\.0\.0\.1|IT-BA/);
+});
+
+test('/health fails while writes do, and its probe leaves no record', async () => {
+  const { server, dataDir } = await startPool();
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const run = (sql) => inPoolFile(dataDir, (database) => database.exec(sql));
+  run(`CREATE TRIGGER full BEFORE INSERT ON shares BEGIN SELECT raise(FAIL, 'disk is full'); END`);
+  expect((await server.inject('/health')).statusCode).toBe(500);
+  run('DROP TRIGGER full');
+  expect((await server.inject('/health')).statusCode).toBe(200);
+  expect(rowsIn(dataDir)).toEqual([]);
 });
 
 test('the OpenAPI description covers the routes', async () => {

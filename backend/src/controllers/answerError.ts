@@ -1,7 +1,13 @@
-import { PoolRefusal } from '@olive/core/pool';
+import { PoolDeferral, PoolRefusal } from '@olive/core/pool';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  if (error instanceof PoolDeferral) {
+    return reply
+      .code(503)
+      .header('retry-after', error.retryAfterSeconds)
+      .send({ message: error.message });
+  }
   const status = error instanceof PoolRefusal ? 400 : (error.statusCode ?? 500);
   if (status !== 500) return reply.code(status).send({ message: error.message });
 

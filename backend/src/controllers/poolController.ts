@@ -1,4 +1,4 @@
-import fastifyRateLimit from '@fastify/rate-limit';
+import fastifyRateLimit, { normalizeIP } from '@fastify/rate-limit';
 import {
   MIN_RECORDS,
   poolProblemSchema,
@@ -40,8 +40,11 @@ const STATS_SCHEMA = {
 };
 
 const HEALTH_SCHEMA = {
-  summary: 'Whether the pool can read its database',
-  response: { 200: jsonSchemaOf(z.object({ status: z.literal('ok') }), 'It can') },
+  summary: 'Whether the pool can read and write its database',
+  response: {
+    200: jsonSchemaOf(z.object({ status: z.literal('ok') }), 'It can'),
+    500: problem('It cannot'),
+  },
 };
 
 export async function poolController(
@@ -70,7 +73,7 @@ export async function poolController(
       bodyLimit: MAX_SHARE_BYTES,
       config: { rateLimit: { max: sharesPerMinute, timeWindow: '1 minute' } },
     },
-    async ({ body }) => pool.share(body),
+    async ({ body, ip }) => pool.share(body, normalizeIP(ip)),
   );
   server.get('/stats', { schema: STATS_SCHEMA }, async ({ query }) => pool.stats(query));
   server.get('/health', { schema: HEALTH_SCHEMA }, async () => pool.health());

@@ -8,6 +8,16 @@ type Selection = Pick<SharedRecord, 'province' | 'season'>;
 const IN_SELECTION = 'FROM shares WHERE province = @province AND season = @season';
 const USUAL = `${IN_SELECTION} AND yield_ratio BETWEEN @lowest AND @highest`;
 
+const PROBE: StoredShare = {
+  province: '',
+  season: '',
+  date: '',
+  olivesKg: 1,
+  oilKg: 1,
+  id: '',
+  createdAt: '',
+};
+
 export function createShareRepository(database: Database) {
   const bounds = countedRatios();
   const insert = database.prepare(`
@@ -21,21 +31,26 @@ export function createShareRepository(database: Database) {
   const pair = database.prepare<object, Weights>(`
     SELECT olives_kg AS olivesKg, oil_kg AS oilKg ${USUAL}
     ORDER BY yield_ratio LIMIT 2 OFFSET @rank`);
-  const anyRow = database.prepare('SELECT 1 FROM shares LIMIT 1');
+  const removeProbe = database.prepare(`DELETE ${IN_SELECTION}`);
+
+  const rowOf = (record: SharedRecord) => ({ ...record, yieldRatio: yieldRatioOf(record) });
+  const idOf = (record: SharedRecord) => findId.pluck().get(rowOf(record)) as string | undefined;
 
   return {
-    /** The id that the record is stored under: the earlier one, if it was there already. */
-    addOnce(share: StoredShare) {
-      const row = { ...share, yieldRatio: yieldRatioOf(share) };
-      return insert.run(row).changes > 0 ? share.id : (findId.pluck().get(row) as string);
-    },
-
+    idOf,
+    /** The id that the record is stored under: the earlier one, if another process was first. */
+    addOnce: (share: StoredShare) =>
+      insert.run(rowOf(share)).changes > 0 ? share.id : (idOf(share) as string),
     countUsual: (selection: Selection) => count.pluck().get({ ...selection, ...bounds }) as number,
 
     usualPairAt: (selection: Selection, rank: number) =>
       pair.all({ ...selection, ...bounds, rank }),
 
-    checkReadable: () => void anyRow.get(),
+    /** Commits a row and its removal together, which takes the path of a share and leaves nothing. */
+    checkWritable: database.transaction(() => {
+      insert.run(rowOf(PROBE));
+      removeProbe.run(PROBE);
+    }),
   };
 }
 

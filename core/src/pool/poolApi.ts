@@ -12,3 +12,14 @@ export interface PoolApi {
 export class PoolRefusal extends Error {
   override name = 'PoolRefusal';
 }
+
+/** The pool stored nothing, and asks for the share again later (a 503 with Retry-After). */
+export class PoolDeferral extends Error {
+  override name = 'PoolDeferral';
+  readonly retryAfterSeconds: number;
+
+  constructor(message: string, retryAfterSeconds: number) {
+    super(message);
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}

@@ -1,4 +1,5 @@
 import {
+  PoolDeferral,
   poolProblemSchema,
   PoolRefusal,
   provinceStatsSchema,
@@ -34,11 +35,17 @@ function withDeadline<T>(work: (signal: AbortSignal) => Promise<T>) {
   });
 }
 
-function asRefusal(error: unknown) {
+/** Null unless the answer shows that nothing was stored. */
+function asVerdict(error: unknown) {
   const response = isAxiosError(error) ? error.response : undefined;
-  if (!response || response.status < 400 || response.status >= 500) return null;
-  const cause = poolProblemSchema.safeParse(response.data).data?.message;
-  return new PoolRefusal(cause ?? `The pool answered ${response.status}`);
+  if (!response) return null;
+  const { status, data, headers } = response;
+  const cause = poolProblemSchema.safeParse(data).data?.message;
+  const wait = Number(headers['retry-after']);
+  if (status === 503 && cause && wait >= 0) return new PoolDeferral(cause, wait);
+  return status >= 400 && status < 500
+    ? new PoolRefusal(cause ?? `The pool answered ${status}`)
+    : null;
 }
 
 export function createHttpPool(baseUrl: string): PoolApi {
@@ -54,7 +61,7 @@ export function createHttpPool(baseUrl: string): PoolApi {
     try {
       return (await withDeadline((signal) => client.request({ ...request, signal }))).data;
     } catch (error) {
-      throw asRefusal(error) ?? error;
+      throw asVerdict(error) ?? error;
     }
   }
 
