@@ -68,8 +68,16 @@ export function iosGuarantees(project: string): Guarantees {
     'excludes Documents from iCloud backup before the app starts': () =>
       assert.match(
         read('AppDelegate.swift'),
-        /didFinishLaunching[^]*\.documentDirectory[^]*isExcludedFromBackup = true[^]*setResourceValues[^]*startReactNative/,
+        /didFinishLaunching[^]*\.documentDirectory[^]*isExcludedFromBackup = true[^]*setResourceValues[^]*ExpoReactNativeFactory\(/,
       ),
+
+    'has adopted the scene life cycle'() {
+      assert.match(infoPlist, /<key>UIApplicationSceneManifest<[^]*<key>UISceneDelegateClassName</);
+      assert.doesNotMatch(read('AppDelegate.swift'), /UIWindow\(frame:/);
+    },
+
+    'answers the export-compliance question': () =>
+      assert.match(infoPlist, /<key>ITSAppUsesNonExemptEncryption<\/key>\s*<false\/>/),
     'refuses cleartext in a release'() {
       assert.equal(
         plistValue('NSAppTransportSecurity', 'dict').replace(/\s|<\/?key>/g, ''),

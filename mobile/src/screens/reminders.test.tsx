@@ -32,7 +32,7 @@ test('acceptance 9: with notifications denied, Cellar shows the banner the next 
 test('on Android, switching off the reminders’ channel brings the banner', async () => {
   await launch('2025-01-15T10:00');
   await addContainer({ ...DRUM, rackInterval: '1' });
-  notifications.blockedChannels.add('racking');
+  notifications.blockedChannels.add('racking-with-sound');
   await comeBack('2025-01-16T07:00');
   expect(isShown('racking-banner')).toBe(Platform.OS === 'android');
 });
@@ -134,4 +134,13 @@ test('a container’s name stays text in its notification', async () => {
   await addContainer({ ...DRUM, name });
   await setLevel(name, '50');
   expect(scheduled()).toEqual([dueAt('2025-02-14 09:00', name)]);
+});
+
+test('a reminder makes a sound, also on a phone that has the silent channel of release 1.0', async () => {
+  if (Platform.OS === 'android') notifications.channels.set('racking', {});
+  await launch('2025-01-15T10:00');
+  await addContainer(DRUM);
+  await setLevel('Drum', '50');
+  expect([...notifications.pending.values()]).toMatchObject([{ sound: 'default' }]);
+  expect(notifications.channels.has('racking')).toBe(false);
 });

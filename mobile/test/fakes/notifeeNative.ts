@@ -7,7 +7,7 @@ import { whenPhoneIsWiped } from '../phone';
 const defaults = () => ({
   userAllows: true,
   timesAsked: 0,
-  channels: new Set(),
+  channels: new Map(),
   blockedChannels: new Set(),
   pending: new Map(),
 });
@@ -45,19 +45,23 @@ const nativeSide = {
     notifications.timesAsked++;
     return settings();
   },
-  createChannel: async ({ id }) => void notifications.channels.add(id),
+  // A channel that exists keeps its sound.
+  createChannel: async ({ id, sound }) =>
+    void (notifications.channels.has(id) || notifications.channels.set(id, { sound })),
+  deleteChannel: async (id) => void notifications.channels.delete(id),
   isChannelBlocked: async (id) => notifications.blockedChannels.has(id),
   getTriggerNotificationIds: async () => [...notifications.pending.keys()],
   cancelTriggerNotification: async (id) => void notifications.pending.delete(id),
   cancelAllNotificationsWithIds: async (ids) =>
     ids.forEach((id) => notifications.pending.delete(id)),
-  async createTriggerNotification({ id, body, android }, { timestamp, alarmManager }) {
+  async createTriggerNotification({ id, body, android, ios }, { timestamp, alarmManager }) {
     // On a phone each of these ends in a notification that never shows, with no error.
     if (alarmManager) throw new Error('An exact alarm needs a permission that the app lacks');
     if (Platform.OS === 'android' && !notifications.channels.has(android.channelId)) {
       throw new Error('No such channel');
     }
-    notifications.pending.set(id, { body: asDisplayed(body), timestamp });
+    const { sound } = Platform.OS === 'ios' ? ios : notifications.channels.get(android.channelId);
+    notifications.pending.set(id, { body: asDisplayed(body), timestamp, sound });
     if (notifications.pending.size > 50) throw new Error('Too many pending notifications');
   },
 };

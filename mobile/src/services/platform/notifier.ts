@@ -17,7 +17,9 @@ interface Notifier {
   scheduleOnly(notifications: PlannedNotification[], channelName: string): Promise<void>;
 }
 
-const CHANNEL_ID = 'racking';
+// Android never changes the sound of a channel that exists, and release 1.0 made a silent one.
+const CHANNEL_ID = 'racking-with-sound';
+const SILENT_CHANNEL_ID = 'racking';
 
 /** On Android, Notifee reads a notification's text as HTML, and a container's name is in it. */
 const asPlainText = (text: string) =>
@@ -52,8 +54,10 @@ export function loadNotifier(): Notifier | null {
           await notifee.cancelTriggerNotification(id);
         }
       }
-      if (notifications.length > 0)
-        await notifee.createChannel({ id: CHANNEL_ID, name: channelName });
+      if (notifications.length > 0) {
+        await notifee.createChannel({ id: CHANNEL_ID, name: channelName, sound: 'default' });
+        await notifee.deleteChannel(SILENT_CHANNEL_ID);
+      }
       for (const { id, at, title, body } of notifications) {
         const android = {
           channelId: CHANNEL_ID,
@@ -62,7 +66,13 @@ export function loadNotifier(): Notifier | null {
         };
         // No alarmManager option: Android then needs no exact-alarm permission.
         await notifee.createTriggerNotification(
-          { id, title: asPlainText(title), body: asPlainText(body), android },
+          {
+            id,
+            title: asPlainText(title),
+            body: asPlainText(body),
+            android,
+            ios: { sound: 'default' },
+          },
           { type: TriggerType.TIMESTAMP, timestamp: at.getTime() },
         );
       }
