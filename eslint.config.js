@@ -20,20 +20,31 @@ const NO_NATIVE = packages(
   '@notifee',
 );
 const NO_DATABASE = folders('Reach the database through a service.', 'database');
-const NO_UI = folders(
-  'Data flows screen → hook → service.',
+/** Each folder of the app imports only from those after it. */
+const ORDER = [
+  'navigation',
   'screens',
   'components',
-  'navigation',
   'hooks',
   'context',
-);
+  'services',
+  'i18n',
+  'theme',
+];
+const above = (name) =>
+  folders(`Imports run one way: ${ORDER.join(' → ')}.`, ...ORDER.slice(0, ORDER.indexOf(name)));
+const NO_FEATURE = {
+  regex: '^\\.\\.?/(calculator|diary|cellar|area|settings)/',
+  message: 'A shared part knows no feature.',
+};
 const NO_REACT = packages('Services know nothing of React.', 'react', 'react-i18next');
 const ONLY_SERVICE_TYPES = {
   regex: '/services/.*Service$',
   allowTypeImports: true,
   message: 'Call a service from a hook.',
 };
+
+const VIEW_RULES = [NO_SQL, NO_NATIVE, NO_DATABASE, ONLY_SERVICE_TYPES];
 
 const lacking = (where) => ({
   ...where,
@@ -108,25 +119,22 @@ module.exports = defineConfig([
       ],
     },
   },
-  layer(['mobile/src/{screens,navigation}/**'], NO_SQL, NO_NATIVE, NO_DATABASE, ONLY_SERVICE_TYPES),
+  layer(['mobile/src/navigation/**'], ...VIEW_RULES),
+  layer(['mobile/src/screens/**'], above('screens'), ...VIEW_RULES),
+  layer(['mobile/src/components/**'], above('components'), ...VIEW_RULES),
   layer(
-    ['mobile/src/components/**'],
-    NO_SQL,
-    NO_NATIVE,
-    NO_DATABASE,
-    ONLY_SERVICE_TYPES,
-    folders('A component does not know its screen.', 'screens'),
+    ['mobile/src/components/{ui,layout,lists,forms}/**'],
+    above('components'),
+    NO_FEATURE,
+    ...VIEW_RULES,
   ),
-  layer(
-    ['mobile/src/{hooks,context,i18n,theme}/**'],
-    NO_SQL,
-    NO_NATIVE,
-    NO_DATABASE,
-    folders('Only the navigator knows the screens.', 'screens'),
+  ...['hooks', 'context', 'i18n', 'theme'].map((name) =>
+    layer([`mobile/src/${name}/**`], above(name), NO_SQL, NO_NATIVE, NO_DATABASE),
   ),
-  layer(['mobile/src/services/**'], NO_UI, NO_REACT, NO_SQL, NO_NATIVE),
-  layer(['mobile/src/services/database/**'], NO_UI, NO_REACT, NO_NATIVE),
-  layer(['mobile/src/services/platform/**'], NO_UI, NO_REACT, NO_SQL, NO_DATABASE),
+  layer(['mobile/src/hooks/*.ts'], above('hooks'), NO_FEATURE, NO_SQL, NO_NATIVE, NO_DATABASE),
+  layer(['mobile/src/services/**'], above('services'), NO_REACT, NO_SQL, NO_NATIVE),
+  layer(['mobile/src/services/database/**'], above('services'), NO_REACT, NO_NATIVE),
+  layer(['mobile/src/services/platform/**'], above('services'), NO_REACT, NO_SQL, NO_DATABASE),
   layer(
     ['backend/src/controllers/**'],
     folders('Controllers call services.', 'repositories'),

@@ -25,7 +25,7 @@ function onPhone(platform) {
     displayName: platform,
     roots: ['<rootDir>/mobile'],
     testMatch: ['**/*.test.ts?(x)'],
-    transform: { ...preset.transform, [SOURCE]: babel({ platform }) },
+    transform: { ...preset.transform, [SOURCE]: babel({ platform, supportsReactCompiler: true }) },
     transformIgnorePatterns: [ignored.replace('(?!(', '(?!(@notifee|'), ...alsoIgnored],
     setupFilesAfterEnv: ['<rootDir>/mobile/test/setup.ts'],
   };

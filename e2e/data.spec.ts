@@ -7,6 +7,7 @@ import {
   addMilling,
   attachReceipt,
   choose,
+  deleteAllData,
   download,
   openTab,
   save,
@@ -53,8 +54,7 @@ test('acceptance 12: after backup, delete all and restore, millings, photos and 
 
   const backup = await download(app, 'backup');
   expect(backup.name).toMatch(/^olive-yield-backup-\d{4}-\d\d-\d\d\.zip$/);
-  await app.tap('delete-all', 'confirm');
-  await expect(app.get('data-outcome')).toHaveText('All data was deleted.');
+  await deleteAllData(app);
   expect(await wordsInStorage(app, traces)).toEqual([]);
   await openTab(app, 'Diary');
   await expect(app.get('diary')).toContainText('No millings yet');
@@ -68,6 +68,55 @@ test('acceptance 12: after backup, delete all and restore, millings, photos and 
   expect((await shownPhoto(app)).equals(photo)).toBe(true);
   await openTab(app, 'Cellar');
   await expect(app.get('place-Steel drum')).toContainText('87.3');
+});
+
+test('a damaged database says so, and is replaced by a backup and then deleted', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    navigator.storage.persist = async () =>
+      Boolean((document.documentElement.dataset.askedToPersist = 'yes'));
+  });
+  await app.open();
+  await addMilling(app, { olives: '500', oil: '80', date: '2024-11-10', millName: 'Village mill' });
+  await expect(page.locator('html')).toHaveAttribute('data-asked-to-persist');
+  const backup = readFileSync((await download(app, 'backup')).path);
+
+  // From a page that does not hold the database open.
+  await page.goto('/health');
+  await page.evaluate(async () => {
+    async function damage(folder) {
+      for await (const entry of folder.values()) {
+        if (entry.kind !== 'file') await damage(entry);
+        const bytes =
+          entry.kind === 'file' ? new Uint8Array(await (await entry.getFile()).arrayBuffer()) : [];
+        if (bytes.length < 20_000) continue;
+        const stream = await entry.createWritable();
+        await stream.write(bytes.fill(0, 8192, 12_288));
+        await stream.close();
+      }
+    }
+    await damage(await navigator.storage.getDirectory());
+  });
+
+  await app.open();
+  await expect(app.get('failure')).toContainText('damaged');
+  const choosing = page.waitForEvent('filechooser');
+  await app.tap('restore-damaged');
+  await (
+    await choosing
+  ).setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer: backup });
+  await app.tap('confirm');
+  await expect(app.get('data-outcome')).toBeInViewport();
+  await expect(app.get('data-outcome')).toContainText('was restored');
+  await app.open();
+  await openMilling(app);
+  await expect(app.get('milling')).toContainText('Village mill');
+
+  await openTab(app, 'Settings');
+  await deleteAllData(app);
+  expect(await wordsInStorage(app, ['Village mill'])).toEqual([]);
 });
 
 for (const timezoneId of ['Europe/Madrid', 'Pacific/Kiritimati', 'America/Los_Angeles']) {

@@ -2,6 +2,7 @@ import {
   addContainer,
   addMilling,
   attachReceipt,
+  chooseReceipt,
   openTab,
   save,
   shownPhoto,
@@ -91,4 +92,53 @@ test('a photo is resized, loses its location, and is there after a reload', asyn
   await app.tap('season-2024/25', 'milling-row');
   await expect(app.get('open-photo').locator('img')).toHaveJSProperty('naturalHeight', 2000);
   expect((await shownPhoto(app)).toString('latin1')).toMatch(/^\xff\xd8(?!.*GPS 41)/s);
+});
+
+test('a transparent PNG saved at once is kept, on white, and zooms', async ({ app }) => {
+  await app.fill({ olives: '500', oil: '80' });
+  await app.tap('save-as-milling');
+  await app.get('save').click({ trial: true });
+  await chooseReceipt(app, 'image/png');
+  await save(app);
+  await app.tap('milling-row', 'open-photo');
+  const photo = app.get('receipt-photo').locator('img').last();
+  const corner = await photo.evaluate(async (image: HTMLImageElement) => {
+    await image.decode();
+    const pen = document.createElement('canvas').getContext('2d')!;
+    pen.drawImage(image, 0, 0);
+    return [...pen.getImageData(5, 5, 1, 1).data];
+  });
+  expect(corner).toEqual([255, 255, 255, 255]);
+
+  await app.tap('zoom-in', 'zoom-in');
+  await expect.poll(async () => (await photo.boundingBox())?.x).toBe(-360);
+  await app.page.mouse.move(180, 300);
+  await app.page.mouse.wheel(100, 0);
+  await expect.poll(async () => (await photo.boundingBox())?.x).toBe(-460);
+});
+
+test('a changed form and its photo are there after a reload', async ({ app, page }) => {
+  await app.tap('save-as-milling');
+  await app.fill({ olives: '500', oil: '80' });
+  await attachReceipt(app);
+  await page.waitForTimeout(1000);
+  await page.reload();
+  await save(app);
+  await app.tap('milling-row');
+  await expect(app.get('open-photo').locator('img')).toHaveJSProperty('naturalHeight', 2000);
+});
+
+test('a refused Save scrolls to its field, and a saved row is in view', async ({ app }) => {
+  await app.tap('tab-Diary', 'add-milling', 'add-costs');
+  await app.fill({ olives: '500', oil: '80', oilPrice: 'x' });
+  await app.get('olives').scrollIntoViewIfNeeded();
+  await app.tap('save');
+  await expect(app.get('invalid')).toHaveText('Check: Price of oil');
+  await expect(app.get('oilPrice')).toBeInViewport({ ratio: 0.99 });
+  await app.fill({ oilPrice: '' });
+  await save(app);
+
+  for (let olives = 501; olives <= 511; olives++)
+    await addMilling(app, { olives: `${olives}`, oil: '80' });
+  await expect(app.get('milling-row').filter({ hasText: '511' })).toBeInViewport({ ratio: 0.99 });
 });

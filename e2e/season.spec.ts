@@ -6,6 +6,7 @@ import {
   addContainer,
   attachReceipt,
   choose,
+  deleteAllData,
   download,
   openTab,
   pickProvince,
@@ -13,6 +14,7 @@ import {
   seedPool,
   shownPhoto,
   upload,
+  weigh,
 } from './support/journeys';
 import { expect, test } from './support/test';
 
@@ -40,13 +42,11 @@ test('a whole season, from the mill counter to a restored backup', async ({ app,
   await test.step('fill two containers', async () => {
     await addContainer(app, { name: 'Demijohn', type: 'demijohn', capacity: '54' });
     await addContainer(app, { name: 'Drum', capacity: '100' });
-    await app.tap('transfer');
-    await app.fill({ litres: '54' });
-    await save(app);
-    await app.tap('transfer');
-    await choose(app, 'to', 'Drum');
-    await app.tap('all');
-    await save(app);
+    for (const to of ['Demijohn', 'Drum']) {
+      await app.tap('transfer', 'all');
+      await expect(app.get('to')).toContainText(to);
+      await save(app);
+    }
     await expect(app.get('place-Drum')).toContainText('33.3 L');
   });
 
@@ -79,23 +79,53 @@ test('a whole season, from the mill counter to a restored backup', async ({ app,
     await expect(app.get('province-median')).toHaveText('16.0%');
   });
 
+  await test.step('leave crates overnight at a mill that is paid in oil', async () => {
+    await app.tap('tab-Calculator', 'clear', 'add-up', 'weighing');
+    await weigh(app, '22', '21,5', '23');
+    await app.fill({ tare: '1,8' });
+    await app.tap('weighings-use', 'add-costs');
+    await expect(app.get('expected-litres')).toContainText('about 11 L');
+    await app.fill({ millSharePercent: '20' });
+    await app.tap('oilIs-takenHome', 'save-as-milling');
+    await app.fill({ millName: 'Hill mill' });
+    await save(app);
+
+    await page.clock.setSystemTime('2024-12-11T10:00');
+    await app.open();
+    await app.tap('waiting-line', 'waiting-load');
+    await expect(app.get('oil')).toBeFocused();
+    await page.keyboard.type('8');
+    await expect(app.get('paid-in-oil')).toHaveText('Paid in oil: 2.0 L');
+    await save(app);
+  });
+
+  await test.step('enter a receipt that states only a yield', async () => {
+    await app.tap('tab-Calculator', 'clear', 'unit-percent');
+    await app.fill({ olives: '120', oil: '21,4' });
+    await app.tap('save-as-milling');
+    await choose(app, 'destination', 'Demijohn');
+    await save(app);
+    await expect(app.get('season-costPerLitre')).toHaveText('€0.63');
+    await openTab(app, 'Cellar');
+    await expect(app.get('cellar-total')).toHaveText('107 L');
+  });
+
   await test.step('export', async () => {
     const { worksheets } = await new ExcelJS.Workbook().xlsx.readFile(
       (await download(app, 'export')).path,
     );
     expect(worksheets.map(({ name, rowCount }) => `${name}: ${rowCount - 1}`)).toEqual([
-      'Millings: 1',
+      'Millings: 3',
       'Seasons: 1',
       'Containers: 3',
-      'Movements: 6',
+      'Movements: 8',
     ]);
   });
 
   await test.step('back up, delete all and restore', async () => {
     const backup = readFileSync((await download(app, 'backup')).path);
-    expect(await app.get('backup').innerText()).toContain('10 Dec 2024');
-    await app.tap('delete-all', 'confirm');
-    await expect(app.get('data-outcome')).toHaveText('All data was deleted.');
+    await expect(app.get('backup')).toContainText('11 Dec 2024');
+    await deleteAllData(app);
     await openTab(app, 'Cellar');
     await expect(app.get('cellar-total')).toHaveText('0 L');
 
@@ -106,7 +136,8 @@ test('a whole season, from the mill counter to a restored backup', async ({ app,
     await app.tap('place-Drum');
     await expect(app.get('place-level')).toHaveText('71 L');
     await expect(app.get('next-racking')).toHaveText('9 Jan 2025');
-    await app.tap('tab-Diary', 'season-2024/25', 'milling-row');
+    await app.tap('tab-Diary', 'season-2024/25');
+    await app.get('milling-row').first().click();
     await expect(app.get('share-state')).toHaveText('Sent');
     expect((await shownPhoto(app)).equals(photo)).toBe(true);
   });

@@ -2,8 +2,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { PromptProvider } from './src/components/layout/PromptProvider';
 import { LaunchGate } from './src/context/LaunchGate';
-import { PromptProvider } from './src/context/PromptContext';
 import { ServicesContext } from './src/context/ServicesContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { createServices } from './src/services/createServices';

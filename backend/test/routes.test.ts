@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { emptyFolder, inPoolFile, RECORD, rowsIn, startPool } from './support';
@@ -118,6 +118,22 @@ describe('the limit on shares', () => {
         pastProxy.map((via) => ['127.0.0.2', via]),
       ),
     ).toEqual([200, 503]);
+  });
+});
+
+test('a pool written by release 1.0.0 keeps its figures and its ids', async () => {
+  const DATA_DIR = emptyFolder();
+  copyFileSync(
+    path.join(__dirname, 'fixtures/version-1/pool.sqlite'),
+    path.join(DATA_DIR, 'pool.sqlite'),
+  );
+  const { server } = await startPool({ DATA_DIR });
+  expect((await post(server)).json()).toEqual({ id: 'b4b3b3c5-c71b-4782-974c-4296c74d247b' });
+  expect((await server.inject('/stats?province=IT-BA&season=2024/25')).json()).toEqual({
+    count: 5,
+    q1: 14,
+    median: 16,
+    q3: 18,
   });
 });
 

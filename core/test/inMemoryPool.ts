@@ -1,5 +1,6 @@
 import { isUsualYield } from '../src/calculator';
 import {
+  PoolDeferral,
   PoolRefusal,
   readShare,
   readStatsQuery,
@@ -10,8 +11,11 @@ import {
   type SharedRecord,
 } from '../src/pool';
 
-/** `loseAnswer` does the work, so a share is stored, and then fails as the network would. */
-type PoolFault = 'offline' | 'refuse' | 'loseAnswer';
+/**
+ * `loseAnswer` stores a share, and then fails as the network would. It and `putOff` leave the
+ * statistics working.
+ */
+type PoolFault = 'offline' | 'refuse' | 'loseAnswer' | 'putOff';
 
 /** The pool for tests: it checks, merges and counts records by the same rules as the server. */
 export function createInMemoryPool(now = () => new Date()) {
@@ -23,9 +27,14 @@ export function createInMemoryPool(now = () => new Date()) {
     await gate;
     if (fault === 'offline') throw new Error('The pool cannot be reached');
     if (fault === 'refuse') throw new PoolRefusal('The pool was set to refuse');
-    const result = work();
+    return work();
+  }
+
+  function take(record: SharedRecord) {
+    if (fault === 'putOff') throw new PoolDeferral('The pool was set to put shares off', 60);
+    const receipt = store(record);
     if (fault === 'loseAnswer') throw new Error('The answer was lost');
-    return result;
+    return receipt;
   }
 
   function store(record: SharedRecord) {
@@ -44,7 +53,7 @@ export function createInMemoryPool(now = () => new Date()) {
   }
 
   const api: PoolApi = {
-    share: (record) => answer(() => store(readShare(record, utcDayOf(now())))),
+    share: (record) => answer(() => take(readShare(record, utcDayOf(now())))),
     stats: (province, season) => answer(() => statsOf(readStatsQuery({ province, season }))),
   };
 

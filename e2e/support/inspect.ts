@@ -2,8 +2,8 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 /** As the browser's own text size setting does. */
-export const doubleTextSize = (page: Page) =>
-  page.addStyleTag({ content: 'html { font-size: 200% }' });
+export const setTextSize = (page: Page, percent: number) =>
+  page.addStyleTag({ content: `html { font-size: ${percent}% }` });
 
 /** Saves the screen at the phone's width, made as tall as its content so that nothing is scrolled away. */
 export async function photograph(page: Page, path: string) {

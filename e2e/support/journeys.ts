@@ -44,26 +44,34 @@ export async function seedPool({ page }: App, province: string, yields: number[]
 
 /** Attaches a large JPEG of a receipt, with a location in its Exif block. */
 export async function attachReceipt(app: App) {
-  const dataUrl = await app.page.evaluate(() => {
-    const canvas = Object.assign(document.createElement('canvas'), { width: 1800, height: 2400 });
+  await chooseReceipt(app);
+  await app.get('open-photo').waitFor();
+}
+
+/** The same, without waiting for it. A PNG has no ground behind its text. */
+export async function chooseReceipt(app: App, mimeType = 'image/jpeg') {
+  const dataUrl = await app.page.evaluate((type) => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 3000, height: 4000 });
     const pen = canvas.getContext('2d')!;
     pen.fillStyle = '#f3efe2';
-    pen.fillRect(0, 0, canvas.width, canvas.height);
+    if (type === 'image/jpeg') pen.fillRect(0, 0, canvas.width, canvas.height);
     Object.assign(pen, { fillStyle: '#222', font: '160px monospace' });
     ['OLIVE  500 kg', 'OLIO    80 kg'].forEach((line, row) =>
-      pen.fillText(line, 240, 900 + row * 300),
+      pen.fillText(line, 900, 1800 + row * 300),
     );
-    return canvas.toDataURL('image/jpeg');
-  });
-  const jpeg = Buffer.from(dataUrl.split(',')[1]!, 'base64');
+    return canvas.toDataURL(type);
+  }, mimeType);
+  const picture = Buffer.from(dataUrl.split(',')[1]!, 'base64');
   const exif = Buffer.from('Exif\0\0II*\0\x08\0\0\0\0\0\0\0\0\0GPS 41.1N 16.9E');
   const header = Buffer.from([0xff, 0xe1, 0, exif.length + 2]);
-  const buffer = Buffer.concat([jpeg.subarray(0, 2), header, exif, jpeg.subarray(2)]);
+  const buffer =
+    mimeType === 'image/jpeg'
+      ? Buffer.concat([picture.subarray(0, 2), header, exif, picture.subarray(2)])
+      : picture;
 
   const choosing = app.page.waitForEvent('filechooser');
   await app.tap('photo-gallery');
-  await (await choosing).setFiles({ name: 'receipt.jpg', mimeType: 'image/jpeg', buffer });
-  await app.get('open-photo').waitFor();
+  await (await choosing).setFiles({ name: 'receipt', mimeType, buffer });
 }
 
 /** The bytes of the stored photo on the milling screen that is open. */
@@ -91,4 +99,13 @@ export async function upload(app: App, buffer: Buffer) {
   const choosing = app.page.waitForEvent('filechooser');
   await app.tap('restore');
   await (await choosing).setFiles({ name: 'renamed', mimeType: 'text/plain', buffer });
+}
+
+export async function deleteAllData(app: App) {
+  await app.tap('delete-all', 'safeguard', 'confirm');
+  await app.get('data-outcome').getByText('All data was deleted.').waitFor();
+}
+
+export async function weigh(app: App, ...weights: string[]) {
+  for (const weight of weights) await app.page.keyboard.type(`${weight}\n`, { delay: 20 });
 }

@@ -11,6 +11,7 @@ import {
   save,
   seedPool,
   upload,
+  weigh,
 } from './journeys';
 import type { App } from './test';
 
@@ -31,8 +32,27 @@ async function emptyScreens(app: App, look: Look) {
   await look('area-skipped', 'no-comparison');
 }
 
+async function receipts(app: App, look: Look) {
+  await app.tap('tab-Calculator', 'add-up');
+  await app.tap('weighing');
+  await weigh(app, '22', '21,5', '23');
+  await app.fill({ tare: '1,8' });
+  await look('add-up', 'weighing-row');
+  await app.tap('weighings-use', 'unit-percent');
+  await app.fill({ oil: '21,4' });
+  await look('calculator-stated', 'industrial-hint');
+  await app.tap('unit-kg', 'add-costs');
+  await app.fill({ olives: '1240', oil: '225,7', millSharePercent: '9', oilPrice: '4,80' });
+  await app.tap('oilIs-takenHome');
+  await look('calculator-paid-in-oil', 'paid-in-oil');
+  await app.tap('feeBasis-perKg');
+  await app.fill({ millFee: '46' });
+  await look('calculator-unusual-fee', 'result-unusualFee');
+  await app.tap('clear');
+  await look('calculator-cleared', 'undo-clear');
+}
+
 async function calculatorAndForm(app: App, look: Look) {
-  await app.tap('tab-Calculator');
   await app.fill({ olives: '80', oil: '500' });
   await look('calculator-unusual', 'result-unusualYield');
   await app.tap('add-costs', 'feeBasis-per100Kg');
@@ -44,7 +64,7 @@ async function calculatorAndForm(app: App, look: Look) {
     millSharePercent: '10',
   });
   await look('calculator-problem', 'problem-transport');
-  await app.fill({ transport: '20' });
+  await app.fill({ picking: '400', transport: '20', oilPrice: '12,5' });
   await look('calculator-costs', 'result-costPerLitre');
 
   await app.tap('save-as-milling');
@@ -74,8 +94,17 @@ async function diary(app: App, look: Look) {
   await addMilling(app, { olives: '640', oil: '92', date: '2023-11-04' });
   await addMilling(app, { olives: '320', oil: '54', date: '2024-12-01' });
   await look('season', 'season-total');
-  await app.tap('back');
-  await look('diary', 'season-2024/25');
+  await app.tap('tab-Calculator');
+  await app.fill({ olives: '288' });
+  await look('calculator-expected', 'expected-litres');
+  await app.tap('save-as-milling');
+
+  await look('waiting-form', 'mill-suggestion');
+  await save(app);
+  await look('diary', 'waiting-load');
+  await app.tap('waiting-load', 'mill-suggestion');
+  await look('waiting-load', 'delete');
+  await app.tap('back', 'confirm');
 }
 
 async function cellar(app: App, look: Look) {
@@ -86,7 +115,9 @@ async function cellar(app: App, look: Look) {
   await addContainer(app, { name: 'Inox', capacity: '200' });
   await addContainer(app, { name: 'Damigiana', type: 'demijohn', capacity: '54' });
 
-  await app.tap('transfer', 'all', 'isRacking', 'save');
+  await app.tap('transfer', 'isRacking');
+  await app.fill({ litres: '300' });
+  await app.tap('save');
   await look('transfer-form', 'failure');
   await app.fill({ litres: '150', sediment: '2,5', date: '2024-12-02' });
   await save(app);
@@ -99,8 +130,14 @@ async function cellar(app: App, look: Look) {
   await app.tap('place-Inox');
   await look('container', 'history-sale');
   await app.tap('correct-level');
-  await look('level-form', 'level');
-  await app.tap('back');
+  await app.fill({ level: '20', date: '2024-09-01' });
+  await look('level-form', 'level-result');
+  await app.tap('back', 'confirm', 'mark-racked');
+  await look('container-racked', 'undo-racked');
+  await app.tap('history-transfer', 'delete');
+  await look('movement-refused', 'open-outflow');
+  await app.tap('back', 'back', 'cellar-history');
+  await look('history', 'history-sale');
 }
 
 async function areaAndSettings(app: App, look: Look) {
@@ -111,6 +148,8 @@ async function areaAndSettings(app: App, look: Look) {
   await look('settings', 'pending-count');
   await app.tap('setting-language');
   await look('language-picker', 'prompt');
+  await app.tap('cancel', 'setting-currency');
+  await look('currency-picker', 'choice-TRY');
   await app.tap('cancel', 'tab-Area');
   await look('area', 'province-median');
 }
@@ -130,6 +169,7 @@ async function backupAndRestore(app: App, look: Look) {
 export async function tour(app: App, look: Look) {
   for (const part of [
     emptyScreens,
+    receipts,
     calculatorAndForm,
     diary,
     cellar,

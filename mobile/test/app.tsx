@@ -18,9 +18,17 @@ export async function launch(now = '2025-01-15T10:00') {
   });
   await renderAsync(<App />);
   await wait(250);
+  await wait();
 }
 
+/** The user leaves the app, and the system later closes it. */
 export async function restart(now?: string) {
+  await leaveApp();
+  await crash(now);
+}
+
+/** The app dies with no warning, and is opened again. */
+export async function crash(now?: string) {
   killApp();
   await remount(now);
 }
@@ -31,12 +39,23 @@ export async function remount(now?: string) {
   await launch(now);
 }
 
+/** As a person does, who reads what has appeared before tapping it. */
+async function waitOutShields() {
+  while (screen.queryAllByTestId('tap-shield').length > 0) await wait(100);
+}
+
 export async function tap(testID: string) {
+  await waitOutShields();
+  await tapAtOnce(testID);
+}
+
+export async function tapAtOnce(testID: string) {
   await fireEventAsync.press(screen.getByTestId(testID));
   await wait(100);
 }
 
 export async function tapText(text: string | RegExp, insideTestID?: string) {
+  await waitOutShields();
   const scope = insideTestID ? within(screen.getByTestId(insideTestID)) : screen;
   await fireEventAsync.press(scope.getByText(text));
   await wait(100);
@@ -74,14 +93,24 @@ export function textOf(testID: string): string | null {
 /** The text of each element with this testID, top to bottom. */
 export const textsOf = (testID: string) => screen.queryAllByTestId(testID).map(plainText);
 
-/** Leaves the app in the background until `now`, then comes back to it. */
-export async function comeBack(now?: string) {
-  if (now) jest.setSystemTime(new Date(now));
+async function tellAppState(state: string) {
   const { calls, results } = AppState.addEventListener.mock;
-  const active = calls.filter(
+  const listening = calls.filter(
     (_call, index) => results[index].value.remove.mock.calls.length === 0,
   );
-  await act(async () => active.forEach(([, listener]) => listener('active')));
+  await act(async () => listening.forEach(([, listener]) => listener(state)));
+}
+
+export async function leaveApp() {
+  await tellAppState('background');
+  await wait();
+}
+
+/** Leaves the app in the background until `now`, then comes back to it. */
+export async function comeBack(now?: string) {
+  await leaveApp();
+  if (now) jest.setSystemTime(new Date(now));
+  await tellAppState('active');
   await wait(100);
 }
 

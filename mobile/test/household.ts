@@ -2,17 +2,20 @@ import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
+import { OPTIONAL_AMOUNTS } from '@olive/core/calculator';
+import { dayOf } from '@olive/core/calendar';
 import { movementOf } from '@olive/core/cellar';
 
 import { createBackup } from '../src/services/backupService';
-import { deleteContainer, markRacked, saveContainer } from '../src/services/containerService';
+import { deleteContainer, saveContainer, setMarkedRacked } from '../src/services/containerService';
 import { createServices } from '../src/services/createServices';
 import { selectPlaces } from '../src/services/database/containerRows';
 import { selectSeasonTotals } from '../src/services/database/millingRows';
 import { selectRecords } from '../src/services/database/recordRows';
-import { deleteMilling, saveMilling } from '../src/services/millingService';
+import { deleteMilling, saveMilling, saveWaitingLoad } from '../src/services/millingService';
 import { correctLevel, recordMovement } from '../src/services/movementService';
-import { pickBackup, restoreBackup } from '../src/services/restoreService';
+import { openOutlet } from '../src/services/platform/outgoingFiles';
+import { pickAndRestore } from '../src/services/restoreService';
 import { loadSettings, saveSettings } from '../src/services/settingsService';
 import { documentPicker } from './fakes/expoDocumentPicker';
 import { shareSheet } from './fakes/expoSharing';
@@ -37,6 +40,18 @@ export const filesIn = (...names: string[]) =>
 export const photoBytes = (label: string) =>
   Buffer.from(`\xff\xd8${label}PK\x07\x08${'\0'.repeat(12)}PK\x03\x04${label}\xff\xd9`, 'latin1');
 
+export const ENTRY = {
+  olivesKg: '500',
+  oilAmount: '80',
+  oilUnit: 'kg',
+  yieldBasis: null,
+  oilIs: 'all',
+  feeBasis: 'total',
+  oilPriceUnit: 'L',
+  ...Object.fromEntries(OPTIONAL_AMOUNTS.map((field) => [field, null])),
+};
+
+/** With a null `oilAmount`, a load that waits for its oil. */
 export function enterMilling(services, id: string, given = {}) {
   const { photo, date, millName, notes, currency, containerId, shareProvince, ...entry } = {
     photo: null,
@@ -46,23 +61,33 @@ export function enterMilling(services, id: string, given = {}) {
     currency: 'EUR',
     containerId: null,
     shareProvince: null,
-    olivesKg: '500',
-    oilAmount: '80',
-    oilUnit: 'kg',
-    feeBasis: 'total',
-    millFee: null,
-    minimumFee: null,
-    transport: null,
-    otherCosts: null,
-    millSharePercent: null,
+    ...ENTRY,
     ...given,
   };
   const shot = phonePath(`${id}.shot`);
   if (photo) writeFileSync(shot, photo);
-  const details = { id, date, millName, notes, currency, containerId, shareProvince };
   const fresh = photo && { freshUri: pathToFileURL(shot).href };
-  return saveMilling(services, { ...details, share: !!shareProvince, photo: fresh }, entry);
+  const details = {
+    id,
+    date,
+    millName,
+    notes,
+    currency,
+    containerId,
+    shareProvince,
+    share: !!shareProvince,
+    photo: fresh,
+  };
+  const { oilAmount, ...load } = entry;
+  return oilAmount === null
+    ? saveWaitingLoad(services, details, load)
+    : saveMilling(services, details, entry);
 }
+
+export const setLevel = (services, place, levelCl, date = dayOf(services.now())) =>
+  correctLevel(services, { id: services.newId(), place, date }, levelCl);
+
+export const markRacked = (services, id) => setMarkedRacked(services, id, dayOf(services.now()));
 
 export const settleShare = ({ store }, id: string, shareState: 'sent' | 'failed') =>
   store.db
@@ -74,7 +99,7 @@ export const settleShare = ({ store }, id: string, shareState: 'sent' | 'failed'
 /** One of everything: each kind of movement and share, an archived and a negative container. */
 export async function enterHousehold(services) {
   const container = (id, name, type, capacityCl, rackIntervalDays) =>
-    saveContainer(services, { id, name, type, capacityCl, rackIntervalDays });
+    saveContainer(services, { id, name, type, capacityCl, rackIntervalDays, markedRackedOn: null });
   const move = (id, kind, amountCl, rest) =>
     recordMovement(services, movementOf({ id, kind, amountCl, date: '2024-12-01', ...rest }));
 
@@ -119,7 +144,7 @@ export async function enterHousehold(services) {
   const sale = { fromContainerId: 'jar', recipient: 'Cousin', pricePerL: '12.5', currency: 'EUR' };
   await move('sale', 'sale', 1000, sale);
   await move('bottling', 'transfer', 500, { toContainerId: 'old' });
-  await correctLevel(services, 'old', 0);
+  await setLevel(services, 'old', 0);
   await deleteContainer(services, 'old');
   await deleteMilling(services, 'mistake');
   await markRacked(services, 'drum');
@@ -128,16 +153,15 @@ export async function enterHousehold(services) {
 /** All that the screens could show, with each photo's bytes in place of its file name. */
 export async function everythingIn(services) {
   const { db } = services.store;
-  const { millings, movements } = await selectRecords(db);
+  const { millings, waitingLoads, movements } = await selectRecords(db);
   const hexOf = (name) => readFileSync(phonePath('documents', 'receipts', name), 'hex');
+  const withPhoto = ({ photoName, ...rest }) => ({ ...rest, photo: photoName && hexOf(photoName) });
   return {
     settings: await loadSettings(services),
     places: await selectPlaces(db),
     seasons: await selectSeasonTotals(db),
-    millings: millings.map(({ photoName, ...rest }) => ({
-      ...rest,
-      photo: photoName && hexOf(photoName),
-    })),
+    millings: millings.map(withPhoto),
+    waitingLoads: waitingLoads.map(withPhoto),
     movements,
     photoFiles: filesIn('documents', 'receipts').length,
   };
@@ -145,14 +169,40 @@ export async function everythingIn(services) {
 
 export const lastSharedBytes = () => new Uint8Array(readFileSync(shareSheet.offered.at(-1).path));
 
+/** The same as it comes back from a restore, which sends nothing. */
+export const withUnsentSharesOff = (everything) => ({
+  ...everything,
+  millings: everything.millings.map((milling) =>
+    milling.shareState === 'sent'
+      ? milling
+      : { ...milling, shareState: 'off', shareProvince: null },
+  ),
+});
+
+export const sendBackup = async (services, onProgress = ignoreProgress, includePhotos = true) =>
+  createBackup(
+    services,
+    { destination: 'send', outlet: await openOutlet('send'), includePhotos },
+    onProgress,
+  );
+
 export async function backUp(services) {
-  await createBackup(services, ignoreProgress);
+  await sendBackup(services);
   return lastSharedBytes();
 }
 
-export async function restoreFrom(services, file) {
+export function restoreFrom(services, file, dialogue = {}) {
   documentPicker.file = file;
-  const backup = await pickBackup(services, ignoreProgress);
-  await restoreBackup(services, backup, ignoreProgress);
-  return backup.summary;
+  return pickAndRestore(services, {
+    onChecking: ignoreProgress,
+    mayRestore: async () => true,
+    onRestoring: ignoreProgress,
+    ...dialogue,
+  });
 }
+
+/** The pickers' own copies of what was picked. */
+export const pickedCopies = () => [
+  ...filesIn('cache', 'DocumentPicker'),
+  ...filesIn('tmp', 'app.oliveyield.tracker-Inbox'),
+];

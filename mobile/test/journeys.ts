@@ -1,4 +1,4 @@
-import { fill, pickMoment, tap, tapText } from './app';
+import { fill, pickMoment, tap, tapText, textOf, wait } from './app';
 
 export async function choose(fieldTestID: string, label: string | RegExp) {
   await tap(fieldTestID);
@@ -51,4 +51,32 @@ export async function giveAway(from: string, texts) {
   await tap('hand-out');
   await fill(texts);
   await tap('save');
+}
+
+export async function cellarTotal() {
+  await openTab('Cellar');
+  return textOf('cellar-total');
+}
+
+export async function openMilling(season = '2024/25') {
+  await openTab('Diary');
+  await tap(`season-${season}`);
+  await tap('milling-row');
+}
+
+/** Taps each in turn, leaving time for a sheet to close or a file to be written. */
+export async function runInSettings(...testIDs: string[]) {
+  await openTab('Settings');
+  await answer(...testIDs);
+}
+
+export async function answer(...testIDs: string[]) {
+  for (const testID of testIDs) {
+    await tap(testID);
+    await wait(1500);
+  }
+}
+
+export async function tapAll(...testIDs: string[]) {
+  for (const testID of testIDs) await tap(testID);
 }

@@ -10,6 +10,10 @@ const factorySettings = () => ({
   beforeSql: (_sql: string) => {},
   /** Sees each change to a file before it is made; throw from it to make the change fail. */
   beforeFileChange: (_change: string, _path: string) => {},
+  /** Awaited before a native call that can be slow: a query, a copy, or decoding a photo. */
+  delay: async (_call: string) => {},
+  /** Until when, on iOS, a picker is still closing, so that nothing else can be presented. */
+  sheetClosesAt: 0,
   /** Awaited before the database opens. */
   beforeOpen: async () => {},
 });
@@ -26,7 +30,22 @@ export const whenAppIsKilled = (release: () => void) => void onKill.add(release)
 /** For a fake's state that lasts until the app is installed afresh. */
 export const whenPhoneIsWiped = (reset: () => void) => void onWipe.add(reset);
 
+let kills = 0;
+
+/** Waits as `phone.delay` says. If the app is killed meanwhile, the call never returns. */
+export async function nativeDelay(call: string) {
+  const killsBefore = kills;
+  await phone.delay(call);
+  if (kills !== killsBefore) await new Promise(() => {});
+}
+
+/** iOS answers a picker's call as its sheet starts to close. */
+export function closeSheet() {
+  if ('clock' in setTimeout) phone.sheetClosesAt = Date.now() + 500;
+}
+
 export function killApp() {
+  kills++;
   onKill.forEach((release) => release());
 }
 

@@ -1,5 +1,7 @@
 import { format } from 'node:util';
 
+import { Dimensions } from 'react-native';
+
 import { installNotifee } from './fakes/notifeeNative';
 import { freshInstall, wipePhone } from './phone';
 
@@ -24,6 +26,12 @@ jest.mock(
   () => require('./fakes/androidPicker').unusedDialog,
 );
 jest.mock('../src/services/platform/httpPool', () => require('./fakes/network'));
+// A test of the services alone has no screen to wait for, and runs on the real clock.
+jest.mock('../src/services/platform/sheetPause', () => ({
+  letSheetClose: async () =>
+    'clock' in setTimeout &&
+    jest.requireActual('../src/services/platform/sheetPause').letSheetClose(),
+}));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
 jest.mock('expo-crypto', () => require('./fakes/expoCrypto'));
 jest.mock('expo-sharing', () => require('./fakes/expoSharing'));
@@ -41,6 +49,7 @@ export const complaints: string[] = [];
 beforeEach(() => {
   freshInstall();
   installNotifee();
+  Dimensions.set({ window: { width: 360, height: 640, scale: 2, fontScale: 1 } });
   process.env.EXPO_PUBLIC_POOL_URL = 'https://pool.example';
   jest.clearAllMocks();
   for (const level of ['error', 'warn'] as const) {

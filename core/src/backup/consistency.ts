@@ -1,10 +1,15 @@
-import { postingsOf, type Movement, type PlaceId } from '../cellar';
-import { inflowOf, type Milling } from '../diary';
+import { allOilOf, kindOfField, litresOf } from '../calculator';
+import { MOVEMENT_KINDS, postingsOf, toCentilitres, type Movement, type PlaceId } from '../cellar';
+import { homeKgOf, type Milling } from '../diary';
+import { isWithinLimits } from '../numbers';
+import { photoNamesIn, type BackupContents } from './contents';
 import { isPlainFileName } from './layout';
 import { BackupRefusal, type BackupFault } from './refusal';
-import type { BackupContents } from './schemaV1';
 
-type ListName = 'containers' | 'millings' | 'movements' | 'photos';
+type ListName = 'containers' | 'millings' | 'waitingLoads' | 'movements' | 'photos';
+
+/** Releases round a milling's litres differently, but none further than to a tenth. */
+const ROUNDING_CL = 5;
 
 /** What no single field can show. A negative or overfull place is fine: the app can reach both. */
 export function checkConsistency(contents: BackupContents) {
@@ -20,11 +25,12 @@ export function checkConsistency(contents: BackupContents) {
   }
 
   demand('pathInName', 'photos', ({ name }) => isPlainFileName(name));
-  demand('pathInName', 'millings', ({ photoName: name }) => name === null || isPlainFileName(name));
-
   demand('duplicate', 'containers', firstWithIts('id'));
-  demand('duplicate', 'millings', firstWithIts('id'));
-  demand('duplicate', 'millings', firstWithIts('photoName'));
+  const [hasOwnId, hasOwnPhoto] = [firstWithIts('id'), firstWithIts('photoName')];
+  for (const visits of ['millings', 'waitingLoads'] as const) {
+    demand('pathInName', visits, ({ photoName: name }) => name === null || isPlainFileName(name));
+    demand('duplicate', visits, (visit) => hasOwnId(visit) && hasOwnPhoto(visit));
+  }
   demand('duplicate', 'movements', firstWithIts('id'));
   demand('duplicate', 'movements', firstWithIts('millingId'));
   demand('duplicate', 'photos', firstWithIts('name'));
@@ -32,10 +38,11 @@ export function checkConsistency(contents: BackupContents) {
   demand('invalidValue', 'movements', suitsItsKind);
   demand('invalidValue', 'movements', (each) => each.pricePerL === null || each.currency !== null);
   demand('invalidValue', 'millings', (each) => each.shareState === 'off' || !!each.shareProvince);
+  demand('invalidValue', 'millings', hasPossibleOil);
 
   const places = new Set([null, ...containers.map(({ id }) => id)]);
   const millingIds = new Set([null, ...millings.map(({ id }) => id)]);
-  const photoNames = new Set(millings.map(({ photoName }) => photoName));
+  const photoNames = new Set(photoNamesIn(contents));
   const inflows = new Map(movements.map((movement) => [movement.millingId, movement]));
   demand(
     'brokenReference',
@@ -44,6 +51,7 @@ export function checkConsistency(contents: BackupContents) {
       places.has(fromContainerId) && places.has(toContainerId) && millingIds.has(millingId),
   );
   demand('brokenReference', 'millings', (milling) => isInflowOf(milling, inflows.get(milling.id)));
+  demand('brokenReference', 'waitingLoads', ({ containerId }) => places.has(containerId));
   demand('brokenReference', 'photos', ({ name }) => photoNames.has(name));
 
   const balances = balancesAfter(movements);
@@ -63,20 +71,23 @@ function firstWithIts<Key extends string>(key: Key) {
 
 function suitsItsKind(movement: Movement) {
   const { kind, fromContainerId: from, toContainerId: to, amountCl } = movement;
+  const { leavesAPlace, entersAPlace } = MOVEMENT_KINDS[kind];
   if ((kind === 'milling') !== (movement.millingId !== null)) return false;
+  if ((!leavesAPlace && from !== null) || (!entersAPlace && to !== null)) return false;
   if (kind === 'transfer') return amountCl > 0 && from !== to;
   if (movement.lossCl > 0 || movement.isRacking) return false;
-  if (kind === 'adjust') return amountCl !== 0 && from === null;
-  return amountCl > 0 && (kind === 'milling' ? from : to) === null;
+  return kind === 'adjust' ? amountCl !== 0 : amountCl > 0;
 }
 
-function isInflowOf(milling: Milling, movement: Movement | undefined) {
-  if (!movement) return false;
-  const expected = inflowOf(milling, movement.id);
-  return (['date', 'toContainerId', 'amountCl'] as const).every(
-    (field) => movement[field] === expected[field],
-  );
-}
+const hasPossibleOil = (milling: Milling) =>
+  (milling.oilUnit === 'percent') === (milling.yieldBasis !== null) &&
+  isWithinLimits(milling.oilAmount, kindOfField('oilAmount', milling)) &&
+  isWithinLimits(allOilOf(milling).amount, 'oil');
+
+const isInflowOf = (milling: Milling, movement: Movement | undefined) =>
+  movement?.date === milling.date &&
+  movement.toContainerId === milling.containerId &&
+  Math.abs(movement.amountCl - toCentilitres(litresOf(homeKgOf(milling), 2))) <= ROUNDING_CL;
 
 function balancesAfter(movements: Movement[]) {
   const balances = new Map<PlaceId, number>();

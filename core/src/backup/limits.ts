@@ -1,12 +1,16 @@
 import { BackupRefusal } from './refusal';
 
-/** A restore holds the archive in memory. A backup keeps to the same limits, so that it restores. */
+/** A restore refuses a file past these. A backup keeps to them too, so that it restores. */
 export const BACKUP_LIMITS = { entries: 10_000, archiveMb: 512, entryMb: 64 };
 
 const MB = 1024 * 1024;
 
 export function checkArchiveSize(bytes: number) {
   if (bytes > BACKUP_LIMITS.archiveMb * MB) throw new BackupRefusal('tooLarge');
+}
+
+export function checkEntrySize(bytes: number) {
+  if (bytes > BACKUP_LIMITS.entryMb * MB) throw new BackupRefusal('entryTooLarge');
 }
 
 /** Give the result each entry's unpacked size: it throws at the first one past a limit. */
@@ -16,6 +20,6 @@ export function entryTally() {
   return (bytes: number) => {
     if (++entries > BACKUP_LIMITS.entries) throw new BackupRefusal('tooManyEntries');
     checkArchiveSize((totalBytes += bytes));
-    if (bytes > BACKUP_LIMITS.entryMb * MB) throw new BackupRefusal('entryTooLarge');
+    checkEntrySize(bytes);
   };
 }

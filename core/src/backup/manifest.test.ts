@@ -30,7 +30,8 @@ function validContents() {
     oilUnit: 'L',
     feeBasis: 'total',
     ...{ millFee: '60', minimumFee: null, transport: null, otherCosts: null },
-    millSharePercent: null,
+    ...{ millSharePercent: null, picking: null, oilPrice: null, oilPriceUnit: 'L' },
+    ...{ yieldBasis: null, oilIs: 'all', unconfirmedShare: null, shareRefusal: null },
     currency: 'EUR',
     notes: '',
     photoName: `${id}.jpg`,
@@ -44,6 +45,7 @@ function validContents() {
     createdAt: instant,
     settings: { ...DEFAULT_SETTINGS },
     containers: [container('a'), container('b')],
+    waitingLoads: [],
     millings,
     movements: [
       ...millings.map((milling) => inflowOf(milling, `in-${milling.id}`)),
@@ -55,7 +57,58 @@ function validContents() {
   };
 }
 
-const roundTrip = async (contents) => readManifest(await writeManifest(contents, hash), hash);
+/** By hand, because the app's own writer refuses what a restore would. */
+async function manifestOf(contents, schemaVersion = 2) {
+  const sha256 = await hash(JSON.stringify(contents));
+  return JSON.stringify({
+    format: 'olive-oil-yield-tracker-backup',
+    schemaVersion,
+    sha256,
+    contents,
+  });
+}
+
+const roundTrip = async (contents) => readManifest(await manifestOf(contents), hash);
+
+test('what a restore would refuse is never written', () =>
+  expect(writeManifest({ ...validContents(), containers: [] }, hash)).rejects.toMatchObject({
+    fault: 'brokenReference',
+  }));
+
+test('version 1 is upgraded, with its own rounding and the oddities that its app could write', async () => {
+  const { waitingLoads: _new, ...contents } = validContents();
+  const millings = contents.millings.map((milling) => ({
+    ...milling,
+    oilAmount: '80',
+    oilUnit: 'kg',
+    millName: `${'x'.repeat(79)}\ufffd\ufffd\ufffd`,
+  }));
+  const NEW = [
+    'yieldBasis',
+    'oilIs',
+    'picking',
+    'oilPrice',
+    'oilPriceUnit',
+    'unconfirmedShare',
+    'shareRefusal',
+  ];
+  const movements = contents.movements.map((each) =>
+    each.millingId ? { ...each, amountCl: 8734 } : each,
+  );
+  const old = {
+    ...contents,
+    settings: { ...contents.settings, unknownKey: 1 },
+    millings: millings.map((each) =>
+      Object.fromEntries(Object.entries(each).filter(([key]) => !NEW.includes(key))),
+    ),
+    movements,
+  };
+  expect(await readManifest(await manifestOf(old, 1), hash)).toEqual({
+    ...validContents(),
+    millings,
+    movements,
+  });
+});
 
 test('an overfull container, a negative one and a missing photo are all valid', async () => {
   expect(await roundTrip(validContents())).toEqual(validContents());
@@ -75,7 +128,7 @@ test.each([
   ['[]', 'foreign'],
   ['{"format":"olive-oil-yield-tracker-backup"}', 'invalidValue'],
   ['{"format":"olive-oil-yield-tracker-backup","schemaVersion":1}', 'invalidValue'],
-  ['{"format":"olive-oil-yield-tracker-backup","schemaVersion":2,"other":[]}', 'newerVersion'],
+  ['{"format":"olive-oil-yield-tracker-backup","schemaVersion":3,"other":[]}', 'newerVersion'],
 ])('%s is %s', (text, fault) => expect(readManifest(text, hash)).rejects.toMatchObject({ fault }));
 
 function withValue(path, value) {
@@ -101,7 +154,7 @@ test.each([
   ['millings.0.millSharePercent', '100'],
   ['millings.0.currency', 'euro'],
   ['millings.0.notes', 'cut\0here'],
-  ['millings.0.millName', 'x'.repeat(81)],
+  ['millings.0.millName', 'x'.repeat(241)],
   ['movements.2.kind', 'theft'],
   ['movements.2.lossCl', -1],
 ])('%s cannot be %p', (where, value) =>
@@ -127,11 +180,12 @@ test.each([
   ['movements.0.millingId', null, 'invalidValue', 'movements.0'],
   ['millings.0.shareProvince', null, 'invalidValue', 'millings.0'],
   ['containers.0.archived', true, 'invalidValue', 'containers.0'],
+  ['millings.0.oilUnit', 'percent', 'invalidValue', 'millings.0'],
   ['millings.0.oilKg', '80', 'invalidValue', 'millings.0'],
   ['movements.2.fromContainerId', 'gone', 'brokenReference', 'movements.2'],
   ['movements.0.millingId', 'gone', 'brokenReference', 'movements.0'],
   ['millings.0.containerId', 'gone', 'brokenReference', 'millings.0'],
-  ['movements.0.amountCl', 8731, 'brokenReference', 'millings.0'],
+  ['movements.0.amountCl', 8736, 'brokenReference', 'millings.0'],
   ['movements.length', 1, 'brokenReference', 'millings.1'],
   ['photos.0.name', 'other.jpg', 'brokenReference', 'photos.0'],
 ])('%s = %p is refused: %s at %s', (path, value, fault, where) =>

@@ -1,11 +1,13 @@
 import * as z from 'zod/mini';
 
 import { checkConsistency } from './consistency';
+import type { BackupContents } from './contents';
 import { BackupRefusal } from './refusal';
-import { contentsSchemaV1, type BackupContents } from './schemaV1';
+import { contentsSchemaV1 } from './schemaV1';
+import { contentsSchemaV2, upgradeToV2 } from './schemaV2';
 
 const FORMAT = 'olive-oil-yield-tracker-backup';
-const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 2;
 
 /** The SHA-256 of the text's UTF-8, in hex. */
 type HashText = (text: string) => Promise<string>;
@@ -13,7 +15,26 @@ type HashText = (text: string) => Promise<string>;
 // Every version keeps `format` and `schemaVersion`, so that an older app can say it is too old.
 const envelopeSchema = z.looseObject({ format: z.literal(FORMAT) });
 
+function parseOrRefuse<Contents>(schema: z.ZodMiniType<Contents>, contents: unknown) {
+  const parsed = schema.safeParse(contents);
+  if (parsed.success) return parsed.data;
+  throw new BackupRefusal('invalidValue', parsed.error.issues[0]?.path.join('.') || 'contents');
+}
+
+/** Parses by the version's own frozen schema, upgrades to today's records, and checks those. */
+function checkedContents(version: unknown, contents: unknown): BackupContents {
+  if (version !== 1 && version !== 2) throw new BackupRefusal('invalidValue', 'schemaVersion');
+  const upgraded =
+    version === 1
+      ? upgradeToV2(parseOrRefuse(contentsSchemaV1, contents))
+      : parseOrRefuse(contentsSchemaV2, contents);
+  checkConsistency(upgraded);
+  return upgraded;
+}
+
+/** Throws a BackupRefusal rather than write what a restore would refuse. */
 export async function writeManifest(contents: BackupContents, hash: HashText) {
+  checkedContents(SCHEMA_VERSION, contents);
   const sha256 = await hash(JSON.stringify(contents));
   return JSON.stringify({ format: FORMAT, schemaVersion: SCHEMA_VERSION, sha256, contents });
 }
@@ -26,16 +47,10 @@ export async function readManifest(text: string, hash: HashText): Promise<Backup
   if (typeof schemaVersion === 'number' && schemaVersion > SCHEMA_VERSION) {
     throw new BackupRefusal('newerVersion');
   }
-  if (schemaVersion !== SCHEMA_VERSION) throw new BackupRefusal('invalidValue', 'schemaVersion');
-
-  const parsed = contentsSchemaV1.safeParse(contents);
-  if (!parsed.success) {
-    throw new BackupRefusal('invalidValue', parsed.error.issues[0]?.path.join('.') || 'contents');
-  }
-  checkConsistency(parsed.data);
+  const checked = checkedContents(schemaVersion, contents);
   // Last, because the checks above can say what is wrong, and this one only that something is.
   if (sha256 !== (await hash(JSON.stringify(contents)))) throw new BackupRefusal('damaged');
-  return parsed.data;
+  return checked;
 }
 
 function parsedJson(text: string): unknown {
@@ -45,7 +60,3 @@ function parsedJson(text: string): unknown {
     throw new BackupRefusal('damaged');
   }
 }
-
-/** Photos that were already gone from the phone when the backup was made. */
-export const missingPhotoCount = ({ millings, photos }: BackupContents) =>
-  millings.filter(({ photoName }) => photoName !== null).length - photos.length;

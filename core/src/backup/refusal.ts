@@ -8,7 +8,8 @@ export type BackupFault =
   | 'tooLarge'
   | 'entryTooLarge'
   | 'damaged'
-  | 'damagedPhoto'
+  | 'password'
+  | 'compression'
   | 'pathInName'
   | 'invalidValue'
   | 'duplicate'
@@ -17,7 +18,7 @@ export type BackupFault =
 /** A backup that cannot be restored, or written. Nothing has been changed. */
 export class BackupRefusal extends Error {
   readonly fault: BackupFault;
-  /** The field or file at fault, such as "millings.3.date"; empty if it is the whole backup. */
+  /** For whoever debugs it, never shown: the field at fault, such as "millings.3.date". */
   readonly where: string;
 
   constructor(fault: BackupFault, where = '') {
@@ -26,3 +27,7 @@ export class BackupRefusal extends Error {
     this.where = where;
   }
 }
+
+export const isPastALimit = (error: unknown) =>
+  error instanceof BackupRefusal &&
+  ['tooManyEntries', 'tooLarge', 'entryTooLarge'].includes(error.fault);

@@ -7,22 +7,24 @@ import { isRealDay } from '../calendar';
 
 const matching = (pattern: RegExp) => z.string().check(z.regex(pattern));
 const whole = (min: number, max: number) => z.int().check(z.gte(min), z.lte(max));
-const text = (longest: number) => matching(/^[^\0]*$/).check(z.maxLength(longest));
+// Release 1.0 stored half an emoji as three characters, which could take a text past its limit.
+const text = (longest: number) => matching(/^[^\0]*$/).check(z.maxLength(3 * longest));
 const decimal = (min: number, max: number) =>
   matching(/^\d{1,8}(\.\d{1,5})?$/).check(
     z.refine((value) => Number(value) >= min && Number(value) <= max),
   );
 
 const id = matching(/^[\w-]{1,64}$/);
-const day = z.string().check(z.refine(isRealDay));
+export const day = z.string().check(z.refine(isRealDay));
 const instant = z.iso.datetime();
 const currency = matching(/^[A-Z]{3}$/);
-const province = id;
-const money = z.nullable(decimal(0, 10_000_000));
+export const province = id;
+export const money = z.nullable(decimal(0, 10_000_000));
 const sha256 = matching(/^[\da-f]{64}$/);
 const MOST_CL = 100_000_000;
 
-const settings = z.strictObject({
+// Not strict: release 1.0 copied any stored key into its backups.
+const settings = z.object({
   language: z.nullable(z.enum(['it', 'en', 'es', 'el', 'pt', 'fr', 'hr', 'tr'])),
   currency: z.nullable(currency),
   province: z.nullable(province),
@@ -42,7 +44,7 @@ const container = z.strictObject({
   archived: z.boolean(),
 });
 
-const milling = z.strictObject({
+export const milling = z.strictObject({
   id,
   date: day,
   millName: text(80),
@@ -95,5 +97,4 @@ export const contentsSchemaV1 = z.strictObject({
   photos: z.array(photo),
 });
 
-export type BackupContents = z.infer<typeof contentsSchemaV1>;
-export type PhotoRecord = z.infer<typeof photo>;
+export type ContentsV1 = z.infer<typeof contentsSchemaV1>;

@@ -4,7 +4,13 @@ import { draftOf, EURO } from '../../test/sharedCases';
 import { LANGUAGES } from '../locale';
 import {
   calculate,
+  changedDraft,
   clearedDraft,
+  EMPTY_DRAFT,
+  missingForCost,
+  readStoredDraft,
+  unusualFeeOf,
+  unusualYieldPercent,
   draftAfterSave,
   draftOfEntry,
   holdsCosts,
@@ -12,7 +18,8 @@ import {
   readDraft,
 } from '.';
 
-const figuresOf = (texts) => calculate(readDraft(draftOf(texts), 'en', EURO).partialEntry);
+const entryOf = (texts, language = 'en') => readDraft(draftOf(texts), language, EURO).partialEntry;
+const figuresOf = (texts) => calculate(entryOf(texts));
 
 describe('each result needs only its own inputs', () => {
   test('oil alone converts', () => {
@@ -35,12 +42,13 @@ describe('each result needs only its own inputs', () => {
     });
   });
 
-  test.each(['millFee', 'minimumFee', 'transport', 'other', 'millSharePercent'])(
+  test.each(['millFee', 'minimumFee', 'picking', 'transport', 'other', 'millSharePercent'])(
     'an invalid %s hides the cost per litre but not the yield',
     (field) => {
       const valid = { olives: '500', oil: '80', feeBasis: 'perKg', millFee: '1', transport: '9' };
       const figures = figuresOf({ ...valid, [field]: 'x' });
       expect(figures.costPerLitre).toBeUndefined();
+      expect(missingForCost(entryOf({ ...valid, [field]: 'x' }))).toMatch(field);
       expect(figures.yieldPercent).toBe('16.0');
     },
   );
@@ -52,46 +60,137 @@ describe('each result needs only its own inputs', () => {
   });
 });
 
+test('oil taken home gives no yield while the share cannot be read', () => {
+  expect(
+    figuresOf({ olives: '35', oil: '3.5', oilIs: 'takenHome', millSharePercent: 'x' }),
+  ).toEqual({});
+});
+
+test.each([
+  [{ olives: '1', oil: '5', unit: 'percent' }],
+  [{ olives: '100000', oil: '30000', oilIs: 'takenHome', millSharePercent: '50' }],
+])('%j is refused, because all the oil is past its limits', (texts) => {
+  const { readings, entry, loadEntry } = readDraft(draftOf(texts), 'en', EURO);
+  expect([readings.oilAmount.state, entry, loadEntry]).toEqual(['oilOutOfRange', null, null]);
+});
+
 describe('two readings', () => {
   test('a chosen reading stands, and the other weight follows it', () => {
     const draft = draftOf({ olives: '14.275', oil: '1.596' });
-    draft.olives.chosen = '14.275';
-    expect(readDraft(draft, 'hr', EURO).readings).toMatchObject({
-      olives: { value: '14.275', alternative: '14275' },
-      oil: { value: '1.596', alternative: '1596' },
+    draft.olivesKg.chosen = '14.275';
+    expect(readDraft(draft, 'hr', EURO).entry).toMatchObject({
+      olivesKg: '14.275',
+      oilAmount: '1.596',
     });
   });
 
   test('a chosen reading stands even when its yield is unusual', () => {
     const draft = draftOf({ olives: '1.250', oil: '200' });
-    draft.olives.chosen = '1.25';
+    draft.olivesKg.chosen = '1.25';
     expect(readDraft(draft, 'it', EURO).entry.olivesKg).toBe('1.25');
+  });
+
+  test.each([
+    ['1.250', '187,5'],
+    ['1,250', '600'],
+  ])('%s kg of olives beside %s kg of oil can only be 1250', (olives, oil) => {
+    expect(readDraft(draftOf({ olives, oil }), 'it', EURO).readings.olivesKg).toEqual({
+      state: 'ok',
+      value: '1250',
+    });
+  });
+
+  test('a draft reads the same in every language but the one it was typed in', () => {
+    const draft = changedDraft(
+      EMPTY_DRAFT,
+      draftOf({ olives: '1.250', oil: '15', unit: 'percent', millFee: '1.480' }),
+      'fr',
+    );
+    for (const language of LANGUAGES) {
+      expect(readDraft(draft, language, EURO).entry).toMatchObject({
+        olivesKg: '1250',
+        yieldBasis: 'litres',
+        millFee: '1480',
+      });
+    }
   });
 });
 
 test.each([
   ['3.5', '80', 'kg', ['quintals: 350, 80']],
-  ['80', '500', 'kg', ['quintals: 8000, 500', 'swapped: 500, 80']],
+  ['80', '500', 'kg', ['swapped: 500, 80', 'quintals: 8000, 500']],
   ['100', '400', 'L', ['swapped: 400, 100']],
   ['2000', '30000', 'kg', ['swapped: 30000, 2000']],
+  ['0,8', '12', 'kg', ['quintals: 80, 12', 'swapped: 12, 0.8']],
+  ['4.500', '75', 'kg', ['quintals: 450, 75', 'swapped: 75, 4.5']],
+  ['2,7', '450', 'kg', ['tonnes: 2700, 450']],
   ['500', '8', 'kg', []],
   ['500', '80', 'kg', []],
+  ['5', '40', 'percent', []],
 ])('%s kg and %s %s could be these slips: %j', (olives, oil, unit, expected) => {
-  const slips = likelyMixUps(olives, oil, unit);
-  expect(slips.map((slip) => `${slip.kind}: ${slip.olivesKg}, ${slip.oilAmount}`)).toEqual(
-    expected,
-  );
+  for (const language of ['it', 'en']) {
+    const slips = likelyMixUps(olives, entryOf({ olives, oil, unit }, language), language);
+    expect(slips.map((slip) => `${slip.kind}: ${slip.olivesKg}, ${slip.oilAmount}`)).toEqual(
+      expected,
+    );
+  }
 });
 
-test('Clear keeps only the unit; a save keeps the mill’s terms', () => {
+test.each([
+  ['35.02', '35.02'],
+  ['4.9996', '4.9996'],
+  ['35.26', '35.3'],
+])('a yield of %s%% is warned of as %s%%', (oilKg, shown) => {
+  expect(unusualYieldPercent('100', oilKg)).toBe(shown);
+});
+
+test.each([
+  [{ olives: '22', feeBasis: 'perKg', millFee: '46' }, ['high', '46.00', 'total', 'per100Kg']],
+  [{ olives: '500', millFee: '18' }, ['low', '0.04', 'per100Kg']],
+  [
+    { olives: '500', feeBasis: 'per100Kg', millFee: '0.16', minimumFee: '90' },
+    ['low', '0.002', 'perKg'],
+  ],
+  [{ feeBasis: 'perKg', millFee: '3.0001' }, ['high', '3.0001']],
+  [{ olives: '500', millFee: '24.99' }, ['low', '0.04998', 'per100Kg']],
+  [{ olives: '500', millFee: '25' }, null],
+  [{ olives: '500', feeBasis: 'perKg', millFee: '3' }, null],
+  [{ olives: '500', millFee: '0' }, null],
+])('the fee in %j is judged %j, in euros but not in lira', (texts, expected) => {
+  const fee = unusualFeeOf(entryOf(texts), 'EUR');
+  expect(fee && [fee.side, fee.perKg, ...fee.usualBases]).toEqual(expected);
+  expect(unusualFeeOf(entryOf(texts), 'TRY')).toBeNull();
+});
+
+test('a stored draft keeps what can be read of it, and nothing else', () => {
+  const stored = {
+    olivesKg: { text: '500', colour: 'red' },
+    oilAmount: 80,
+    oilUnit: 'gallons',
+    feeBasis: 'perKg',
+    extra: 1,
+  };
+  expect(readStoredDraft(stored)).toStrictEqual(draftOf({ olives: '500', feeBasis: 'perKg' }));
+  for (const odd of [null, 'text', 7, []]) expect(readStoredDraft(odd)).toStrictEqual(EMPTY_DRAFT);
+});
+
+test('Clear keeps only the unit; a save keeps the mill’s terms and the price', () => {
   const terms = {
+    oilPrice: '9',
     unit: 'L',
     feeBasis: 'perKg',
     millFee: '2',
     minimumFee: '5',
     millSharePercent: '9',
   };
-  const draft = draftOf({ ...terms, olives: '500', oil: '80', transport: '1', other: '2' });
+  const draft = draftOf({
+    ...terms,
+    olives: '500',
+    oil: '80',
+    picking: '3',
+    transport: '1',
+    other: '2',
+  });
   expect(clearedDraft(draft)).toEqual(draftOf({ unit: 'L' }));
   expect(draftAfterSave(draft)).toEqual(draftOf(terms));
   expect(draftAfterSave(draftOf({ millFee: '60' }))).toEqual(draftOf({}));
@@ -115,56 +214,111 @@ describe('against a BigInt reference', () => {
   const amount = (min, small, max) => fc.oneof(scaled(min, small * ONE), scaled(min, max * ONE));
   const money = amount(0n, 400n, 10_000_000n);
   const inputs = fc.record({
-    olives: amount(ONE, 800n, 100_000n),
-    oil: amount(ONE / 10n, 120n, 50_000n),
+    olives: amount(10n * ONE, 800n, 100_000n),
+    oil: amount(ONE / 10n, 120n, 25_000n),
+    stated: scaled(ONE, 50n * ONE),
     unit: fc.constantFrom('kg', 'L'),
+    typed: fc.constantFrom('all', 'takenHome', 'yield'),
     feeBasis: fc.constantFrom('total', 'per100Kg', 'perKg'),
     fee: amount(0n, 30n, 999n),
     minimum: money,
-    transport: money,
-    other: money,
+    own: fc.oneof(fc.constant([0n, 0n, 0n]), fc.tuple(money, money, money)),
     share: fc.oneof(fc.constant(0n), scaled(0n, 50n * ONE)),
+    price: money,
+    priceUnit: fc.constantFrom('kg', 'L'),
   });
+
   const draftFor = (given) =>
     draftOf({
       olives: text(given.olives),
-      oil: text(given.oil),
-      unit: given.unit,
+      ...(given.typed === 'yield'
+        ? {
+            oil: text(given.stated),
+            unit: 'percent',
+            yieldBasis: given.unit === 'L' ? 'litres' : 'weight',
+            oilIs: 'takenHome',
+          }
+        : { oil: text(given.oil), unit: given.unit, oilIs: given.typed }),
       feeBasis: given.feeBasis,
       millFee: text(given.fee),
       minimumFee: text(given.minimum),
-      transport: text(given.transport),
-      other: text(given.other),
+      picking: text(given.own[0]),
+      transport: text(given.own[1]),
+      other: text(given.own[2]),
       millSharePercent: text(given.share),
+      oilPrice: text(given.price),
+      oilPriceUnit: given.priceUnit,
     });
 
-  function reference({ olives, oil, unit, feeBasis, fee, minimum, transport, other, share }) {
-    // Litres are litresTop / litresBottom; grams are scaled by ONE.
-    const [litresTop, litresBottom] = unit === 'L' ? [oil, ONE] : [oil * 1000n, ONE * 916n];
-    const grams = oil * (unit === 'L' ? 916n : 1000n);
+  function reference({
+    olives,
+    oil,
+    stated,
+    unit,
+    typed,
+    feeBasis,
+    fee,
+    minimum,
+    own,
+    share,
+    price,
+    priceUnit,
+  }) {
+    const WHOLE = 100n * ONE;
+    const all = {
+      all: oil,
+      takenHome: halfUp(oil * WHOLE, WHOLE - share, 0),
+      yield: halfUp(olives * stated, WHOLE, 0),
+    }[typed];
+    // Weights are whole numbers of 1 / KG of a kilogram, and LITRE of those is a litre.
+    const [KG, LITRE] = [ONE * 1000n * WHOLE, ONE * 916n * WHOLE];
+    const perUnit = unit === 'L' ? 916n : 1000n;
+    const weight = all * perUnit * WHOLE;
+    const home = typed === 'takenHome' ? oil * perUnit * WHOLE : all * perUnit * (WHOLE - share);
+    const olivesWeight = olives * 1000n * WHOLE;
     const byRate = halfUp(fee * olives, ONE * ONE * (feeBasis === 'perKg' ? 1n : 100n), 2);
     const least = halfUp(minimum, ONE, 2);
     const cents = feeBasis === 'total' ? halfUp(fee, ONE, 2) : byRate > least ? byRate : least;
-    const total = cents * 1000n + transport + other;
-    const [homeTop, homeBottom] = [litresTop * (100n * ONE - share), litresBottom * 100n * ONE];
+    const others = own[0] + own[1] + own[2];
+    const total = cents * 1000n + others;
+    const worth = (oilWeight) =>
+      ratio(oilWeight * price, ONE * (priceUnit === 'L' ? LITRE : KG), 2);
+    const [feeTop, feeBottom] = { total: [fee, olives], per100Kg: [fee, WHOLE], perKg: [fee, ONE] }[
+      feeBasis
+    ];
+    const when = (holds, value) => (holds ? value : undefined);
     return {
-      yieldPercent: ratio(grams, olives * 10n, 1),
-      litresPer100Kg: ratio(litresTop * 100n * ONE, litresBottom * olives, 1),
-      oilKg: ratio(grams, ONE * 1000n, 1),
-      oilL: ratio(litresTop, litresBottom, 1),
-      olivesKgPerLitre: ratio(olives * litresBottom, ONE * litresTop, 1),
-      olivesKgPerOilKg: ratio(olives * 1000n, grams, 1),
-      unusualYield: grams < olives * 50n || grams > olives * 350n,
-      takeHomeL: share > 0n ? ratio(homeTop, homeBottom, 1) : undefined,
-      billedFee: cents > 0n ? text(cents, 2) : undefined,
-      totalCost: total > 0n ? ratio(total, ONE, 2) : undefined,
-      costPerLitre: total > 0n ? ratio(total * homeBottom, ONE * homeTop, 2) : undefined,
+      yieldPercent: ratio(weight * 100n, olivesWeight, 1),
+      litresPer100Kg: ratio(weight * 100n * KG, olivesWeight * LITRE, 1),
+      oilKg: ratio(weight, KG, 1),
+      oilL: ratio(weight, LITRE, 1),
+      olivesKgPerLitre: ratio(olivesWeight * LITRE, weight * KG, 1),
+      olivesKgPerOilKg: ratio(olivesWeight, weight, 1),
+      unusualYield: weight * 100n < olivesWeight * 5n || weight * 100n > olivesWeight * 35n,
+      unusualFee:
+        fee > 0n &&
+        ((feeBasis !== 'total' && feeTop > 3n * feeBottom) ||
+          (share === 0n && 20n * feeTop < feeBottom)),
+      takeHomeKg: when(share > 0n, ratio(home, KG, 1)),
+      takeHomeL: when(share > 0n, ratio(home, LITRE, 1)),
+      keptKg: when(share > 0n, ratio(weight - home, KG, 1)),
+      keptL: when(share > 0n, ratio(weight - home, LITRE, 1)),
+      billedFee: when(cents > 0n, text(cents, 2)),
+      totalCost: when(total > 0n, ratio(total, ONE, 2)),
+      costPerLitre: when(total > 0n, ratio(total * LITRE, ONE * home, 2)),
+      millCostPerLitre: when(cents > 0n && others > 0n, ratio(cents * LITRE, 100n * home, 2)),
+      takeHomeValue: when(price > 0n, worth(home)),
+      keptValue: when(price > 0n && share > 0n, worth(weight - home)),
     };
   }
 
   test('every figure agrees', () => {
-    const agrees = (given) =>
-      expect(calculate(readDraft(draftFor(given), 'en', EURO).entry)).toEqual(reference(given));
+    const agrees = (given) => {
+      const { entry } = readDraft(draftFor(given), 'en', EURO);
+      expect({ ...calculate(entry), unusualFee: unusualFeeOf(entry, 'EUR') !== null }).toEqual(
+        reference(given),
+      );
+    };
     fc.assert(fc.property(inputs, agrees), { seed: 916, numRuns: 2000 });
   });
 

@@ -1,12 +1,9 @@
 import Big from 'big.js';
 
 import { rounded, type Decimal } from '../numbers';
-import type { MillingEntry } from './entry';
+import { COST_LINES, type PartialEntry } from './entry';
 
-/** An entry still being typed: null is an empty optional field, undefined one that is unusable. */
-export type PartialEntry = Pick<MillingEntry, 'oilUnit' | 'feeBasis'> & Partial<MillingEntry>;
-
-const CHARGED_UNITS_PER_KG = { per100Kg: '0.01', perKg: '1' };
+export const CHARGED_UNITS_PER_KG = { per100Kg: '0.01', perKg: '1' };
 
 /** The fee as a bill states it, in cents; undefined while something it needs is unusable. */
 export function billedFee(entry: PartialEntry): Decimal | undefined {
@@ -22,9 +19,23 @@ export function billedFee(entry: PartialEntry): Decimal | undefined {
 }
 
 export function exactTotalCost(fee: Decimal | undefined, entry: PartialEntry): Big | undefined {
-  const { transport, otherCosts } = entry;
-  if (fee === undefined || transport === undefined || otherCosts === undefined) return undefined;
-  return Big(fee)
-    .plus(transport ?? 0)
-    .plus(otherCosts ?? 0);
+  const lines = COST_LINES.map((line) => entry[line]);
+  if (fee === undefined || lines.includes(undefined)) return undefined;
+  return lines.reduce((total, amount) => total.plus(amount ?? 0), Big(fee));
+}
+
+const MONEY_PAID = ['millFee', 'minimumFee', ...COST_LINES] as const;
+
+/** The first field that keeps the cost per litre from being worked out, once any cost is typed. */
+export function missingForCost(entry: PartialEntry) {
+  if (MONEY_PAID.every((field) => entry[field] === null)) return undefined;
+  const needsOlives =
+    entry.oilUnit === 'percent' || (entry.feeBasis !== 'total' && Number(entry.millFee) > 0);
+  const needed = [
+    ...(needsOlives ? (['olivesKg'] as const) : []),
+    'oilAmount',
+    'millSharePercent',
+    ...MONEY_PAID,
+  ] as const;
+  return needed.find((field) => entry[field] === undefined);
 }

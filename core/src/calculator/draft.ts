@@ -1,56 +1,85 @@
 import type { Language } from '../locale';
-import { BLANK, prefilled, type TypedAmount } from '../numbers';
-import type { FeeBasis, MillingEntry, OilUnit } from './entry';
+import { BLANK, prefilled, readStoredAmount, type TypedAmount } from '../numbers';
+import { oneOf, recordOf, shape } from '../stored';
+import {
+  COST_LINES,
+  FEE_BASES,
+  MEASURES,
+  OIL_MEANINGS,
+  OIL_UNITS,
+  OPTIONAL_AMOUNTS,
+  YIELD_BASES,
+  type EntryChoices,
+  type FeeBasis,
+  type PartialEntry,
+  type YieldBasis,
+} from './entry';
 
-const COST_FIELDS = ['millFee', 'minimumFee', 'transport', 'other', 'millSharePercent'] as const;
-export const DRAFT_FIELDS = ['olives', 'oil', ...COST_FIELDS] as const;
+export const DRAFT_FIELDS = ['olivesKg', 'oilAmount', ...OPTIONAL_AMOUNTS] as const;
 export type DraftField = (typeof DRAFT_FIELDS)[number];
 
-/** The calculator's fields exactly as typed. */
-export interface MillingDraft extends Record<DraftField, TypedAmount> {
-  unit: OilUnit;
-  feeBasis: FeeBasis;
-}
+/** The calculator's fields exactly as typed, under the names of the entry that they become. */
+export interface MillingDraft extends EntryChoices, Record<DraftField, TypedAmount> {}
 
-export const EMPTY_DRAFT: MillingDraft = {
-  olives: BLANK,
-  oil: BLANK,
-  unit: 'kg',
-  feeBasis: 'total',
-  millFee: BLANK,
-  minimumFee: BLANK,
-  transport: BLANK,
-  other: BLANK,
-  millSharePercent: BLANK,
-};
+export const readStoredDraft = shape<MillingDraft>({
+  ...recordOf(DRAFT_FIELDS, () => readStoredAmount),
+  oilUnit: oneOf(OIL_UNITS, 'kg'),
+  yieldBasis: oneOf(YIELD_BASES, null),
+  oilIs: oneOf(OIL_MEANINGS, 'all'),
+  feeBasis: oneOf(FEE_BASES, 'total'),
+  oilPriceUnit: oneOf(MEASURES, 'L'),
+});
+
+export const EMPTY_DRAFT = readStoredDraft({});
+
+/** Where "per cent" on a receipt means litres from 100 kg. */
+const STATED_IN_LITRES: Language[] = ['pt', 'fr', 'hr'];
+
+export const yieldBasisOf = ({ yieldBasis }: EntryChoices, language: Language): YieldBasis =>
+  yieldBasis ?? (STATED_IN_LITRES.includes(language) ? 'litres' : 'weight');
 
 /** The minimum fee is on screen only beside a rate, and a field that is not on screen never counts. */
 export const isFieldShown = (field: DraftField, feeBasis: FeeBasis) =>
   field !== 'minimumFee' || feeBasis !== 'total';
 
+/** A stated yield is always of all the oil. */
+export const asksWhatOilIs = ({ oilUnit, millSharePercent }: MillingDraft) =>
+  oilUnit !== 'percent' && millSharePercent.text.trim() !== '';
+
 export const holdsCosts = (draft: MillingDraft) =>
-  COST_FIELDS.some((field) => isFieldShown(field, draft.feeBasis) && draft[field].text !== '');
+  OPTIONAL_AMOUNTS.some((field) => isFieldShown(field, draft.feeBasis) && draft[field].text !== '');
 
-export const clearedDraft = ({ unit }: MillingDraft): MillingDraft => ({ ...EMPTY_DRAFT, unit });
+/** Applies a change, and fixes what the language decides, so that another language reads the same. */
+export function changedDraft(
+  before: MillingDraft,
+  change: Partial<MillingDraft>,
+  language: Language,
+): MillingDraft {
+  const draft = { ...before, ...change };
+  if (change.oilAmount?.text.includes('%')) draft.oilUnit = 'percent';
+  if (draft.oilUnit === 'percent') draft.yieldBasis = yieldBasisOf(draft, language);
+  for (const field of DRAFT_FIELDS) {
+    const { text, typedIn } = draft[field];
+    if (text !== '' && !typedIn) draft[field] = { ...draft[field], typedIn: language };
+  }
+  return draft;
+}
 
-/** Ready for the next load of olives at the same mill: its rate, minimum and share stay. */
+export const clearedDraft = ({ oilUnit, yieldBasis }: MillingDraft): MillingDraft => ({
+  ...EMPTY_DRAFT,
+  oilUnit,
+  yieldBasis,
+});
+
+/** Ready for the next load of olives: the mill's rate, minimum and share stay, as does the price. */
 export const draftAfterSave = (draft: MillingDraft): MillingDraft => ({
   ...draft,
-  olives: BLANK,
-  oil: BLANK,
+  ...recordOf(['olivesKg', 'oilAmount', ...COST_LINES], () => BLANK),
   millFee: draft.feeBasis === 'total' ? BLANK : draft.millFee,
-  transport: BLANK,
-  other: BLANK,
 });
 
-export const draftOfEntry = (entry: MillingEntry, language: Language): MillingDraft => ({
-  olives: prefilled(entry.olivesKg, language),
-  oil: prefilled(entry.oilAmount, language),
-  unit: entry.oilUnit,
-  feeBasis: entry.feeBasis,
-  millFee: prefilled(entry.millFee, language),
-  minimumFee: prefilled(entry.minimumFee, language),
-  transport: prefilled(entry.transport, language),
-  other: prefilled(entry.otherCosts, language),
-  millSharePercent: prefilled(entry.millSharePercent, language),
-});
+export function draftOfEntry(entry: PartialEntry, language: Language): MillingDraft {
+  const { oilUnit, yieldBasis, oilIs, feeBasis, oilPriceUnit } = entry;
+  const amounts = recordOf(DRAFT_FIELDS, (field) => prefilled(entry[field] ?? null, language));
+  return { ...amounts, oilUnit, yieldBasis, oilIs, feeBasis, oilPriceUnit };
+}

@@ -3,5 +3,8 @@ export * from './costFigures';
 export * from './draft';
 export * from './entry';
 export * from './mixUps';
+export * from './oil';
 export * from './readDraft';
+export * from './tally';
+export * from './unusualFee';
 export * from './yieldFigures';

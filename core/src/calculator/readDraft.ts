@@ -2,97 +2,109 @@ import type { Language } from '../locale';
 import {
   currencySigns,
   isRefused,
-  preferring,
+  isWithinLimits,
   readTyped,
   UNIT_SIGNS,
   valueOf,
   type AmountKind,
   type AmountReading,
   type Currency,
-  type Decimal,
-  type TypedAmount,
   type UnitSigns,
 } from '../numbers';
-import type { PartialEntry } from './costFigures';
-import { isFieldShown, type DraftField, type MillingDraft } from './draft';
-import type { FeeBasis, MillingEntry } from './entry';
-import { exactOilKg, isUsualYield } from './yieldFigures';
+import { recordOf } from '../stored';
+import {
+  asksWhatOilIs,
+  isFieldShown,
+  yieldBasisOf,
+  type DraftField,
+  type MillingDraft,
+} from './draft';
+import {
+  OPTIONAL_AMOUNTS,
+  type EntryChoices,
+  type LoadEntry,
+  type MillingEntry,
+  type PartialEntry,
+} from './entry';
+import { likeliestWeights } from './likeliestWeights';
+import { allOilOf } from './oil';
 
-type DraftReadings = Record<DraftField, AmountReading>;
-
-interface ReadDraft {
-  readings: DraftReadings;
+export interface ReadDraft {
+  readings: Record<DraftField, AmountReading>;
   partialEntry: PartialEntry;
   /** Present once both weights are valid and no other field is refused. */
   entry: MillingEntry | null;
+  /** Present while only the oil is still to come. */
+  loadEntry: LoadEntry | null;
 }
 
 const EMPTY: AmountReading = { state: 'empty' };
 
-export function kindOfField(field: DraftField, feeBasis: FeeBasis): AmountKind {
-  if (field === 'olives' || field === 'oil') return field;
+export function kindOfField(
+  field: DraftField,
+  { feeBasis, oilUnit }: Pick<EntryChoices, 'feeBasis' | 'oilUnit'>,
+): AmountKind {
+  if (field === 'olivesKg') return 'olives';
+  if (field === 'oilAmount') return oilUnit === 'percent' ? 'statedYield' : 'oil';
   if (field === 'millSharePercent') return 'millShare';
   return field === 'millFee' && feeBasis === 'perKg' ? 'ratePerKg' : 'money';
 }
 
 function signsOfField(field: DraftField, draft: MillingDraft, currency: Currency): UnitSigns {
-  if (field === 'olives') return UNIT_SIGNS.kg;
-  if (field === 'oil') return UNIT_SIGNS[draft.unit];
+  if (field === 'olivesKg') return UNIT_SIGNS.kg;
+  if (field === 'oilAmount') return UNIT_SIGNS[draft.oilUnit];
   if (field === 'millSharePercent') return UNIT_SIGNS.percent;
-  const per = field === 'millFee' && draft.feeBasis !== 'total' ? UNIT_SIGNS[draft.feeBasis] : [];
-  return [...currencySigns(currency), ...per];
+  const money = currencySigns(currency);
+  if (field === 'oilPrice')
+    return [...money, ...UNIT_SIGNS[draft.oilPriceUnit === 'L' ? 'perLitre' : 'perKg']];
+  return field === 'millFee' && draft.feeBasis !== 'total'
+    ? [...money, ...UNIT_SIGNS[draft.feeBasis]]
+    : money;
 }
 
 export function readDraft(draft: MillingDraft, language: Language, currency: Currency): ReadDraft {
+  const { oilUnit, feeBasis, oilPriceUnit } = draft;
   const read = (field: DraftField) =>
-    draft[field].text !== '' && isFieldShown(field, draft.feeBasis)
+    draft[field].text !== '' && isFieldShown(field, feeBasis)
       ? readTyped(draft[field], {
-          kind: kindOfField(field, draft.feeBasis),
+          kind: kindOfField(field, draft),
           language,
           signs: signsOfField(field, draft, currency),
         })
       : EMPTY;
-  const readings: DraftReadings = {
-    ...likeliestWeights(draft, read('olives'), read('oil')),
-    millFee: read('millFee'),
-    minimumFee: read('minimumFee'),
-    transport: read('transport'),
-    other: read('other'),
-    millSharePercent: read('millSharePercent'),
+
+  const optional = recordOf(OPTIONAL_AMOUNTS, read);
+  const terms: PartialEntry = {
+    ...recordOf(OPTIONAL_AMOUNTS, (field) =>
+      isRefused(optional[field]) ? undefined : valueOf(optional[field]),
+    ),
+    oilUnit,
+    yieldBasis: oilUnit === 'percent' ? yieldBasisOf(draft, language) : null,
+    oilIs: asksWhatOilIs(draft) ? draft.oilIs : 'all',
+    feeBasis,
+    oilPriceUnit,
+  };
+  const readings = {
+    ...optional,
+    ...likeliestWeights(draft, terms, read('olivesKg'), read('oilAmount')),
   };
 
-  const optional = (reading: AmountReading) => (isRefused(reading) ? undefined : valueOf(reading));
-  const partialEntry: PartialEntry = {
-    olivesKg: valueOf(readings.olives) ?? undefined,
-    oilAmount: valueOf(readings.oil) ?? undefined,
-    oilUnit: draft.unit,
-    feeBasis: draft.feeBasis,
-    millFee: optional(readings.millFee),
-    minimumFee: optional(readings.minimumFee),
-    transport: optional(readings.transport),
-    otherCosts: optional(readings.other),
-    millSharePercent: optional(readings.millSharePercent),
-  };
-  return { readings, partialEntry, entry: isComplete(partialEntry) ? partialEntry : null };
-}
-
-const isComplete = (entry: PartialEntry): entry is MillingEntry =>
-  Object.values(entry).every((value) => value !== undefined);
-
-/** Takes the first pair of readings that gives a usual yield, if there is one. */
-function likeliestWeights(draft: MillingDraft, olives: AmountReading, oil: AmountReading) {
-  for (const olivesKg of openValues(olives, draft.olives)) {
-    for (const oilAmount of openValues(oil, draft.oil)) {
-      if (isUsualYield(olivesKg, exactOilKg(oilAmount, draft.unit))) {
-        return { olives: preferring(olives, olivesKg), oil: preferring(oil, oilAmount) };
-      }
-    }
+  const load = { ...terms, olivesKg: valueOf(readings.olivesKg) ?? undefined };
+  let oilAmount = valueOf(readings.oilAmount) ?? undefined;
+  const allOil = allOilOf({ ...load, oilAmount });
+  if (allOil && !isWithinLimits(allOil.amount, 'oil')) {
+    readings.oilAmount = { state: 'oilOutOfRange', unfinished: false };
+    oilAmount = undefined;
   }
-  return { olives, oil };
+
+  const validLoad = isComplete(load) ? load : null;
+  return {
+    readings,
+    partialEntry: { ...load, oilAmount },
+    entry: validLoad && oilAmount ? { ...validLoad, oilAmount } : null,
+    loadEntry: readings.oilAmount.state === 'empty' ? validLoad : null,
+  };
 }
 
-function openValues(reading: AmountReading, typed: TypedAmount): Decimal[] {
-  if (reading.state !== 'ok') return [];
-  const { value, alternative } = reading;
-  return alternative === undefined || typed.chosen === value ? [value] : [value, alternative];
-}
+const isComplete = (entry: PartialEntry): entry is LoadEntry =>
+  !Object.values(entry).includes(undefined);

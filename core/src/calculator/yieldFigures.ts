@@ -1,13 +1,13 @@
 import Big from 'big.js';
 
-import { quotient, rounded, type Decimal } from '../numbers';
-import type { OilUnit } from './entry';
+import { quotient, quotientPast, rounded, type Decimal } from '../numbers';
+import type { Measure } from './entry';
 
 const OIL_KG_PER_LITRE = Big('0.916');
 export const USUAL_YIELD_PERCENT = { min: 5, max: 35 };
 
 /** Kilograms are exact for either unit, so every other figure starts from them. */
-export const exactOilKg = (amount: Decimal, unit: OilUnit): Decimal =>
+export const exactOilKg = (amount: Decimal, unit: Measure): Decimal =>
   unit === 'kg' ? amount : OIL_KG_PER_LITRE.times(amount).toFixed();
 
 export const litresOf = (oilKg: Decimal, places = 1) => quotient(oilKg, OIL_KG_PER_LITRE, places);
@@ -15,12 +15,20 @@ export const litresOf = (oilKg: Decimal, places = 1) => quotient(oilKg, OIL_KG_P
 export const perLitre = (amount: Big.BigSource, oilKg: Decimal, places: number) =>
   quotient(OIL_KG_PER_LITRE.times(amount), oilKg, places);
 
-export const takeHomeKg = (oilKg: Decimal, millSharePercent: Decimal | null): Decimal =>
-  Big(100)
-    .minus(millSharePercent ?? 0)
-    .times(oilKg)
-    .times('0.01')
-    .toFixed();
+/** In cents. */
+export const worthOf = (oilKg: Decimal, price: Decimal, per: Measure) =>
+  quotient(Big(oilKg).times(price), per === 'L' ? OIL_KG_PER_LITRE : 1, 2);
+
+/** To the litre, or to a tenth for a few litres: all that an estimate can claim. */
+export function expectedLitres(olivesKg: Decimal, past: { olivesKg: Decimal; oilKg: Decimal }) {
+  const to = (places: number) =>
+    quotient(Big(olivesKg).times(past.oilKg), OIL_KG_PER_LITRE.times(past.olivesKg), places);
+  return Number(to(0)) < 10 ? to(1) : to(0);
+}
+
+/** For a warning, where 35.02% must not read as 35.0%. */
+export const unusualYieldPercent = (olivesKg: Decimal, oilKg: Decimal) =>
+  quotientPast(Big(oilKg).times(100), olivesKg, 1, Object.values(USUAL_YIELD_PERCENT));
 
 export function isUsualYield(olivesKg: Decimal, oilKg: Decimal): boolean {
   const olives = Big(olivesKg);

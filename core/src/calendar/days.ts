@@ -21,10 +21,15 @@ export const momentOn = (day: Day, time: TimeOfDay = '12:00') => parseISO(`${day
 
 export const dayAfter = (day: Day, days: number): Day => dayOf(addDays(momentOn(day), days));
 
+const DAY_SHAPE = /^\d{4}-\d{2}-\d{2}$/;
+
 export const isRealDay = (text: string) =>
-  /^\d{4}-\d{2}-\d{2}$/.test(text) && text >= EARLIEST_DAY && isValid(momentOn(text));
+  DAY_SHAPE.test(text) && text >= EARLIEST_DAY && isValid(momentOn(text));
 
 export function dayProblem(text: string, today: Day) {
   if (!isRealDay(text)) return 'notADay';
   return text > today ? 'future' : null;
 }
+
+export const readStoredDay = (stored: unknown) =>
+  typeof stored === 'string' && DAY_SHAPE.test(stored) ? stored : null;

@@ -1,5 +1,14 @@
 import { dayOf } from '../calendar';
-import { isBannerDue, obstaclesTo, plannedReminders, toCentilitres, toLitres } from '.';
+import {
+  freeName,
+  isBannerDue,
+  isNameAmong,
+  nextRackingOn,
+  obstaclesTo,
+  plannedReminders,
+  toCentilitres,
+  toLitres,
+} from '.';
 
 test.each([
   ['87.3', 8730, '87.3'],
@@ -49,6 +58,33 @@ test.each([
   ['without an interval', { rackIntervalDays: null }, false],
 ])('ten days after it was added, a container %s has a banner: %s', (_what, change, isDue) => {
   expect(isBannerDue(container(change), '2025-01-11')).toBe(isDue);
+});
+
+test.each([
+  ['a mark', { markedRackedOn: '2035-01-01' }, '2025-01-15'],
+  [
+    'a racking transfer',
+    { rackedIntoOn: '2035-01-01', markedRackedOn: '2025-01-07' },
+    '2025-01-17',
+  ],
+  ['a fill', { filledSince: '2035-01-01' }, '2025-01-11'],
+  ['a fill and its container', { filledSince: '2035-01-01', addedOn: '2035-01-01' }, '2025-01-10'],
+])('%s dated by a wrong clock does not postpone racking', (_what, change, due) => {
+  expect(nextRackingOn(container({ filledSince: '2025-01-05', ...change }), '2025-01-10')).toBe(
+    due,
+  );
+});
+
+test('names match whatever their case, accents and spaces, but not their figures', () => {
+  const names = ['Fût 1', 'Tin 1.5', '🫒'];
+  expect([' fut  1', 'Tin 15', 'Fût 2', '🛢', '-'].map((name) => isNameAmong(name, names))).toEqual([
+    true,
+    false,
+    false,
+    false,
+    false,
+  ]);
+  expect(freeName('Drum', ['drum', 'Drum (2)'], 80)).toBe('Drum (3)');
 });
 
 test('only the soonest fifty reminders are planned', () => {

@@ -1,10 +1,12 @@
 import type { Day } from '../calendar';
+import { foldedName } from '../text';
 import type { Centilitres } from './centilitres';
 
 export const CONTAINER_TYPES = ['drum', 'demijohn', 'bottle', 'other'] as const;
 export type ContainerType = (typeof CONTAINER_TYPES)[number];
 
-export const DEFAULT_RACK_INTERVAL_DAYS = 30;
+/** Bottled oil is not racked. */
+export const defaultRackInterval = (type: ContainerType) => (type === 'bottle' ? null : 30);
 
 export interface Container {
   id: string;
@@ -40,3 +42,20 @@ export interface Place {
 }
 
 export const isContainer = (place: Place): place is StockedContainer => place.id !== null;
+
+export const roomIn = ({ capacityCl, balanceCl }: Place): Centilitres =>
+  capacityCl === null ? Infinity : Math.max(0, capacityCl - balanceCl);
+
+// Digits keep their marks, so that "1.5 L" and "15 L" are two names.
+const comparable = (name: string) =>
+  foldedName(name.replace(/(\d)[.,/-](?=\d)/g, '$1·')) || name.trim();
+
+export const isNameAmong = (name: string, names: string[]) =>
+  names.some((other) => comparable(other) === comparable(name));
+
+/** "Drum (2)" for a deleted container that returns to find its name in use. */
+export function freeName(name: string, names: string[], limit: number, number = 1): string {
+  const suffix = number === 1 ? '' : ` (${number})`;
+  const candidate = number === 1 ? name : name.slice(0, limit - suffix.length) + suffix;
+  return isNameAmong(candidate, names) ? freeName(name, names, limit, number + 1) : candidate;
+}

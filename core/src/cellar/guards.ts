@@ -1,13 +1,20 @@
 import type { Centilitres } from './centilitres';
 import type { Place } from './container';
-import type { Posting } from './postings';
+import type { HistoryEntry } from './movement';
+import { placeAfter, type Posting } from './postings';
 
-interface Obstacle {
-  kind: 'overCapacity' | 'short' | 'capacityTooSmall' | 'notEmpty';
+export interface Obstacle {
+  kind: 'overCapacity' | 'short' | 'capacityTooSmall' | 'notEmpty' | 'nameTaken';
   /** As it stands before the change. */
   place: Place;
   /** How many centilitres too many, or too few. */
   byCl: Centilitres;
+  /** For a shortage: the sediment that the change takes from the place, on top of its litres. */
+  sedimentCl?: Centilitres;
+  /** For a shortage of oil that has moved on: the first movements that took it. */
+  takenBy?: HistoryEntry[];
+  /** For a milling too large for its container: the ways round that would be accepted. */
+  remedies?: { fillCl: Centilitres | null; leaveUnassigned: boolean };
 }
 
 /** A change that the cellar does not allow. Nothing has been written. */
@@ -25,8 +32,8 @@ export function obstaclesTo(changes: Posting[], places: Place[]): Obstacle[] {
   const overCapacity: Obstacle[] = [];
   const short: Obstacle[] = [];
   for (const place of places) {
-    const changeCl = changes.find((change) => change.place === place.id)?.changeCl ?? 0;
-    const afterCl = place.balanceCl + changeCl;
+    const afterCl = placeAfter(place, changes).balanceCl;
+    const changeCl = afterCl - place.balanceCl;
     if (changeCl > 0 && place.capacityCl !== null && afterCl > place.capacityCl) {
       overCapacity.push({ kind: 'overCapacity', place, byCl: afterCl - place.capacityCl });
     }

@@ -1,8 +1,22 @@
+import Big from 'big.js';
+
 import type { Day } from '../calendar';
-import type { Decimal } from '../numbers';
+import { quotient, type Decimal } from '../numbers';
 import type { Centilitres } from './centilitres';
 
-type MovementKind = 'milling' | 'transfer' | 'give' | 'sale' | 'adjust';
+/**
+ * Which ends of a movement are in the cellar. A null container is Unassigned at an end that is,
+ * and the outside world at one that is not.
+ */
+export const MOVEMENT_KINDS = {
+  milling: { leavesAPlace: false, entersAPlace: true },
+  transfer: { leavesAPlace: true, entersAPlace: true },
+  give: { leavesAPlace: true, entersAPlace: false },
+  sale: { leavesAPlace: true, entersAPlace: false },
+  adjust: { leavesAPlace: false, entersAPlace: true },
+} satisfies Record<string, { leavesAPlace: boolean; entersAPlace: boolean }>;
+
+export type MovementKind = keyof typeof MOVEMENT_KINDS;
 
 export interface Movement {
   id: string;
@@ -34,3 +48,16 @@ export const movementOf = (
   isRacking: false,
   ...given,
 });
+
+/** A movement as a history shows it. */
+export interface HistoryEntry extends Movement {
+  /** What it did to the place whose history this is; null in the whole cellar's. */
+  changeCl: Centilitres | null;
+  millName: string | null;
+}
+
+export const saleTotal = ({
+  pricePerL,
+  amountCl,
+}: Pick<Movement, 'pricePerL' | 'amountCl'>): Decimal | null =>
+  pricePerL && quotient(Big(pricePerL).times(amountCl), 100, 2);

@@ -1,29 +1,24 @@
 import type { Centilitres } from './centilitres';
-import type { PlaceId } from './container';
-import type { Movement } from './movement';
+import type { Place, PlaceId } from './container';
+import { MOVEMENT_KINDS, type Movement } from './movement';
 
 export interface Posting {
   place: PlaceId;
   changeCl: Centilitres;
 }
 
-// The kind decides what a null container means: Unassigned at an end that is in the cellar,
-// and outside at one that is not.
-export const leavesAPlace = ({ kind }: Movement) => kind !== 'milling' && kind !== 'adjust';
-export const entersAPlace = ({ kind }: Movement) => kind !== 'give' && kind !== 'sale';
-
 /** Every balance comes from these. */
 export function postingsOf(movement: Movement): Posting[] {
-  const { fromContainerId, toContainerId, amountCl, lossCl } = movement;
+  const { kind, fromContainerId, toContainerId, amountCl, lossCl } = movement;
+  const { leavesAPlace, entersAPlace } = MOVEMENT_KINDS[kind];
   const postings: Posting[] = [];
-  if (leavesAPlace(movement))
-    postings.push({ place: fromContainerId, changeCl: -(amountCl + lossCl) });
-  if (entersAPlace(movement)) postings.push({ place: toContainerId, changeCl: amountCl });
+  if (leavesAPlace) postings.push({ place: fromContainerId, changeCl: -(amountCl + lossCl) });
+  if (entersAPlace) postings.push({ place: toContainerId, changeCl: amountCl });
   return postings;
 }
 
-/** What replacing one movement by another does to each place. Either may be absent. */
-export function netChanges(before: Movement | null, after: Movement | null): Posting[] {
+/** What replacing a movement by others does to each place. Either side may be absent. */
+export function netChanges(before: Movement | null, ...after: (Movement | null)[]): Posting[] {
   const net = new Map<PlaceId, Centilitres>();
   const add = (movement: Movement | null, sign: number) => {
     for (const { place, changeCl } of movement ? postingsOf(movement) : []) {
@@ -31,8 +26,14 @@ export function netChanges(before: Movement | null, after: Movement | null): Pos
     }
   };
   add(before, -1);
-  add(after, 1);
+  for (const movement of after) add(movement, 1);
   return [...net]
     .map(([place, changeCl]) => ({ place, changeCl }))
     .filter(({ changeCl }) => changeCl !== 0);
 }
+
+/** The place as these changes would leave it. */
+export const placeAfter = <Kind extends Place>(place: Kind, changes: Posting[]): Kind => ({
+  ...place,
+  balanceCl: place.balanceCl + (changes.find((change) => change.place === place.id)?.changeCl ?? 0),
+});

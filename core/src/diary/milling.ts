@@ -1,9 +1,17 @@
-import { exactOilKg, litresOf, takeHomeKg, type MillingEntry } from '../calculator';
+import {
+  litresOf,
+  millKeepsOil,
+  oilKgOf,
+  takeHomeKgOf,
+  type LoadEntry,
+  type MillingEntry,
+} from '../calculator';
 import type { Day } from '../calendar';
 import { movementOf, toCentilitres, type Movement } from '../cellar';
 import type { Sharing } from './sharing';
 
-export interface Milling extends MillingEntry, Sharing {
+/** What is known of a trip to the mill, beside its figures. */
+export interface MillVisit {
   id: string;
   date: Day;
   millName: string;
@@ -17,16 +25,36 @@ export interface Milling extends MillingEntry, Sharing {
   updatedAt: string;
 }
 
-export const oilKgOf = ({ oilAmount, oilUnit }: Pick<MillingEntry, 'oilAmount' | 'oilUnit'>) =>
-  exactOilKg(oilAmount, oilUnit);
+export interface Milling extends MillVisit, MillingEntry, Sharing {}
 
-/** The cellar receives the oil taken home, rounded here once to the centilitre. */
+/** Olives left at the mill. They count nowhere until their oil makes them a milling. */
+export interface WaitingLoad extends MillVisit, LoadEntry {
+  /** How the form's switch was left. */
+  share: boolean;
+}
+
+export const homeKgOf = (entry: MillingEntry) => takeHomeKgOf(entry, oilKgOf(entry));
+
+/** Typed litres as typed, and litres that were worked out as the calculator shows them. */
+function litresTakenHome(entry: MillingEntry) {
+  const isTyped = entry.oilUnit === 'L' && (entry.oilIs === 'takenHome' || !millKeepsOil(entry));
+  return isTyped ? entry.oilAmount : litresOf(homeKgOf(entry));
+}
+
+/** The cellar receives the oil taken home. */
 export const inflowOf = (milling: Milling, movementId: string): Movement =>
   movementOf({
     id: movementId,
     kind: 'milling',
     date: milling.date,
     toContainerId: milling.containerId,
-    amountCl: toCentilitres(litresOf(takeHomeKg(oilKgOf(milling), milling.millSharePercent), 2)),
+    amountCl: toCentilitres(litresTakenHome(milling)),
     millingId: milling.id,
   });
+
+/** An edit that leaves the oil alone keeps the stored amount, however that was rounded. */
+export function editedInflow(inflow: Movement, before: Milling, after: Milling): Movement {
+  const edited = inflowOf(after, inflow.id);
+  const isSameOil = before.oilUnit === after.oilUnit && homeKgOf(before) === homeKgOf(after);
+  return isSameOil ? { ...edited, amountCl: inflow.amountCl } : edited;
+}

@@ -1,31 +1,78 @@
-import { draftOfEntry, type MillingDraft } from '../calculator';
+import { draftOfEntry, readStoredDraft, type MillingDraft } from '../calculator';
 import type { Language } from '../locale';
-import type { Milling } from './milling';
+import { CURRENCY_CODE, DEFAULT_CURRENCY } from '../settings';
+import { flag, oneOf, shape, textOr } from '../stored';
+import { readStoredDay } from '../calendar';
+import type { Milling, MillVisit, WaitingLoad } from './milling';
 
 /** A photo already in the app's storage, or one just taken and still in the cache. */
 export type ReceiptPhoto = { storedName: string } | { freshUri: string };
 
-/** All that the milling form holds. It is stored while the camera is open. */
+const ORIGINS = ['calculator', 'diary', 'edit', 'waiting'] as const;
+
+/** All that the milling form holds. It is stored while it has changes. */
 export interface MillingForm extends Pick<
-  Milling,
-  'id' | 'currency' | 'date' | 'millName' | 'notes' | 'containerId' | 'shareProvince'
+  MillVisit,
+  'id' | 'currency' | 'date' | 'millName' | 'notes' | 'containerId'
 > {
-  origin: 'calculator' | 'diary' | 'edit';
+  origin: (typeof ORIGINS)[number];
   draft: MillingDraft;
   photo: ReceiptPhoto | null;
   share: boolean;
+  /** Null follows the setting. */
+  shareProvince: string | null;
+}
+
+function readStoredPhoto(stored: unknown): ReceiptPhoto | null {
+  const { storedName, freshUri }: Record<string, unknown> = Object(stored);
+  if (typeof freshUri === 'string') return { freshUri };
+  return typeof storedName === 'string' ? { storedName } : null;
+}
+
+const readFields = shape<MillingForm>({
+  id: textOr(''),
+  origin: oneOf(ORIGINS, 'diary'),
+  draft: readStoredDraft,
+  currency: textOr(DEFAULT_CURRENCY, CURRENCY_CODE),
+  date: (stored) => readStoredDay(stored) ?? '',
+  millName: textOr(''),
+  notes: textOr(''),
+  containerId: textOr(null),
+  photo: readStoredPhoto,
+  share: flag(false),
+  shareProvince: textOr(null),
+});
+
+export function readStoredForm(stored: unknown): MillingForm | null {
+  const form = readFields(stored);
+  return form.id ? form : null;
+}
+
+function formOfVisit(visit: Milling | WaitingLoad, language: Language) {
+  const { id, currency, date, millName, notes, containerId, photoName } = visit;
+  const photo = photoName === null ? null : { storedName: photoName };
+  return {
+    id,
+    currency,
+    date,
+    millName,
+    notes,
+    containerId,
+    photo,
+    draft: draftOfEntry(visit, language),
+  };
 }
 
 export const formOfMilling = (milling: Milling, language: Language): MillingForm => ({
-  id: milling.id,
+  ...formOfVisit(milling, language),
   origin: 'edit',
-  draft: draftOfEntry(milling, language),
-  currency: milling.currency,
-  date: milling.date,
-  millName: milling.millName,
-  notes: milling.notes,
-  containerId: milling.containerId,
-  photo: milling.photoName === null ? null : { storedName: milling.photoName },
   share: milling.shareState !== 'off',
   shareProvince: milling.shareProvince,
+});
+
+export const formOfWaitingLoad = (load: WaitingLoad, language: Language): MillingForm => ({
+  ...formOfVisit(load, language),
+  origin: 'waiting',
+  share: load.share,
+  shareProvince: null,
 });

@@ -1,15 +1,69 @@
+import type { SharedRecord } from '../pool';
+
+export type RefusalCause = 'date' | 'province' | 'weights' | 'other';
+
 export interface Sharing {
   shareState: 'off' | 'pending' | 'sent' | 'failed';
-  /** Fixed when the grower opts in; null while sharing is off. */
+  /** Null while sharing is off. */
   shareProvince: string | null;
   shareRemoteId: string | null;
+  /** A record that left and got no answer. The pool may hold it, so only it can ever be sent. */
+  unconfirmedShare: SharedRecord | null;
+  /** Why the pool refused, while the share is failed. */
+  shareRefusal: RefusalCause | null;
 }
+
+export const NOT_SHARED: Sharing = {
+  shareState: 'off',
+  shareProvince: null,
+  shareRemoteId: null,
+  unconfirmedShare: null,
+  shareRefusal: null,
+};
+
+const asSent = ({ shareProvince, shareRemoteId }: Sharing): Sharing => ({
+  ...NOT_SHARED,
+  shareState: 'sent',
+  shareProvince,
+  shareRemoteId,
+});
 
 /** `province` is null where the grower has sharing switched off for this milling. */
 export function sharingAfterSave(before: Sharing | null, province: string | null): Sharing {
-  if (before?.shareState === 'sent') {
-    const { shareState, shareProvince, shareRemoteId } = before;
-    return { shareState, shareProvince, shareRemoteId };
-  }
-  return { shareState: province ? 'pending' : 'off', shareProvince: province, shareRemoteId: null };
+  if (before?.shareState === 'sent') return asSent(before);
+  const unconfirmedShare = before?.unconfirmedShare ?? null;
+  const isOn = province !== null || (unconfirmedShare !== null && before?.shareState !== 'off');
+  if (!isOn) return { ...NOT_SHARED, unconfirmedShare };
+  return {
+    ...NOT_SHARED,
+    shareState: 'pending',
+    shareProvince: unconfirmedShare?.province ?? province,
+    unconfirmedShare,
+  };
 }
+
+/** A restore sends nothing, and forgets nothing that either side knows to have left. */
+export function sharingAfterRestore(inBackup: Sharing, onPhone: Sharing | undefined): Sharing {
+  const sent = [onPhone, inBackup].find((each) => each?.shareState === 'sent');
+  if (sent) return asSent(sent);
+  return {
+    ...NOT_SHARED,
+    unconfirmedShare: onPhone?.unconfirmedShare ?? inBackup.unconfirmedShare,
+  };
+}
+
+/** `off` would be untrue of a share that may have gone before a restore switched it off. */
+export const shownShareState = ({ shareState, unconfirmedShare }: Sharing) =>
+  shareState === 'off' && unconfirmedShare ? 'unconfirmed' : shareState;
+
+const CAUSE_OF_FIELD = new Map<string | undefined, RefusalCause>([
+  ['date', 'date'],
+  ['season', 'date'],
+  ['province', 'province'],
+  ['olivesKg', 'weights'],
+  ['oilKg', 'weights'],
+]);
+
+/** The pool's message begins with the field at fault. */
+export const causeOfRefusal = (message: string) =>
+  CAUSE_OF_FIELD.get(message.split(' ')[0]) ?? 'other';

@@ -19,6 +19,10 @@ const between = (min: Decimal, max: Decimal, decimals = MAX_DECIMALS): AmountLim
 export const AMOUNT_LIMITS = {
   olives: between('1', '100000'),
   oil: between('0.1', '50000'),
+  statedYield: between('1', '50'),
+  weighing: between('0.01', '100000'),
+  tare: between('0', '100000'),
+  itemCount: between('1', '9999', 0),
   money: between('0', '10000000'),
   ratePerKg: between('0', '999'),
   millShare: between('0', '50'),

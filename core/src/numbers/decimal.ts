@@ -19,3 +19,19 @@ export const shifted = (value: Decimal, places: number): Decimal =>
 
 export const rounded = (value: Big.BigSource, places: number): Decimal =>
   Big(value).toFixed(places, Big.roundHalfUp);
+
+export const sumOf = (values: Big.BigSource[]): Decimal =>
+  values.reduce<Big>((sum, value) => sum.plus(value), Big(0)).toFixed();
+
+/** A quotient known to be past a limit, with as many more decimals as it takes to look it. */
+export function quotientPast(
+  dividend: Big.BigSource,
+  divisor: Big.BigSource,
+  places: number,
+  limits: Big.BigSource[],
+): Decimal {
+  const value = quotient(dividend, divisor, places);
+  const looksOnALimit =
+    limits.some((limit) => Big(limit).eq(value)) && !Big(value).times(divisor).eq(dividend);
+  return looksOnALimit ? quotientPast(dividend, divisor, places + 1, limits) : value;
+}

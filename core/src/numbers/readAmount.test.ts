@@ -32,7 +32,7 @@ test.each([
 test.each(
   [
     ['87 L', 'oil', 'foreignSign'],
-    ['5 q', 'olives', 'foreignSign'],
+    ['5 q', 'oil', 'foreignSign'],
     ['5²', 'olives', 'foreignSign'],
     ['5 kg 3', 'olives', 'foreignSign'],
     ['kg', 'olives', 'foreignSign'],
@@ -59,6 +59,22 @@ test.each([
   ['1.2.', 'olives', false],
 ])('%j as %s is unfinished: %s', (typed, kind, unfinished) => {
   expect(read(typed, kind).unfinished).toBe(unfinished);
+});
+
+test.each([
+  ['5 q', 'en', '500'],
+  ['q.li 3,00', 'it', '300'],
+  ['2,88 q', 'it', '288'],
+  ['Q. 0,8', 'it', '80'],
+  ['2.681 tonnes', 'en', '2681'],
+  ['2.681 tonnes', 'fr', '2681'],
+  ['1,2 τόνοι', 'el', '1200'],
+])('olives pasted as %j in %s are %s kg', (typed, spoken, value) => {
+  expect(read(typed, 'olives', UNIT_SIGNS.kg, spoken)).toEqual({
+    state: 'ok',
+    value,
+    converted: true,
+  });
 });
 
 const language = fc.constantFrom(...LANGUAGES);

@@ -1,7 +1,7 @@
 import { decimalMarkOf, type Language } from '../locale';
 import { AMOUNT_LIMITS, isWithinLimits, type AmountKind } from './amountKinds';
-import type { Decimal } from './decimal';
-import { withoutSigns, type UnitSigns } from './unitSigns';
+import { shifted, type Decimal } from './decimal';
+import { OLIVE_MULTIPLES, withoutSigns, type UnitSigns } from './unitSigns';
 
 export const MAX_AMOUNT_LENGTH = 32;
 
@@ -18,12 +18,16 @@ export interface ValidAmount {
   value: Decimal;
   /** The other reading of text such as "1.250", where the field allows both. */
   alternative?: Decimal;
+  /** The text had a larger unit of its own, as "5 q" has. */
+  converted?: true;
 }
 
 /** `unfinished` text becomes valid with more digits, as "0," does on the way to "0,5". */
 export type RefusedAmount =
   | { state: 'notANumber'; cause: MisreadCause; unfinished: boolean }
-  | { state: 'outOfRange'; unfinished: boolean };
+  | { state: 'outOfRange'; unfinished: boolean; values: Decimal[] }
+  // Valid as typed, but all the oil that follows from it is past the limits.
+  | { state: 'oilOutOfRange'; unfinished: boolean };
 
 export type AmountReading = { state: 'empty' } | ValidAmount | RefusedAmount;
 
@@ -40,20 +44,35 @@ const WITH_DECIMAL_MARK = {
 export function readAmount(typed: string, rules: AmountRules): AmountReading {
   if (typed.length > MAX_AMOUNT_LENGTH) return notANumber('tooLong');
   const spaced = typed.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
-  const bare = DIGITS_AND_MARKS.test(spaced) ? spaced : withoutSigns(spaced, rules.signs);
+  const { bare, places } = withoutUnit(spaced, rules);
   if (!DIGITS_AND_MARKS.test(bare)) {
     return notANumber(/^[-−–] ?[\d.,]/.test(bare) ? 'negative' : 'foreignSign');
   }
 
   const text = bare.replace(/ ?([.,]) ?/g, '$1');
   if (/^[.,]?$/.test(text)) return bare === spaced ? { state: 'empty' } : notANumber('foreignSign');
-  const reading = readDigits(text, rules);
-  if (reading.state === 'ok') return reading;
-  const unfinished = COMPLETIONS.some((more) => readDigits(text + more, rules).state === 'ok');
+  const reading = readDigits(text, places, rules);
+  if (reading.state === 'ok') return places > 0 ? { ...reading, converted: true } : reading;
+  const unfinished = COMPLETIONS.some(
+    (more) => readDigits(text + more, places, rules).state === 'ok',
+  );
   return { ...reading, unfinished };
 }
 
-function readDigits(text: string, { kind, language }: AmountRules): ValidAmount | RefusedAmount {
+function withoutUnit(text: string, { kind, signs }: AmountRules) {
+  if (DIGITS_AND_MARKS.test(text)) return { bare: text, places: 0 };
+  const multiples = kind === 'olives' ? OLIVE_MULTIPLES : [];
+  const converted = multiples
+    .map((unit) => ({ bare: withoutSigns(text, unit.signs), places: unit.places }))
+    .find(({ bare }) => DIGITS_AND_MARKS.test(bare));
+  return converted ?? { bare: withoutSigns(text, signs), places: 0 };
+}
+
+function readDigits(
+  text: string,
+  places: number,
+  { kind, language }: AmountRules,
+): ValidAmount | RefusedAmount {
   const marks = decimalMarkOf(language) === '.' ? (['.', ','] as const) : ([',', '.'] as const);
   const shapes = marks.flatMap((mark) => {
     const [matched, whole = '', , fraction = ''] = WITH_DECIMAL_MARK[mark].exec(text) ?? [];
@@ -63,18 +82,12 @@ function readDigits(text: string, { kind, language }: AmountRules): ValidAmount 
 
   const values = shapes
     .filter(({ fraction }) => fraction.length <= AMOUNT_LIMITS[kind].decimals)
-    .map(({ whole, fraction }) => toDecimal(whole, fraction));
+    .map(({ whole, fraction }) => shifted(`0${whole.replace(/\D/g, '')}.${fraction}0`, places));
   if (values.length === 0) return notANumber('tooManyDecimals');
 
   const [value, alternative] = [...new Set(values)].filter((each) => isWithinLimits(each, kind));
-  if (value === undefined) return { state: 'outOfRange', unfinished: false };
+  if (value === undefined) return { state: 'outOfRange', unfinished: false, values };
   return alternative === undefined ? { state: 'ok', value } : { state: 'ok', value, alternative };
-}
-
-function toDecimal(whole: string, fraction: string): Decimal {
-  const digits = whole.replace(/\D/g, '').replace(/^0+/, '') || '0';
-  const decimals = fraction.replace(/0+$/, '');
-  return decimals ? `${digits}.${decimals}` : digits;
 }
 
 const notANumber = (cause: MisreadCause): RefusedAmount => ({

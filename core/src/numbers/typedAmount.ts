@@ -1,4 +1,5 @@
-import { decimalMarkOf, type Language } from '../locale';
+import { decimalMarkOf, LANGUAGES, type Language } from '../locale';
+import { oneOf, shape, textOr } from '../stored';
 import type { Decimal } from './decimal';
 import { readAmount, type AmountReading, type AmountRules, type RefusedAmount } from './readAmount';
 
@@ -6,7 +7,15 @@ import { readAmount, type AmountReading, type AmountRules, type RefusedAmount } 
 export interface TypedAmount {
   text: string;
   chosen?: Decimal;
+  /** Decides between two readings, whatever language the app is later switched to. */
+  typedIn?: Language;
 }
+
+export const readStoredAmount = shape<TypedAmount>({
+  text: textOr(''),
+  chosen: textOr(undefined),
+  typedIn: oneOf(LANGUAGES, undefined),
+});
 
 export const BLANK: TypedAmount = { text: '' };
 
@@ -21,14 +30,17 @@ export const prefilled = (value: Decimal | null, language: Language): TypedAmoun
 export function preferring(reading: AmountReading, value: Decimal | undefined): AmountReading {
   if (reading.state !== 'ok' || value === undefined || reading.alternative !== value)
     return reading;
-  return { state: 'ok', value, alternative: reading.value };
+  return { ...reading, value, alternative: reading.value };
 }
 
-export const readTyped = (typed: TypedAmount, rules: AmountRules): AmountReading =>
-  preferring(readAmount(typed.text, rules), typed.chosen);
+export const readTyped = (
+  { text, chosen, typedIn }: TypedAmount,
+  rules: AmountRules,
+): AmountReading =>
+  preferring(readAmount(text, { ...rules, language: typedIn ?? rules.language }), chosen);
 
 export const valueOf = (reading: AmountReading): Decimal | null =>
   reading.state === 'ok' ? reading.value : null;
 
 export const isRefused = (reading: AmountReading): reading is RefusedAmount =>
-  reading.state === 'notANumber' || reading.state === 'outOfRange';
+  reading.state !== 'ok' && reading.state !== 'empty';

@@ -15,6 +15,22 @@ export const UNIT_SIGNS = {
   perLitre: ['/l', '/lt'],
 } satisfies Record<string, UnitSigns>;
 
+/** Larger units that olives are weighed in, each with the places that it moves the decimal point. */
+export const OLIVE_MULTIPLES = [
+  {
+    places: 2,
+    signs: words(
+      'q ql qli qle q.li q.le quintal quintals quintale quintali quintales quintaux quintais',
+    ),
+  },
+  {
+    places: 3,
+    signs: words(
+      't tn ton tons tona tone tonne tonnes tonnellata tonnellate tonelada toneladas τόνος τόνοι τονος τονοι',
+    ),
+  },
+];
+
 const CURRENCY_WORDS: Record<string, UnitSigns> = {
   EUR: words('€ euro euros eura ευρώ ευρω avro'),
   TRY: words('₺ tl lira'),

@@ -4,7 +4,13 @@ import { createInMemoryPool } from '../../test/inMemoryPool';
 import { exactOilKg } from '../calculator';
 import { PoolRefusal, readShare, sharedRecordOf, statsOfRanked, yieldRatioOf } from '.';
 
-const milling = { date: '2024-11-10', olivesKg: '500', oilAmount: '87.3', oilUnit: 'L' };
+const milling = {
+  date: '2024-11-10',
+  olivesKg: '500',
+  oilAmount: '87.3',
+  oilUnit: 'L',
+  oilIs: 'all',
+};
 const record = sharedRecordOf('IT-BA', milling);
 
 /** Every amount that can be typed between two limits, given in hundred-thousandths. */
@@ -31,6 +37,7 @@ describe('a shared record', () => {
       olivesKg: typed(100_000n, 10_000_000_000n),
       oilAmount: typed(10_000n, 5_000_000_000n),
       oilUnit: fc.constantFrom('kg', 'L'),
+      oilIs: fc.constant('all'),
     });
     const isAccepted = (given) => {
       const sent = JSON.parse(JSON.stringify(sharedRecordOf('ES-J', given)));

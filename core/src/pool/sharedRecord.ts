@@ -1,4 +1,4 @@
-import { exactOilKg, type MillingEntry } from '../calculator';
+import { oilKgOf, type MillingEntry } from '../calculator';
 import { seasonOf, type Day, type SeasonId } from '../calendar';
 
 /** All that leaves the phone. A weight has at most 13 digits, which a number holds exactly. */
@@ -13,11 +13,11 @@ export interface SharedRecord {
 /** The oil is all that the olives gave, before the mill's share. */
 export const sharedRecordOf = (
   province: string,
-  milling: { date: Day } & Pick<MillingEntry, 'olivesKg' | 'oilAmount' | 'oilUnit'>,
+  milling: { date: Day } & MillingEntry,
 ): SharedRecord => ({
   province,
   date: milling.date,
   season: seasonOf(milling.date),
   olivesKg: Number(milling.olivesKg),
-  oilKg: Number(exactOilKg(milling.oilAmount, milling.oilUnit)),
+  oilKg: Number(oilKgOf(milling)),
 });

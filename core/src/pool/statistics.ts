@@ -51,3 +51,9 @@ export function statsOfRanked(count: number, pairAt: (rank: number) => Weights[]
   }
   return { count, median: quantile(0.5), q1: quantile(0.25), q3: quantile(0.75) };
 }
+
+/** By the figures as they are shown, so that the sentence never disagrees with them. */
+export function standingAmong({ q1, q3 }: ProvinceStats, yieldPercent: number) {
+  if (q1 === null || q3 === null) return null;
+  return yieldPercent < q1 ? 'below' : yieldPercent > q3 ? 'above' : 'within';
+}

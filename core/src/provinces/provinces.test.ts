@@ -101,6 +101,10 @@ describe('searching', () => {
     expect(all.filter(({ key, name }) => !keysFor(name).includes(key))).toEqual([]);
   });
 
+  test('puts an exact code first', () => {
+    expect([keysFor('TA', 'IT')[0], keysFor('ba', 'ES')[0]]).toEqual(['IT-TA', 'IT-BA']);
+  });
+
   test('keeps countries together, with the chosen one first', () => {
     expect(countryRuns(all)).toEqual(['IT', 'ES', 'GR', 'PT', 'FR', 'HR', 'TR']);
     expect(countryRuns(searchProvinces(' ', 'HR'))).toEqual([

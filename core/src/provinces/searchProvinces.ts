@@ -1,4 +1,4 @@
-import { foldedWords } from '../text';
+import { foldedName, foldedWords } from '../text';
 import { OTHER_NAMES } from './otherNames';
 import { PROVINCES, type Country, type Province } from './provinces';
 
@@ -16,26 +16,28 @@ const searchEntryOf = (province: Province) => ({
     : null,
   // Joined, so that "laquila" finds L'Aquila.
   names: [province.name, province.latinName ?? '', ...(OTHER_NAMES[province.key] ?? [])].map(
-    (name) => foldedWords(name).join(''),
+    foldedName,
   ),
 });
 
 // Built at the first search, to keep the folding out of the app's launch.
 let searchEntries: ReturnType<typeof searchEntryOf>[] | undefined;
 
-/** The provinces with this code, or with every word of the query in one of their names. */
+/** The provinces with this code, then those with every word of the query in one of their names. */
 export function searchProvinces(query: string, firstCountry?: Country): Province[] {
   const words = foldedWords(query);
   const typedCode = words.join('');
   searchEntries ??= PROVINCES.map(searchEntryOf);
-  const found = searchEntries
-    .filter(
-      ({ code, names }) =>
-        code === typedCode || names.some((name) => words.every((word) => name.includes(word))),
-    )
-    .map(({ province }) => province);
-  return [
-    ...found.filter(({ country }) => country === firstCountry),
-    ...found.filter(({ country }) => country !== firstCountry),
+  const found = searchEntries.filter(
+    ({ code, names }) =>
+      code === typedCode || names.some((name) => words.every((word) => name.includes(word))),
+  );
+  const inOrder = (entries: typeof found) => [
+    ...entries.filter(({ province }) => province.country === firstCountry),
+    ...entries.filter(({ province }) => province.country !== firstCountry),
   ];
+  return [
+    ...inOrder(found.filter(({ code }) => code === typedCode)),
+    ...inOrder(found.filter(({ code }) => code !== typedCode)),
+  ].map(({ province }) => province);
 }

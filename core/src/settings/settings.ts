@@ -1,5 +1,7 @@
 import type { TimeOfDay } from '../calendar';
-import type { Language } from '../locale';
+import { LANGUAGES, type Language } from '../locale';
+import { flag, oneOf, shape, textOr } from '../stored';
+import { CURRENCY_CODE } from './currencies';
 
 export interface Settings {
   /** Null follows the device, as does a null currency. */
@@ -11,11 +13,13 @@ export interface Settings {
   reminderTime: TimeOfDay;
 }
 
-export const DEFAULT_SETTINGS: Settings = {
-  language: null,
-  currency: null,
-  province: null,
-  shareDefault: false,
-  remindersOn: true,
-  reminderTime: '09:00',
-};
+export const readStoredSettings = shape<Settings>({
+  language: oneOf(LANGUAGES, null),
+  currency: textOr(null, CURRENCY_CODE),
+  province: textOr(null, /^[\w-]{1,64}$/),
+  shareDefault: flag(false),
+  remindersOn: flag(true),
+  reminderTime: textOr('09:00', /^([01]\d|2[0-3]):[0-5]\d$/),
+});
+
+export const DEFAULT_SETTINGS = readStoredSettings({});

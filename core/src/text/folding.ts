@@ -11,3 +11,6 @@ export const foldedWords = (text: string) =>
     .replace(/đ/g, 'd')
     .replace(/ς/g, 'σ')
     .split(WORD_BREAKS);
+
+/** Equal for names that differ only in case, accents, spaces or punctuation. */
+export const foldedName = (name: string) => foldedWords(name).join('');

@@ -1,42 +1,120 @@
-import { EMPTY_DRAFT, type MillingDraft } from '@olive/core/calculator';
-import { createContext, useCallback, useEffect, useState, type ReactNode } from 'react';
+import {
+  changedDraft,
+  clearedDraft,
+  DRAFT_FIELDS,
+  draftAfterSave,
+  EMPTY_DRAFT,
+  EMPTY_TALLIES,
+  type MillingDraft,
+  type Tallies,
+} from '@olive/core/calculator';
+import { createContext, useEffect, useState, type ReactNode } from 'react';
 
-import { keepCalculatorDraft } from '../services/calculatorDraftService';
 import { useRequired } from './requiredContext';
-import { useServices } from './ServicesContext';
+import { useSettings } from './SettingsContext';
+import { useKeeper } from './useKeeper';
 
-export type UpdateDraft = (update: (draft: MillingDraft) => MillingDraft) => void;
+interface Input {
+  calculatorDraft: MillingDraft;
+  tallies: Tallies;
+}
+
+interface Counter extends Input {
+  /** What Clear removed, until something else is entered. */
+  cleared?: Input;
+  /** How many loads have been saved since the launch. */
+  saves: number;
+  /** Only typing may wait to be stored. */
+  isTyping?: boolean;
+}
+
+interface CounterActions {
+  change(change: Partial<MillingDraft>): void;
+  changeTallies(change: (tallies: Tallies) => Tallies): void;
+  storeNow(): void;
+  clear(): void;
+  undoClear(): void;
+  startNextLoad(saved: MillingDraft): void;
+  forget(): void;
+}
+
+const NO_INPUT: Input = { calculatorDraft: EMPTY_DRAFT, tallies: EMPTY_TALLIES };
 
 // Two contexts, so that a screen which only changes the draft is not redrawn by each keystroke.
-const DraftContext = createContext<MillingDraft | null>(null);
-const UpdateDraftContext = createContext<UpdateDraft | null>(null);
+const CounterContext = createContext<Counter | null>(null);
+const ActionsContext = createContext<CounterActions | null>(null);
 
-export const useCalculatorDraft = () => useRequired(DraftContext);
-export const useUpdateCalculatorDraft = () => useRequired(UpdateDraftContext);
+/** What has been typed into the calculator. */
+export const useCounter = () => useRequired(CounterContext);
+export const useCounterActions = () => useRequired(ActionsContext);
+
+const holdsInput = ({ calculatorDraft, tallies }: Input) =>
+  DRAFT_FIELDS.some((field) => calculatorDraft[field].text !== '') ||
+  Object.values(tallies).some(({ weighings }) => weighings.length > 0);
 
 interface CalculatorDraftProviderProps {
-  stored: MillingDraft | undefined;
+  stored: Input | undefined;
   children: ReactNode;
 }
 
-export function CalculatorDraftProvider({ stored, children }: CalculatorDraftProviderProps) {
-  const services = useServices();
-  const [typed, setTyped] = useState<MillingDraft>();
-  const atLaunch = stored ?? EMPTY_DRAFT;
+export function CalculatorDraftProvider({
+  stored = NO_INPUT,
+  children,
+}: CalculatorDraftProviderProps) {
+  const { language } = useSettings();
+  const keeper = useKeeper();
+  const [changed, setChanged] = useState<Counter>();
+  const [languageAtLaunch] = useState(language);
+  const atLaunch: Counter = {
+    calculatorDraft: stored.calculatorDraft,
+    tallies: stored.tallies,
+    saves: 0,
+  };
+  const counter = changed ?? atLaunch;
 
-  const update = useCallback<UpdateDraft>(
-    (change) => setTyped((current) => change(current ?? atLaunch)),
-    [atLaunch],
-  );
-
+  // A draft from release 1.0 learns its language at launch, and has to be stored before that is lost.
+  const isUnstored =
+    changed !== undefined || (language !== languageAtLaunch && stored !== NO_INPUT);
   useEffect(() => {
-    // The calculator works without storage, so a failure here only costs the draft at a restart.
-    if (typed) keepCalculatorDraft(services, typed).catch(() => {});
-  }, [services, typed]);
+    if (!isUnstored) return;
+    keeper.keepSoon({ calculatorDraft: counter.calculatorDraft, tallies: counter.tallies });
+    if (!counter.isTyping) void keeper.flush();
+  }, [keeper, counter, isUnstored]);
+
+  const update = (change: (current: Counter) => Partial<Counter>) =>
+    setChanged((latest) => {
+      const current = latest ?? atLaunch;
+      return { ...current, cleared: undefined, isTyping: false, ...change(current) };
+    });
+
+  const actions: CounterActions = {
+    change: (change) =>
+      update(({ calculatorDraft }) => ({
+        calculatorDraft: changedDraft(calculatorDraft, change, language),
+        isTyping:
+          Object.values(change).length === 1 && typeof Object.values(change)[0] === 'object',
+      })),
+    changeTallies: (change) => update(({ tallies }) => ({ tallies: change(tallies) })),
+    storeNow: keeper.flush,
+    clear: () =>
+      update(({ calculatorDraft, tallies, cleared }) => ({
+        calculatorDraft: clearedDraft(calculatorDraft),
+        tallies: EMPTY_TALLIES,
+        cleared: holdsInput({ calculatorDraft, tallies }) ? { calculatorDraft, tallies } : cleared,
+      })),
+    undoClear: () => update(({ cleared }) => cleared ?? {}),
+    startNextLoad: (saved) =>
+      update(({ saves }) => ({
+        calculatorDraft: draftAfterSave(saved),
+        tallies: EMPTY_TALLIES,
+        saves: saves + 1,
+      })),
+    forget: () => update(() => NO_INPUT),
+  };
 
   return (
-    <UpdateDraftContext value={update}>
-      <DraftContext value={typed ?? atLaunch}>{children}</DraftContext>
-    </UpdateDraftContext>
+    <ActionsContext value={actions}>
+      <CounterContext value={counter}>{children}</CounterContext>
+    </ActionsContext>
   );
 }

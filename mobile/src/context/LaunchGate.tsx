@@ -1,9 +1,12 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 
+import { formatsFor } from '../i18n/formats';
+import { deviceLocale } from '../services/platform/deviceLocale';
 import { loadPreferences, type Preferences } from '../services/settingsService';
 import { CalculatorDraftProvider } from './CalculatorDraftContext';
 import { useServices } from './ServicesContext';
 import { SettingsProvider } from './SettingsContext';
+import { TodayProvider } from './TodayContext';
 
 /** Storage that neither opens nor fails must not keep the calculator away for longer. */
 const PATIENCE_MS = 3000;
@@ -36,12 +39,27 @@ export function LaunchGate({ children }: LaunchGateProps) {
     return () => clearTimeout(timer);
   }, [services]);
 
+  // While the database opens on its own thread, this one has time for the slow number formats.
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      const { language, currency } = deviceLocale();
+      formatsFor(language).warmUp(currency);
+    });
+    return () => clearTimeout(timer);
+  }, []);
+
+  // A restore, or deleting everything, ends whatever was wrong with the data.
+  useEffect(
+    () => services.store.onReplace(() => setLaunch((current) => ({ stored: current?.stored }))),
+    [services],
+  );
+
   if (!launch) return null;
   return (
     <LaunchContext value={launch}>
       <SettingsProvider stored={launch.stored?.settings}>
-        <CalculatorDraftProvider stored={launch.stored?.calculatorDraft}>
-          {children}
+        <CalculatorDraftProvider stored={launch.stored}>
+          <TodayProvider>{children}</TodayProvider>
         </CalculatorDraftProvider>
       </SettingsProvider>
     </LaunchContext>

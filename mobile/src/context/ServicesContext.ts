@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-import type { Services } from '../services/createServices';
+import type { Services } from '../services/services';
 import { useRequired } from './requiredContext';
 
 export const ServicesContext = createContext<Services | null>(null);

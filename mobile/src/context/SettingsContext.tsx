@@ -1,7 +1,7 @@
 import type { Language } from '@olive/core/locale';
 import type { Currency } from '@olive/core/numbers';
 import { DEFAULT_SETTINGS, type Settings } from '@olive/core/settings';
-import { createContext, useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import { formatsFor, type Formats } from '../i18n/formats';
@@ -16,7 +16,7 @@ interface SettingsValue {
   language: Language;
   currency: Currency;
   formats: Formats;
-  /** Applies at once, and rejects if the change could not be stored. */
+  /** Applies at once. If the change cannot be stored, takes it back and rejects. */
   changeSettings(change: Partial<Settings>): Promise<void>;
 }
 
@@ -31,38 +31,35 @@ interface SettingsProviderProps {
 
 export function SettingsProvider({ stored, children }: SettingsProviderProps) {
   const services = useServices();
-  const [changed, setChanged] = useState<Settings>();
+  const [saved, setSaved] = useState<Settings>();
+  const [unsaved, setUnsaved] = useState<Partial<Settings>[]>([]);
   const atLaunch = stored ?? DEFAULT_SETTINGS;
-  const settings = changed ?? atLaunch;
-
-  // A restore replaces the settings too. Any other write must not redraw every screen.
-  useEffect(() => {
-    const adopt = (fresh: Settings) =>
-      setChanged((current) => (isSame(current ?? atLaunch, fresh) ? current : fresh));
-    return services.store.onWrite(() => loadSettings(services).then(adopt, () => {}));
-  }, [services, atLaunch]);
-
-  const changeSettings = useCallback(
-    (change: Partial<Settings>) => {
-      setChanged((current) => ({ ...(current ?? atLaunch), ...change }));
-      return saveSettings(services, change);
-    },
-    [services, atLaunch],
+  const settings = unsaved.reduce<Settings>(
+    (all, change) => ({ ...all, ...change }),
+    saved ?? atLaunch,
   );
 
-  const value = useMemo(() => {
-    const { language, currency } = localeOf(settings);
-    const formats = formatsFor(language);
-    return { settings, language, formats, currency: formats.currency(currency), changeSettings };
-  }, [settings, changeSettings]);
+  useEffect(
+    () => services.store.onReplace(() => loadSettings(services).then(setSaved, () => {})),
+    [services],
+  );
 
-  useEffect(() => declareLanguage(value.language), [value.language]);
+  function changeSettings(change: Partial<Settings>) {
+    setUnsaved((changes) => [...changes, change]);
+    return saveSettings(services, change)
+      .then(() => setSaved((current) => ({ ...(current ?? atLaunch), ...change })))
+      .finally(() => setUnsaved((changes) => changes.filter((each) => each !== change)));
+  }
+
+  const { language, currency } = localeOf(settings);
+  const formats = formatsFor(language);
+  useEffect(() => declareLanguage(language), [language]);
 
   return (
-    <SettingsContext value={value}>
-      <I18nextProvider i18n={translatorFor(value.language)}>{children}</I18nextProvider>
+    <SettingsContext
+      value={{ settings, language, formats, currency: formats.currency(currency), changeSettings }}
+    >
+      <I18nextProvider i18n={translatorFor(language)}>{children}</I18nextProvider>
     </SettingsContext>
   );
 }
-
-const isSame = (a: Settings, b: Settings) => JSON.stringify(a) === JSON.stringify(b);

@@ -1,5 +1,6 @@
-import type { SeasonId } from '@olive/core/calendar';
-import type { Place, PlaceId, StockedContainer } from '@olive/core/cellar';
+import type { MillingDraft, OilUnit, Weighed } from '@olive/core/calculator';
+import type { Day, SeasonId } from '@olive/core/calendar';
+import type { Movement, PlaceId, StockedContainer } from '@olive/core/cellar';
 import type { MillingForm } from '@olive/core/diary';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
@@ -11,13 +12,14 @@ import type { Cellar } from '../services/cellarService';
 
 export type DiaryRoutes = {
   Seasons: undefined;
-  Season: { seasonId: SeasonId };
+  Season: { seasonId: SeasonId; savedId?: string };
   Milling: { id: string };
 };
 
 export type CellarRoutes = {
   Stock: undefined;
   Place: { placeId: PlaceId };
+  History: undefined;
   Milling: { id: string };
 };
 
@@ -26,21 +28,34 @@ export type TabRoutes = {
   Diary: NavigatorScreenParams<DiaryRoutes> | undefined;
   Cellar: NavigatorScreenParams<CellarRoutes> | undefined;
   Area: undefined;
-  Settings: undefined;
+  /** Each new `restore` starts one. */
+  Settings: { restore?: string } | undefined;
 };
 
-/** A form covers the tabs, so what it is handed cannot change while it is open. */
+/** The cellar as it was on opening, so that the form need not wait for it. With `movement`, an edit. */
+export interface MovementFormParams {
+  cellar: Cellar;
+  from?: PlaceId;
+  movement?: Movement;
+}
+
 export type RootRoutes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
-  MillingForm: { origin: 'calculator' | 'diary' } | { form: MillingForm; wasParked?: boolean };
+  MillingForm: (
+    { origin: 'calculator' | 'diary'; date?: Day } | { form: MillingForm; wasParked?: boolean }
+  ) & {
+    /** What Add up came back with. */
+    addedUp?: Partial<MillingDraft>;
+  };
+  AddUp: { weighed: Weighed; oilUnit: OilUnit; forForm: boolean };
   Receipt: { uri: string };
-  ContainerForm: { container?: StockedContainer };
-  TransferForm: { cellar: Cellar; from?: PlaceId };
-  HandOutForm: { cellar: Cellar; from?: PlaceId };
-  LevelForm: { place: Place };
+  ContainerForm: { cellar: Cellar; container?: StockedContainer };
+  TransferForm: MovementFormParams;
+  HandOutForm: MovementFormParams;
+  LevelForm: MovementFormParams;
 };
 
-type Routes = RootRoutes & DiaryRoutes & CellarRoutes;
+type Routes = RootRoutes & DiaryRoutes & CellarRoutes & Pick<TabRoutes, 'Settings'>;
 
 export type ScreenProps<Name extends keyof Routes> = Pick<
   NativeStackScreenProps<Routes, Name>,
@@ -49,11 +64,12 @@ export type ScreenProps<Name extends keyof Routes> = Pick<
 
 export const useAppNavigation = () => useNavigation<NativeStackNavigationProp<Routes>>();
 
-/** The Diary tab, open at a season's table. */
-export const atSeason = (seasonId: SeasonId): RootRoutes['Home'] => ({
+/** The Diary tab, at its first screen or at a season's table. */
+export const atDiary = (season?: DiaryRoutes['Season']): RootRoutes['Home'] => ({
   screen: 'Diary',
-  params: { state: { routes: [{ name: 'Seasons' }, { name: 'Season', params: { seasonId } }] } },
+  params: {
+    state: {
+      routes: [{ name: 'Seasons' }, ...(season ? [{ name: 'Season', params: season }] : [])],
+    },
+  },
 });
-
-/** Every screen draws its own top bar, which can grow with the text size. */
-export const OWN_TOP_BAR = { headerShown: false };

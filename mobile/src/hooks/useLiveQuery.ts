@@ -1,8 +1,8 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { useScreenReloads } from '../context/LiveScreen';
 import { useServices } from '../context/ServicesContext';
-import type { Services } from '../services/createServices';
-import { onForeground } from '../services/platform/foreground';
+import type { Services } from '../services/services';
 
 export type Query<Data> =
   | { status: 'loading' }
@@ -10,39 +10,39 @@ export type Query<Data> =
   | { status: 'ready'; data: Data };
 
 /**
- * Loads, and loads again after every write and each return to the app, when the day or a
- * permission may have changed. `load` must keep its identity; the last data shows meanwhile.
+ * Loads, and loads again whenever its screen does or the arguments change. Those must be plain
+ * data, as they are compared by value. The last data shows meanwhile.
  */
-export function useLiveQuery<Data>(load: (services: Services) => Promise<Data>): Query<Data> {
+export function useLiveQuery<Arguments extends unknown[], Data>(
+  load: ((services: Services, ...values: Arguments) => Promise<Data>) | null,
+  ...values: Arguments
+): Query<Data> {
   const services = useServices();
+  const reloads = useScreenReloads();
   const [query, setQuery] = useState<Query<Data>>({ status: 'loading' });
+  const json = JSON.stringify(values);
 
   useEffect(() => {
-    let latest = 0;
-    async function refresh() {
-      const turn = ++latest;
-      const outcome = await load(services).then(
+    if (!load) return;
+    let latest: object | null = null;
+    const refresh = async () => {
+      const turn = {};
+      latest = turn;
+      const outcome = await load(services, ...(JSON.parse(json) as Arguments)).then(
         (data): Query<Data> => ({ status: 'ready', data }),
-        (error: unknown): Query<Data> => ({ status: 'failed', error, retry: refresh }),
+        (error: unknown): Query<Data> => ({ status: 'failed', error, retry: reloads.run }),
       );
       if (turn === latest) setQuery(outcome);
-    }
-    const stops = [services.store.onWrite(refresh), onForeground(refresh)];
-    void refresh();
-    return () => {
-      latest++;
-      stops.forEach((stop) => stop());
     };
-  }, [services, load]);
+    const stop = reloads.add(refresh);
+    return () => {
+      latest = null;
+      stop();
+    };
+  }, [services, reloads, load, json]);
 
   return query;
 }
-
-/** The same, for a service that takes one more argument, such as an id. */
-export const useLiveQueryOf = <Key, Data>(
-  load: (services: Services, key: Key) => Promise<Data>,
-  key: Key,
-) => useLiveQuery(useCallback((services: Services) => load(services, key), [load, key]));
 
 export const dataOf = <Data>(query: Query<Data>) =>
   query.status === 'ready' ? query.data : undefined;

@@ -1,9 +1,12 @@
+import { dayProblem, type Day } from '@olive/core/calendar';
 import { usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { useScreenReloads } from '../context/LiveScreen';
 import { usePrompts } from '../context/PromptContext';
+import { useReadClock } from '../context/TodayContext';
 import { useAppNavigation } from './routes';
 import { useAction } from './useAction';
 
@@ -11,56 +14,89 @@ interface FormState {
   /** All that the user can change. */
   values: unknown;
   isValid: boolean;
-  /** For a form that opens with input which exists nowhere else. */
-  startsChanged?: boolean;
+  /** Checked against the clock at the moment of saving. */
+  date?: Day | null;
+  /** For input that `values` does not show, or that the form opened with and exists nowhere else. */
+  holdsMore?: boolean;
+  /** Called when the form is left without saving. */
+  onDiscard?(): void;
 }
 
 export type Submission = ReturnType<typeof useSubmission>;
 
 /** What every form shares: it saves once, stays open on failure, and asks before losing input. */
-export function useSubmission({ values, isValid, startsChanged = false }: FormState) {
+export function useSubmission({
+  values,
+  isValid,
+  date = null,
+  holdsMore = false,
+  onDiscard,
+}: FormState) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { confirm } = usePrompts();
+  const reloads = useScreenReloads();
+
+  const readClock = useReadClock();
   const { run, busy, error } = useAction();
   const snapshot = JSON.stringify(values);
   const [atOpening] = useState(snapshot);
-  const [atLastTry, setAtLastTry] = useState<string>();
-  const isDone = useRef(false);
+  const [lastTry, setLastTry] = useState<{ snapshot: string; isSave: boolean }>();
+  const phase = useRef<'open' | 'working' | 'done'>('open');
+  // Another form, opened from a refusal, may have removed its cause.
+  useEffect(() => navigation.addListener('blur', () => setLastTry(undefined)), [navigation]);
+  const isChanged = holdsMore || snapshot !== atOpening;
+  const isValidOn = (day: Day) => isValid && (date === null || dayProblem(date, day) === null);
 
-  usePreventRemove(startsChanged || snapshot !== atOpening, async ({ data }) => {
-    const mayLeave =
-      isDone.current ||
-      (await confirm({
+  usePreventRemove(isChanged || busy, async ({ data }) => {
+    if (phase.current === 'working') return;
+    if (phase.current === 'open') {
+      const mayLeave = await confirm({
         title: t('forms.discardTitle'),
         paragraphs: [t('forms.discardMessage')],
         confirmLabel: t('forms.discard'),
         cancelLabel: t('forms.keepEditing'),
         destructive: true,
-      }));
-    if (mayLeave) navigation.dispatch(data.action);
+      });
+      if (!mayLeave) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   /** Runs `work` and then leaves the form, unless it fails or resolves to false. */
-  const finish = (work: () => Promise<unknown>, leave = () => navigation.goBack()) =>
+  const finish = (work: () => Promise<unknown>, leave?: () => void, isSave = false) =>
     run(async () => {
-      if (isDone.current) return;
+      if (phase.current === 'done') return;
       Keyboard.dismiss();
-      setAtLastTry(snapshot);
-      if ((await work()) === false) return;
-      isDone.current = true;
-      leave();
+      setLastTry({ snapshot, isSave });
+      phase.current = 'working';
+      const resumeReloads = reloads.hold();
+      const stay = () => {
+        phase.current = 'open';
+        resumeReloads();
+      };
+      const outcome = await work().catch((failure: unknown) => {
+        stay();
+        return Promise.reject(failure);
+      });
+      if (outcome === false) return stay();
+      phase.current = 'done';
+      (leave ?? navigation.goBack)();
     });
 
-  const wasTried = atLastTry !== undefined;
+  const wasTried = lastTry?.isSave === true;
   return {
     busy,
+    isChanged,
     wasTried,
+    /** A new object for each try. */
+    lastTry,
     /** A refusal speaks of the values that were tried, so it goes when they change. */
-    error: atLastTry === snapshot ? error : null,
-    showInvalid: wasTried && !isValid,
+    error: lastTry?.snapshot === snapshot ? error : null,
+
     finish,
     save: (work: () => Promise<unknown>, leave?: () => void) =>
-      finish(async () => isValid && work(), leave),
+      finish(async () => isValidOn(readClock()) && work(), leave, true),
   };
 }

@@ -22,3 +22,7 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   hr: 'Hrvatski',
   tr: 'Türkçe',
 };
+
+/** In every language, because the grower can switch to any of them. */
+export const unassignedNames = () =>
+  Object.values(CATALOGUES).map(({ cellar }) => cellar.unassigned);

@@ -1,41 +1,76 @@
-import { BACKUP_LIMITS, BackupRefusal } from '@olive/core/backup';
-import type { Day } from '@olive/core/calendar';
+import {
+  BACKUP_LIMITS,
+  BackupRefusal,
+  type BackupFault,
+  type BackupSummary,
+  type RecordCounts,
+} from '@olive/core/backup';
+import type { BackupState } from '@olive/core/diary';
+import { StorageError } from '@olive/core/stored';
 import type { TFunction } from 'i18next';
 
-import type { BackupSummary, RecordCounts } from '../services/backupService';
-import { StorageError } from '../services/storageError';
 import type { Formats } from './formats';
 
 export type DataTask = 'export' | 'backup' | 'restore' | 'deleteAll';
 
+interface Delivery {
+  fileName: string;
+  destination: 'folder' | 'send' | 'download';
+}
+
 /** Kept as facts, not words, because a restore can change the language. */
 export type DataOutcome =
-  | { done: 'export'; fileName: string }
-  | ({ done: 'backup'; fileName: string } & BackupSummary)
-  | ({ done: 'restore' } & BackupSummary)
+  | ({ done: 'export' } & Delivery)
+  | ({ done: 'backup' } & Delivery & BackupSummary)
+  | ({ done: 'restore'; sharesSwitchedOff: number } & BackupSummary)
   | { done: 'deleteAll' };
 
-const countsText = (t: TFunction, formats: Formats, counts: RecordCounts) =>
-  (['millings', 'photos', 'containers', 'movements'] as const)
-    .map((what) => t(`data.counts.${what}`, { total: formats.exact(counts[what]) }))
-    .join('\n');
+const COUNTED = ['millings', 'waitingLoads', 'photos', 'containers', 'movements'] as const;
 
-const missingPhotosText = (t: TFunction, formats: Formats, { missingPhotos }: BackupSummary) =>
-  missingPhotos > 0 ? [t('data.missingPhotos', { total: formats.exact(missingPhotos) })] : [];
+/** Null counts are those of damaged data. */
+const countsText = (t: TFunction, formats: Formats, counts: RecordCounts | null) =>
+  counts
+    ? COUNTED.filter((what) => what !== 'waitingLoads' || counts[what] > 0)
+        .map((what) => t(`data.counts.${what}`, { total: formats.exact(counts[what]) }))
+        .join('\n')
+    : t('data.uncountable');
 
-export const lastBackupText = (t: TFunction, formats: Formats, day: Day | null) =>
-  day ? t('data.backup.last', { day: formats.day(day) }) : t('data.backup.never');
+const SHORTFALLS = ['missingPhotos', 'damagedPhotos', 'sharesSwitchedOff'] as const;
+
+/** What a backup lacks, or a restore did not bring back as it was. */
+export const shortfallsText = (
+  t: TFunction,
+  formats: Formats,
+  facts: Partial<Record<(typeof SHORTFALLS)[number], number>>,
+) =>
+  SHORTFALLS.flatMap((what) =>
+    facts[what] ? t(`data.${what}`, { total: formats.exact(facts[what]) }) : [],
+  );
+
+export function lastBackupText(
+  t: TFunction,
+  formats: Formats,
+  { backupSavedOn, backupHandedOverOn }: BackupState,
+) {
+  const lines = [
+    backupSavedOn && t('data.backup.lastSaved', { day: formats.day(backupSavedOn) }),
+    backupHandedOverOn &&
+      backupHandedOverOn > (backupSavedOn ?? '') &&
+      t('data.backup.lastHandedOver', { day: formats.day(backupHandedOverOn) }),
+  ];
+  return lines.filter(Boolean).join('\n') || t('data.backup.never');
+}
 
 export const restorePrompt = (
   t: TFunction,
   formats: Formats,
   backup: BackupSummary,
-  onPhone: RecordCounts,
+  onPhone: RecordCounts | null,
 ) => ({
   title: t('data.restore.question'),
   paragraphs: [
     `${t('data.restore.holds', { day: formats.day(backup.madeOn) })}\n${countsText(t, formats, backup.counts)}`,
-    ...missingPhotosText(t, formats, backup),
+    ...shortfallsText(t, formats, backup),
     `${t('data.restore.replaces')}\n${countsText(t, formats, onPhone)}`,
   ],
   confirmLabel: t('data.restore.confirm'),
@@ -45,38 +80,43 @@ export const restorePrompt = (
 export const deletionPrompt = (
   t: TFunction,
   formats: Formats,
-  onPhone: RecordCounts,
-  lastBackupOn: Day | null,
+  onPhone: RecordCounts | null,
+  backups: BackupState | undefined,
 ) => ({
   title: t('data.deleteAll.question'),
   paragraphs: [
     t('data.deleteAll.warning'),
     countsText(t, formats, onPhone),
-    lastBackupText(t, formats, lastBackupOn),
+    ...(backups ? [lastBackupText(t, formats, backups)] : []),
     t('data.deleteAll.notReached'),
   ],
+  safeguard: t('data.deleteAll.safeguard'),
   confirmLabel: t('data.deleteAll.confirm'),
   destructive: true,
 });
 
 export function outcomeText(t: TFunction, formats: Formats, outcome: DataOutcome) {
-  const headline = t(`data.${outcome.done}.done`, {
-    file: 'fileName' in outcome ? outcome.fileName : '',
-    day: 'madeOn' in outcome ? formats.day(outcome.madeOn) : '',
-  });
-  return [headline, ...('madeOn' in outcome ? missingPhotosText(t, formats, outcome) : [])].join(
-    '\n',
-  );
+  if (outcome.done === 'deleteAll') return t('data.deleteAll.done');
+  if (outcome.done === 'restore')
+    return t('data.restore.done', { day: formats.day(outcome.madeOn) });
+  return t(`data.delivered.${outcome.destination}`, { file: outcome.fileName });
 }
 
-export function failureText(t: TFunction, formats: Formats, task: DataTask, error: unknown) {
-  if (error instanceof StorageError) return t(`storage.${error.trouble}`);
-  if (!(error instanceof BackupRefusal)) return t(`data.${task}.failed`);
-  const cause = t(`data.faults.${error.fault}`, {
+// To a grower these are all one thing, with one remedy.
+const DAMAGE = ['pathInName', 'invalidValue', 'duplicate', 'brokenReference'] as const;
+const isDamage = (fault: BackupFault): fault is (typeof DAMAGE)[number] =>
+  DAMAGE.some((each) => each === fault);
+
+export const faultText = (t: TFunction, formats: Formats, { fault }: BackupRefusal) =>
+  t(`data.faults.${isDamage(fault) ? 'damaged' : fault}`, {
     entries: formats.exact(BACKUP_LIMITS.entries),
     archiveMb: BACKUP_LIMITS.archiveMb,
     entryMb: BACKUP_LIMITS.entryMb,
   });
-  const consequence = t(task === 'backup' ? 'data.backup.refused' : 'data.restore.refused');
-  return [`${cause} ${consequence}`, error.where].filter(Boolean).join('\n');
+
+export function taskFailureText(t: TFunction, formats: Formats, task: DataTask, error: unknown) {
+  if (error instanceof StorageError) return t(`storage.${error.trouble}`);
+  if (!(error instanceof BackupRefusal)) return t(`data.${task}.failed`);
+  if (task !== 'backup') return `${faultText(t, formats, error)} ${t('data.restore.refused')}`;
+  return `${isDamage(error.fault) ? t('storage.damaged') : faultText(t, formats, error)} ${t('data.backup.refused')}`;
 }

@@ -1,7 +1,6 @@
 import { CellarRefusal } from '@olive/core/cellar';
+import { StorageError } from '@olive/core/stored';
 import type { TFunction } from 'i18next';
-
-import { StorageError } from '../services/storageError';
 import { placeName } from './cellarText';
 import type { Formats } from './formats';
 
@@ -15,11 +14,14 @@ export function failureText(
   if (!(error instanceof CellarRefusal)) {
     return t(`storage.${error instanceof StorageError ? error.trouble : during}`);
   }
-  const { kind, place, byCl } = error.obstacle;
-  return t(`obstacles.${kind}`, {
+  const { kind, place, byCl, sedimentCl } = error.obstacle;
+  const cause = t(`obstacles.${kind}`, {
     name: placeName(place, t),
     holds: formats.litres(place.balanceCl),
     capacity: formats.litres(place.capacityCl ?? 0),
     by: formats.litres(byCl),
   });
+  return sedimentCl
+    ? `${cause} ${t('obstacles.sedimentOnTop', { litres: formats.litres(sedimentCl) })}`
+    : cause;
 }

@@ -1,3 +1,4 @@
+import type { OilUnit } from '@olive/core/calculator';
 import type { Day } from '@olive/core/calendar';
 import { toLitres, type Centilitres } from '@olive/core/cellar';
 import type { Language } from '@olive/core/locale';
@@ -57,6 +58,9 @@ export const formatsFor = remembered((language: Language) => {
   );
   const exact = (value: Decimal | number) => number('exact').format(Number(value));
 
+  const exactPercent = (value: Decimal | number) =>
+    number('exactPercent').format(Number(`${value}e-2`));
+
   return {
     day: (day: Day) => dayFormat(locale).format(new Date(`${day}T12:00:00Z`)),
     litres: (amount: Centilitres) => withUnit(exact(toLitres(amount)), 'L'),
@@ -64,7 +68,10 @@ export const formatsFor = remembered((language: Language) => {
     tenths: (value: Decimal) => number('tenths').format(Number(value)),
     exact,
     percent: (value: Decimal) => number('percent').format(Number(`${value}e-2`)),
-    exactPercent: (value: Decimal | number) => number('exactPercent').format(Number(`${value}e-2`)),
+    exactPercent,
+    /** An amount as it was entered. Turkish puts the per cent sign first. */
+    amount: (value: Decimal, unit: string) =>
+      unit === '%' ? exactPercent(value) : withUnit(exact(value), unit),
     money: (value: Decimal, currency: string) => money(currency).format(Number(value)),
     currency: remembered((code: string): Currency => ({
       code,
@@ -72,8 +79,9 @@ export const formatsFor = remembered((language: Language) => {
         return currencySign(code);
       },
     })),
-    /** Builds the calculator's formatters ahead of the first keystroke. */
-    warmUp: () => void [number('percent'), number('tenths')],
+    /** Builds the calculator's formatters ahead of their first use. */
+    warmUp: (currency: string) =>
+      void [number('percent'), number('tenths'), currencySign(currency)],
   };
 });
 
@@ -81,3 +89,5 @@ export type Formats = ReturnType<typeof formatsFor>;
 
 /** A no-break space keeps a figure and its unit on one line. */
 export const withUnit = (figure: string, unit: string) => `${figure}\u00a0${unit}`;
+
+export const unitSign = (unit: OilUnit) => (unit === 'percent' ? '%' : unit);

@@ -5,14 +5,15 @@ import { CalculatorScreen } from '../screens/CalculatorScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { CellarStack } from './CellarStack';
 import { DiaryStack } from './DiaryStack';
-import { OWN_TOP_BAR, type TabRoutes } from '../hooks/routes';
+import type { TabRoutes } from '../hooks/routes';
+import { SCREEN_SETUP } from './screenSetup';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function HomeTabs() {
   return (
-    <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={OWN_TOP_BAR}>
+    <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} {...SCREEN_SETUP}>
       <Tabs.Screen name="Calculator" component={CalculatorScreen} />
       <Tabs.Screen name="Diary" getComponent={() => DiaryStack} />
       <Tabs.Screen name="Cellar" getComponent={() => CellarStack} />

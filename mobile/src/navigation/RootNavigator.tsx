@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
-import { CrashGuard } from '../components/layout/CrashGuard';
 import { useLaunch } from '../context/LaunchGate';
 import { useUpkeep } from '../hooks/useUpkeep';
+import { AddUpScreen } from '../screens/AddUpScreen';
 import { ContainerFormScreen } from '../screens/ContainerFormScreen';
 import { HandOutFormScreen } from '../screens/HandOutFormScreen';
 import { LevelFormScreen } from '../screens/LevelFormScreen';
@@ -15,7 +15,8 @@ import { ReceiptScreen } from '../screens/ReceiptScreen';
 import { TransferFormScreen } from '../screens/TransferFormScreen';
 import { palette } from '../theme';
 import { HomeTabs } from './HomeTabs';
-import { OWN_TOP_BAR, type RootRoutes } from '../hooks/routes';
+import type { MovementFormParams, RootRoutes } from '../hooks/routes';
+import { SCREEN_SETUP } from './screenSetup';
 
 // Phones have this on already. It keeps a browser's Tab key out of screens that are not showing.
 if (Platform.OS === 'web') enableScreens();
@@ -23,6 +24,9 @@ if (Platform.OS === 'web') enableScreens();
 const Root = createNativeStackNavigator<RootRoutes>();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
+
+// A refusal can lead from one movement's form to another's.
+const movementId = ({ params }: { params: MovementFormParams }) => params.movement?.id ?? 'new';
 
 /** With `getComponent`, a screen's code is not evaluated until it is first opened. */
 export function RootNavigator() {
@@ -39,17 +43,19 @@ export function RootNavigator() {
       initialState={reopenedForm ?? undefined}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Root.Navigator
-        screenOptions={OWN_TOP_BAR}
-        screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
-      >
+      <Root.Navigator {...SCREEN_SETUP}>
         <Root.Screen name="Home" component={HomeTabs} />
         <Root.Screen name="MillingForm" getComponent={() => MillingFormScreen} />
+        <Root.Screen name="AddUp" getComponent={() => AddUpScreen} />
         <Root.Screen name="Receipt" getComponent={() => ReceiptScreen} />
         <Root.Screen name="ContainerForm" getComponent={() => ContainerFormScreen} />
-        <Root.Screen name="TransferForm" getComponent={() => TransferFormScreen} />
-        <Root.Screen name="HandOutForm" getComponent={() => HandOutFormScreen} />
-        <Root.Screen name="LevelForm" getComponent={() => LevelFormScreen} />
+        <Root.Screen
+          name="TransferForm"
+          getId={movementId}
+          getComponent={() => TransferFormScreen}
+        />
+        <Root.Screen name="HandOutForm" getId={movementId} getComponent={() => HandOutFormScreen} />
+        <Root.Screen name="LevelForm" getId={movementId} getComponent={() => LevelFormScreen} />
       </Root.Navigator>
     </NavigationContainer>
   );

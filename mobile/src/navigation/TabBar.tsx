@@ -5,6 +5,7 @@ import { Platform, Pressable, StyleSheet, Text, View } from 'react-native';
 import { Glyph } from '../components/ui/Glyph';
 import { extent, palette } from '../theme';
 import type { TabRoutes } from '../hooks/routes';
+import { useTabReset } from './useTabReset';
 
 const GLYPHS = {
   Calculator: 'calculator',
@@ -20,6 +21,7 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 /** Our own bar, because five labels in eight languages need the whole width of a small phone. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
+  useTabReset(navigation);
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>

@@ -11,8 +11,17 @@ import {
   typedIn,
   wait,
 } from '../../test/app';
+import { documentPicker } from '../../test/fakes/expoDocumentPicker';
+import { lastSharedBytes } from '../../test/household';
 import { network } from '../../test/fakes/network';
-import { addMilling, choose, openTab, startMilling } from '../../test/journeys';
+import {
+  addMilling,
+  choose,
+  openMilling,
+  runInSettings,
+  startMilling,
+  tapAll,
+} from '../../test/journeys';
 
 const seed = (province, ...yields) =>
   network.pool.records.push(
@@ -43,9 +52,7 @@ async function shareMilling(milling = {}) {
 }
 
 async function shareState() {
-  await openTab('Diary');
-  await tap('season-2024/25');
-  await tap('milling-row');
+  await openMilling();
   return textOf('share-state');
 }
 
@@ -85,7 +92,7 @@ describe('sharing', () => {
     await tap('setting-share');
     await startMilling({ olives: '300', oil: '60' });
     expect(screen.getByTestId('share')).toBeChecked();
-    expect(textOf('share')).toContain('kg of olives and kg of oil. Province: Bari.');
+    expect(textOf('share-province')).toBe('Province Bari');
     await tap('save');
     expect(network.pool.records).toMatchObject([{ olivesKg: 300 }]);
   });
@@ -98,7 +105,7 @@ describe('sharing', () => {
 
   test('saving does not wait for the pool, and shares go one at a time', async () => {
     await setProvince();
-    const share = jest.spyOn(network.pool, 'share');
+    const share = jest.spyOn(network.pool, 'stats');
     const release = network.pool.hold();
     await shareMilling();
     await shareMilling({ oil: '90' });
@@ -128,7 +135,10 @@ describe('sharing', () => {
     await restart();
     expect(await shareState()).toBe('Failed');
     await tap('tab-Settings');
-    expect(textOf('failed-count')).toBe('1');
+    expect([textOf('failed-count'), textOf('share-refusal')]).toEqual([
+      '1',
+      expect.stringContaining('did not accept'),
+    ]);
     await tap('retry');
     expect(await shareState()).toBe('Sent');
   });
@@ -144,6 +154,69 @@ describe('sharing', () => {
     network.pool.failWith(null);
     await restart();
     expect(network.pool.records).toEqual([]);
+  });
+
+  test('a share that may have arrived is fixed, says so, and is resent as it was', async () => {
+    await setProvince();
+    network.pool.failWith('loseAnswer');
+    await shareMilling({ olives: '502', oil: '70' });
+    await tap('milling-row');
+    expect([textOf('share-state'), isShown('may-have-gone')]).toEqual(['Pending', true]);
+    await tap('edit');
+    expect([isShown('share'), isShown('may-have-gone')]).toEqual([false, true]);
+    await fill({ oil: '78' });
+    network.pool.failWith(null);
+    await tap('save');
+    expect(await shareState()).toBe('Sent');
+    expect(network.pool.records).toMatchObject([{ oilKg: 70 }]);
+  });
+
+  test('a share that never left goes as it was last edited, to the province in its form', async () => {
+    await setProvince('lecco', 'IT-LC');
+    network.pool.failWith('offline');
+    await shareMilling();
+    await tapAll('milling-row', 'edit', 'share-province');
+    await pickProvince('lecce', 'IT-LE');
+    await fill({ oil: '78' });
+    network.pool.failWith(null);
+    await tapAll('save', 'milling-row');
+    expect(textOf('share-province')).toBe('Lecce');
+    expect(network.pool.records).toMatchObject([{ province: 'IT-LE', oilKg: 78 }]);
+  });
+
+  test.each([
+    ['confirm', 'IT-LE'],
+    ['cancel', 'IT-LC'],
+  ])(
+    'changing the province offers to move unsent shares: %s sends them to %s',
+    async (reply, province) => {
+      await setProvince('lecco', 'IT-LC');
+      network.pool.failWith('offline');
+      await shareMilling();
+      await setProvince('lecce', 'IT-LE');
+      expect(textOf('prompt')).toContain('Send unsent shares to Lecce?');
+      await tapAll(reply, 'retry');
+      expect(textOf('retry-outcome')).toContain('could not be reached');
+      network.pool.failWith(null);
+      await tap('retry');
+      expect([network.pool.records, isShown('retry-outcome')]).toMatchObject([
+        [{ province }],
+        false,
+      ]);
+    },
+  );
+
+  test('a restore sends nothing, and says how many shares it switched off', async () => {
+    await setProvince();
+    network.pool.failWith('offline');
+    await shareMilling();
+    await runInSettings('backup', 'choice-send');
+    documentPicker.file = lastSharedBytes();
+    network.pool.failWith(null);
+    await runInSettings('restore', 'confirm');
+    expect(textOf('data-outcome')).toContain('Unsent shares that were switched off: 1.');
+    await restart();
+    expect([await shareState(), network.pool.records]).toEqual(['Not shared', []]);
   });
 
   test('a sent milling is never resent; editing or deleting it says that the pool keeps it', async () => {
@@ -194,6 +267,34 @@ describe('comparing', () => {
     network.pool.failWith(null);
     await tap('try-again');
     expect([textOf('province-count'), isShown('offline')]).toEqual(['0', false]);
+  });
+
+  test('Try again sends what is waiting, and the figures then count it', async () => {
+    seed('IT-BA', 12, 14, 18, 20);
+    await setProvince();
+    network.pool.failWith('offline');
+    await shareMilling();
+    await tap('tab-Area');
+    network.pool.failWith(null);
+    await tap('try-again');
+    await wait(100);
+    expect([textOf('province-count'), textOf('standing')]).toEqual([
+      '5',
+      'Your yield is within the usual range here.',
+    ]);
+  });
+
+  test('after Delete all data, no tab stays on a season that is gone', async () => {
+    await setProvince();
+    await addMilling({ olives: '400', oil: '57', date: '2020-11-01' });
+    await tap('tab-Area');
+    await choose('area-season', '2020/21');
+    await runInSettings('delete-all', 'safeguard', 'confirm');
+    expect(textOf('data-outcome')).toBe('All data was deleted.');
+    await tap('tab-Diary');
+    expect(textOf('diary')).toContain('No millings yet');
+    await tapAll('tab-Area', 'cancel');
+    expect(textOf('area-season')).toBe('2024/25');
   });
 
   test('a late answer never lands on another province', async () => {

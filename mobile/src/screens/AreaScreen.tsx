@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FailureNotice } from '../components/ui/FailureNotice';
@@ -7,6 +8,7 @@ import { PickerField } from '../components/forms/PickerField';
 import { Columns } from '../components/layout/Columns';
 import { PageFrame } from '../components/layout/PageFrame';
 import { ScrollPage } from '../components/layout/ScrollPage';
+import { TapShield } from '../components/layout/TapShield';
 import { WaitingPage } from '../components/layout/WaitingPage';
 import { ChoiceList } from '../components/lists/ChoiceList';
 import { Notice } from '../components/ui/Notice';
@@ -18,17 +20,21 @@ export function AreaScreen() {
   const { t } = useTranslation();
   const { query, isSetUp, province, isFirstUse, skip, seasonId, pickSeason, ownYield } = useArea();
   const picker = useProvincePicker();
+  const [wasAnswered, setAnswered] = useState(false);
   const title = t('tabs.Area');
 
   if (query.status !== 'ready') return <WaitingPage title={title} query={query} />;
   if (isFirstUse) {
+    const answer = (picked: string | undefined) => {
+      setAnswered(true);
+      if (picked) void picker.keep(picked);
+      else skip();
+    };
     return (
       <PageFrame testID="area" title={picker.prompt.title}>
-        <ChoiceList
-          {...picker.prompt}
-          cancelLabel={t('area.notNow')}
-          onAnswer={(picked) => (picked ? picker.keep(picked) : skip())}
-        />
+        <FailureNotice error={picker.error} during="save" />
+        <ChoiceList {...picker.prompt} cancelLabel={t('area.notNow')} onAnswer={answer} />
+        <TapShield />
       </PageFrame>
     );
   }
@@ -67,6 +73,7 @@ export function AreaScreen() {
           />
         </Panel>
       )}
+      {wasAnswered && <TapShield />}
     </ScrollPage>
   );
 }

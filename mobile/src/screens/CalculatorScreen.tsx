@@ -1,42 +1,77 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CalculationPage } from '../components/calculator/CalculationPage';
-import { FailureNotice } from '../components/ui/FailureNotice';
+import { BackToWeights } from '../components/calculator/BackToWeights';
+import { CalculationBody } from '../components/calculator/CalculationBody';
+import { PageFrame } from '../components/layout/PageFrame';
 import { Stack } from '../components/layout/Stack';
 import { ActionButton } from '../components/ui/ActionButton';
-import { useCalculatorDraft, useUpdateCalculatorDraft } from '../context/CalculatorDraftContext';
+import { FailureNotice } from '../components/ui/FailureNotice';
+import { useCounter, useCounterActions } from '../context/CalculatorDraftContext';
 import { useLaunch } from '../context/LaunchGate';
 import { useSettings } from '../context/SettingsContext';
 import { useCalculation } from '../hooks/calculator/useCalculation';
-import { useAppNavigation } from '../hooks/routes';
+import { useDiaryGlance } from '../hooks/calculator/useDiaryGlance';
+import { atDiary, useAppNavigation } from '../hooks/routes';
 
 export function CalculatorScreen() {
   const { t } = useTranslation();
   const { currency } = useSettings();
   const { error } = useLaunch();
   const navigation = useAppNavigation();
-  const calculation = useCalculation(useCalculatorDraft(), useUpdateCalculatorDraft(), currency);
-  const { clear } = calculation.edit;
+  const { calculatorDraft, cleared, saves } = useCounter();
+  const actions = useCounterActions();
+  const calculation = useCalculation(calculatorDraft, currency, {
+    change: actions.change,
+    onLeaveField: actions.storeNow,
+  });
+  const { latestSeason, waitingCount } = useDiaryGlance();
+  const { setCostsOpen } = calculation;
+  const awaitsOil = calculation.loadEntry !== null;
 
-  // None of this changes with a keystroke.
-  const page = useMemo(
-    () => ({
-      title: t('calculator.title'),
-      action: { label: t('calculator.clear'), testID: 'clear', onPress: clear },
-      children: <FailureNotice error={error} during="load" />,
-      closing: (
-        <Stack atFoot>
+  function clear() {
+    actions.clear();
+    setCostsOpen(false);
+  }
+
+  return (
+    <PageFrame
+      neverWaits
+      testID="calculator"
+      title={t('calculator.title')}
+      action={{ label: t('calculator.clear'), testID: 'clear', onPress: clear }}
+    >
+      <BackToWeights saves={saves} />
+      <CalculationBody
+        calculation={calculation}
+        latestSeason={latestSeason}
+        closing={
+          <Stack atFoot>
+            <ActionButton
+              testID="save-as-milling"
+              label={t(awaitsOil ? 'diary.saveWaiting' : 'diary.saveAsMilling')}
+              onPress={() => navigation.navigate('MillingForm', { origin: 'calculator' })}
+            />
+          </Stack>
+        }
+      >
+        {cleared && (
           <ActionButton
-            testID="save-as-milling"
-            label={t('diary.saveAsMilling')}
-            onPress={() => navigation.navigate('MillingForm', { origin: 'calculator' })}
+            look="outlined"
+            testID="undo-clear"
+            label={t('calculator.undoClear')}
+            onPress={actions.undoClear}
           />
-        </Stack>
-      ),
-    }),
-    [t, clear, error, navigation],
+        )}
+        {waitingCount > 0 && (
+          <ActionButton
+            look="link"
+            testID="waiting-line"
+            label={t('diary.waitingCount', { total: waitingCount })}
+            onPress={() => navigation.popTo('Home', atDiary())}
+          />
+        )}
+        <FailureNotice error={error} during="load" />
+      </CalculationBody>
+    </PageFrame>
   );
-
-  return <CalculationPage {...page} testID="calculator" calculation={calculation} />;
 }

@@ -27,13 +27,18 @@ export function CellarScreen() {
     <ActionButton
       testID="add-container"
       label={t('cellar.addContainer')}
-      onPress={() => navigation.navigate('ContainerForm', {})}
+      onPress={() => navigation.navigate('ContainerForm', { cellar })}
     />
   );
   return (
     <ListPage
       testID="cellar"
       title={title}
+      action={{
+        label: t('cellar.history'),
+        testID: 'cellar-history',
+        onPress: () => navigation.navigate('History'),
+      }}
       above={
         <>
           <RackingBanner due={dueForBanner} />
@@ -52,7 +57,7 @@ export function CellarScreen() {
       }
       rows={[cellar.unassigned, ...cellar.containers]}
       keyOf={({ id }) => id ?? 'unassigned'}
-      renderRow={(place) => <PlaceRow place={place} today={cellar.today} />}
+      renderRow={(place) => <PlaceRow place={place} />}
       below={
         cellar.containers.length > 0 ? (
           addContainer

@@ -3,6 +3,7 @@ import { TEXT_LIMITS } from '@olive/core/text';
 import { useTranslation } from 'react-i18next';
 
 import { AmountRow } from '../components/forms/AmountRow';
+import { DayField } from '../components/forms/DayField';
 import { FormPage } from '../components/forms/FormPage';
 import { SegmentedChoice } from '../components/forms/SegmentedChoice';
 import { TextField } from '../components/forms/TextField';
@@ -14,7 +15,7 @@ import type { ScreenProps } from '../hooks/routes';
 
 export function ContainerFormScreen({ route }: ScreenProps<'ContainerForm'>) {
   const { t } = useTranslation();
-  const form = useContainerForm(route.params.container);
+  const form = useContainerForm(route.params);
   return (
     <FormPage
       testID="container-form"
@@ -27,7 +28,7 @@ export function ContainerFormScreen({ route }: ScreenProps<'ContainerForm'>) {
         value={form.name}
         onChange={form.setName}
         limit={TEXT_LIMITS.name}
-        problem={form.isNameMissing && t('cellar.nameMissing')}
+        problem={form.nameProblem}
       />
       <SegmentedChoice
         id="type"
@@ -41,6 +42,22 @@ export function ContainerFormScreen({ route }: ScreenProps<'ContainerForm'>) {
       <AppText variant="small" tone="soft">
         {t('cellar.rackEveryHint')}
       </AppText>
+      {form.markedRackedOn !== null && (
+        <>
+          <DayField
+            id="racked-on"
+            label={t('cellar.markedRackedOn')}
+            value={form.markedRackedOn}
+            onChange={form.setMarkedRackedOn}
+          />
+          <ActionButton
+            look="outlined"
+            testID="not-racked"
+            label={t('cellar.notRacked')}
+            onPress={() => form.setMarkedRackedOn(null)}
+          />
+        </>
+      )}
       {form.remove && (
         <Stack atFoot>
           <ActionButton

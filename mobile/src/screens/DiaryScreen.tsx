@@ -1,23 +1,35 @@
 import { useTranslation } from 'react-i18next';
 
 import { AddMillingButton } from '../components/diary/AddMillingButton';
-import { NoMillings } from '../components/diary/NoMillings';
+import { BackupNudge } from '../components/diary/BackupNudge';
 import { SeasonRow } from '../components/diary/SeasonRow';
+import { WaitingLoads } from '../components/diary/WaitingLoads';
+import { BlankSlate } from '../components/layout/BlankSlate';
 import { ListPage } from '../components/layout/ListPage';
 import { ScrollPage } from '../components/layout/ScrollPage';
 import { WaitingPage } from '../components/layout/WaitingPage';
-import { useSeasons } from '../hooks/diary/useDiary';
+import { useDiary } from '../hooks/diary/useDiary';
 
 export function DiaryScreen() {
   const { t } = useTranslation();
-  const query = useSeasons();
+  const query = useDiary();
   const title = t('tabs.Diary');
-
   if (query.status !== 'ready') return <WaitingPage title={title} query={query} />;
-  if (query.data.length === 0) {
+
+  const { seasons, waitingLoads } = query.data;
+  const first = (
+    <>
+      <WaitingLoads loads={waitingLoads} />
+      <BackupNudge />
+    </>
+  );
+  if (seasons.length === 0) {
     return (
       <ScrollPage testID="diary" title={title}>
-        <NoMillings />
+        {first}
+        <BlankSlate glyph="book-outline" title={t('diary.empty')} message={t('diary.emptyHint')}>
+          <AddMillingButton />
+        </BlankSlate>
       </ScrollPage>
     );
   }
@@ -25,8 +37,13 @@ export function DiaryScreen() {
     <ListPage
       testID="diary"
       title={title}
-      above={<AddMillingButton />}
-      rows={query.data}
+      above={
+        <>
+          {first}
+          <AddMillingButton />
+        </>
+      }
+      rows={seasons}
       keyOf={({ seasonId }) => seasonId}
       renderRow={(season) => <SeasonRow season={season} />}
     />

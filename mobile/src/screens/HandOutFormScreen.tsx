@@ -1,22 +1,22 @@
-import { TEXT_LIMITS } from '@olive/core/text';
 import { useTranslation } from 'react-i18next';
 
+import { MovementPage } from '../components/cellar/MovementPage';
 import { PlaceField } from '../components/cellar/PlaceField';
 import { TakeAllButton } from '../components/cellar/TakeAllButton';
 import { AmountRow } from '../components/forms/AmountRow';
 import { DayField } from '../components/forms/DayField';
-import { FormPage } from '../components/forms/FormPage';
+import { NameField } from '../components/forms/NameField';
 import { SegmentedChoice } from '../components/forms/SegmentedChoice';
-import { TextField } from '../components/forms/TextField';
+import { FigureRow } from '../components/ui/FigureRow';
 import { HAND_OUT_KINDS, useHandOutForm } from '../hooks/cellar/useHandOutForm';
 import type { ScreenProps } from '../hooks/routes';
 
 export function HandOutFormScreen({ route }: ScreenProps<'HandOutForm'>) {
   const { t } = useTranslation();
   const form = useHandOutForm(route.params);
-  const { outflow } = form;
+  const { outflow, basics } = form;
   return (
-    <FormPage testID="hand-out-form" title={t('cellar.handOut')} form={form}>
+    <MovementPage testID="hand-out-form" title={t('cellar.handOut')} form={form}>
       <SegmentedChoice
         id="kind"
         label={t('cellar.type')}
@@ -28,20 +28,26 @@ export function HandOutFormScreen({ route }: ScreenProps<'HandOutForm'>) {
       <PlaceField
         id="from"
         label={t('cellar.from')}
-        cellar={route.params.cellar}
-        value={outflow.from}
-        onChange={outflow.setFrom}
+        cellar={basics.cellar}
+        value={form.from}
+        onChange={form.setFrom}
       />
       <AmountRow amounts={form.amounts} showMissing={form.submission.wasTried} />
-      <TakeAllButton allCl={outflow.allCl} onPress={outflow.litres.follow} />
-      <TextField
+      {form.total && (
+        <FigureRow testID="sale-total" label={t('cellar.saleTotal')}>
+          {form.total}
+        </FigureRow>
+      )}
+      <TakeAllButton {...outflow.all} />
+      <NameField
         id="recipient"
         label={t('cellar.recipient')}
         value={form.recipient}
         onChange={form.setRecipient}
-        limit={TEXT_LIMITS.name}
+        pastNames={form.pastRecipients}
+        suggestionTestID="recipient-suggestion"
       />
-      <DayField {...outflow.day} />
-    </FormPage>
+      <DayField value={basics.date} onChange={basics.setDate} />
+    </MovementPage>
   );
 }

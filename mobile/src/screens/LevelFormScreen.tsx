@@ -1,27 +1,39 @@
 import { useTranslation } from 'react-i18next';
 
+import { MovementPage } from '../components/cellar/MovementPage';
 import { AmountRow } from '../components/forms/AmountRow';
-import { FormPage } from '../components/forms/FormPage';
+import { DayField } from '../components/forms/DayField';
 import { AppText } from '../components/ui/AppText';
 import { FigureRow } from '../components/ui/FigureRow';
 import { Panel } from '../components/ui/Panel';
 import { useSettings } from '../context/SettingsContext';
 import { useLevelForm } from '../hooks/cellar/useLevelForm';
-import { levelText, placeName } from '../i18n/cellarText';
 import type { ScreenProps } from '../hooks/routes';
+import { levelText, placeName } from '../i18n/cellarText';
 
 export function LevelFormScreen({ route }: ScreenProps<'LevelForm'>) {
   const { t } = useTranslation();
   const { formats } = useSettings();
-  const { place } = route.params;
-  const form = useLevelForm(place);
+  const form = useLevelForm(route.params);
+  const { basics, place, recordedCl, resultCl } = form;
   return (
-    <FormPage testID="level-form" title={t('cellar.correctLevel')} form={form}>
+    <MovementPage testID="level-form" title={t('cellar.correctLevel')} form={form}>
       <Panel>
         <FigureRow label={placeName(place, t)}>{levelText(place, t, formats)}</FigureRow>
       </Panel>
       <AmountRow amounts={[form.level]} showMissing={form.submission.wasTried} />
+      <DayField value={basics.date} onChange={basics.setDate} />
+      {recordedCl !== undefined && recordedCl !== place.balanceCl && (
+        <Panel>
+          <FigureRow testID="level-recorded" label={t('cellar.recordedThen')}>
+            {formats.litres(recordedCl)}
+          </FigureRow>
+          <FigureRow testID="level-result" label={t('cellar.holdsAfter')}>
+            {resultCl !== undefined && formats.litres(resultCl)}
+          </FigureRow>
+        </Panel>
+      )}
       <AppText tone="soft">{t('cellar.correctLevelHint')}</AppText>
-    </FormPage>
+    </MovementPage>
   );
 }

@@ -1,62 +1,88 @@
-import { TEXT_LIMITS } from '@olive/core/text';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CalculationPage } from '../components/calculator/CalculationPage';
-import { MillField } from '../components/diary/MillField';
-import { PlaceField } from '../components/cellar/PlaceField';
-import { ReceiptField } from '../components/diary/ReceiptField';
-import { ShareField } from '../components/area/ShareField';
-import { DayField } from '../components/forms/DayField';
+import { CalculationBody } from '../components/calculator/CalculationBody';
+import { UnusualFeeNote } from '../components/calculator/UnusualFeeNote';
+import { UnusualYieldNote } from '../components/calculator/UnusualYieldNote';
+import { CalculationSummary } from '../components/diary/CalculationSummary';
+import { MillingDetailFields } from '../components/diary/MillingDetailFields';
+import { MillingRemedies } from '../components/diary/MillingRemedies';
 import { FormFooter } from '../components/forms/FormFooter';
-import { TextField } from '../components/forms/TextField';
+import { PageFrame } from '../components/layout/PageFrame';
+import { PageScroller } from '../components/layout/ScrollPage';
+import { Stack } from '../components/layout/Stack';
 import { ActionButton } from '../components/ui/ActionButton';
 import { useMillingForm } from '../hooks/diary/useMillingForm';
 import { useAppNavigation, type ScreenProps } from '../hooks/routes';
 
+const TITLES = {
+  calculator: 'diary.newMilling',
+  diary: 'diary.newMilling',
+  edit: 'diary.editMilling',
+  waiting: 'diary.waiting',
+} as const;
+
 export function MillingFormScreen({ route }: ScreenProps<'MillingForm'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { form, set, today, calculation, receipt, sharing, cellar, submission, doesNotFit, save } =
-    useMillingForm(route.params);
+  const state = useMillingForm(route.params);
+  const {
+    form: { origin },
+    calculation,
+    submission,
+    awaitsOil,
+  } = state;
 
-  const remedy = doesNotFit && (
-    <ActionButton
-      look="outlined"
-      testID="use-unassigned"
-      label={t('diary.leaveUnassigned')}
-      onPress={() => set({ containerId: null })}
-    />
-  );
-  return (
-    <CalculationPage
-      testID="milling-form"
-      title={t(form.origin === 'edit' ? 'diary.editMilling' : 'diary.newMilling')}
-      onBack={navigation.goBack}
-      calculation={calculation}
-      showMissing={submission.wasTried}
-      footer={<FormFooter submission={submission} onSave={save} remedy={remedy} />}
-    >
-      <DayField value={form.date} today={today} onChange={(date) => set({ date })} />
-      <MillField value={form.millName} onChange={(millName) => set({ millName })} />
-      {cellar && (
-        <PlaceField
-          id="destination"
-          label={t('diary.destination')}
-          cellar={cellar}
-          value={form.containerId}
-          onChange={(containerId) => set({ containerId })}
-        />
-      )}
-      <ReceiptField picker={receipt} />
-      <TextField
-        multiline
-        id="notes"
-        label={t('diary.notes')}
-        value={form.notes}
-        limit={TEXT_LIMITS.notes}
-        onChange={(notes) => set({ notes })}
+  const [isOpen, setOpen] = useState(origin !== 'calculator');
+  // A summary cannot show what is wrong with a field.
+  if (!isOpen && !calculation.entry && !awaitsOil) setOpen(true);
+
+  const details = <MillingDetailFields state={state} />;
+  const deleteLoad = origin === 'waiting' && (
+    <Stack atFoot>
+      <ActionButton
+        look="danger"
+        testID="delete"
+        label={t('diary.deleteLoad')}
+        onPress={state.deleteLoad}
       />
-      <ShareField choice={sharing} />
-    </CalculationPage>
+    </Stack>
+  );
+
+  return (
+    <PageFrame
+      testID="milling-form"
+      title={t(TITLES[origin])}
+      onBack={navigation.goBack}
+      isLocked={submission.busy}
+      footer={
+        <FormFooter
+          submission={submission}
+          onSave={state.save}
+          saveLabel={awaitsOil ? t('diary.saveWaiting') : undefined}
+          remedy={<MillingRemedies state={state} />}
+        />
+      }
+    >
+      {isOpen ? (
+        <CalculationBody
+          inForm
+          calculation={calculation}
+          showMissing={submission.wasTried}
+          oilMayWait={origin !== 'edit'}
+          startsAtOil={origin === 'waiting'}
+          closing={deleteLoad}
+        >
+          {details}
+        </CalculationBody>
+      ) : (
+        <PageScroller>
+          <CalculationSummary calculation={calculation} onOpen={() => setOpen(true)} />
+          <UnusualYieldNote calculation={calculation} />
+          <UnusualFeeNote calculation={calculation} />
+          {details}
+        </PageScroller>
+      )}
+    </PageFrame>
   );
 }

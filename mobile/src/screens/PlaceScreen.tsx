@@ -1,31 +1,34 @@
 import { isContainer } from '@olive/core/cellar';
 import { useTranslation } from 'react-i18next';
 
-import { FailureNotice } from '../components/ui/FailureNotice';
+import { HistoryRow } from '../components/cellar/HistoryRow';
 import { MoveOilButtons } from '../components/cellar/MoveOilButtons';
 import { PlaceSummary } from '../components/cellar/PlaceSummary';
-import { ButtonGrid } from '../components/layout/ButtonGrid';
+import { RackingButtons } from '../components/cellar/RackingButtons';
 import { ListPage } from '../components/layout/ListPage';
 import { SectionTitle } from '../components/layout/SectionTitle';
 import { WaitingPage } from '../components/layout/WaitingPage';
-import { TapRow } from '../components/lists/TapRow';
-import { ActionButton } from '../components/ui/ActionButton';
 import { AppText } from '../components/ui/AppText';
-import { usePlace } from '../hooks/cellar/usePlace';
-import { placeName } from '../i18n/cellarText';
+import { useHistory } from '../hooks/cellar/useHistory';
 import { useAppNavigation, type ScreenProps } from '../hooks/routes';
+import { useLeaveIfGone } from '../hooks/useLeaveIfGone';
+import { dataOf } from '../hooks/useLiveQuery';
+import { placeName } from '../i18n/cellarText';
 
 export function PlaceScreen({ route }: ScreenProps<'Place'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { query, error, textOf, showMore, markRacked, open } = usePlace(route.params.placeId);
-
-  if (query.status !== 'ready' || !query.data.place) {
+  const { placeId } = route.params;
+  const { query, showMore } = useHistory({ place: placeId });
+  const data = dataOf(query);
+  const place = data?.cellar.places.find(({ id }) => id === placeId);
+  const container = place && isContainer(place) ? place : undefined;
+  useLeaveIfGone(data !== undefined && (!place || container?.archived === true));
+  if (!data || !place)
     return <WaitingPage title={t('tabs.Cellar')} onBack={navigation.goBack} query={query} />;
-  }
-  const { cellar, place, history } = query.data;
-  const container = isContainer(place) ? place : undefined;
-  const edit = () => navigation.navigate('ContainerForm', { container });
+
+  const { cellar, history } = data;
+  const edit = () => navigation.navigate('ContainerForm', { cellar, container });
   return (
     <ListPage
       testID="place"
@@ -35,38 +38,15 @@ export function PlaceScreen({ route }: ScreenProps<'Place'>) {
       above={
         <>
           <PlaceSummary place={place} />
-          <FailureNotice error={error} during="save" />
           <MoveOilButtons cellar={cellar} from={place.id} />
-          <ButtonGrid>
-            {container && (
-              <ActionButton
-                look="outlined"
-                testID="mark-racked"
-                label={t('cellar.markRacked')}
-                onPress={() => markRacked(container.id)}
-              />
-            )}
-            <ActionButton
-              look="outlined"
-              testID="correct-level"
-              label={t('cellar.correctLevel')}
-              onPress={() => navigation.navigate('LevelForm', { place })}
-            />
-          </ButtonGrid>
+          {container && <RackingButtons container={container} cellar={cellar} />}
           <SectionTitle title={t('cellar.history')} />
           {history.length === 0 && <AppText tone="soft">{t('cellar.noHistory')}</AppText>}
         </>
       }
       rows={history}
       keyOf={({ id }) => id}
-      renderRow={(entry) => (
-        <TapRow
-          {...textOf(entry)}
-          testID={`history-${entry.kind}`}
-          glyph={entry.millingId ? 'chevron-forward' : 'trash-outline'}
-          onPress={() => open(entry)}
-        />
-      )}
+      renderRow={(entry) => <HistoryRow entry={entry} cellar={cellar} />}
       onEndReached={showMore}
     />
   );

@@ -1,12 +1,14 @@
 import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 
-import { isShown, launch, remount, restart, tap, textOf, typedIn } from '../../test/app';
+import { Platform } from 'react-native';
+
+import { isShown, launch, remount, restart, tap, textOf, typedIn, wait } from '../../test/app';
 import { camera } from '../../test/fakes/expoImagePicker';
-import { openTab, startMilling } from '../../test/journeys';
+import { openTab, startMilling, tapAll } from '../../test/journeys';
 import { phone } from '../../test/phone';
 
 const filesIn = (...folder) => {
@@ -142,9 +144,64 @@ test('the form and its photo survive Android closing the app behind the camera',
 
 test('a photo that was never saved goes at the next launch', async () => {
   await tap('photo-camera');
-  expect(cachedPictures()).toHaveLength(1);
   await restart();
-  expect(cachedPictures()).toEqual([]);
+  expect([isShown('open-photo'), cachedPictures().length]).toEqual([true, 1]);
+  await tapAll('back', 'confirm');
+  await restart();
+  expect([isShown('calculator'), cachedPictures()]).toEqual([true, []]);
+});
+
+test('a reopened form whose photo the system has cleared says so, and still saves', async () => {
+  await tap('photo-camera');
+  rmSync(filesIn('cache', 'ImageManipulator')[0]);
+  await restart();
+  expect([isShown('photo-failed'), isShown('open-photo')]).toEqual([true, false]);
+  await tap('save');
+  expect(isShown('milling-row')).toBe(true);
+});
+
+describe('Save tapped while the photo is being prepared', () => {
+  beforeEach(async () => {
+    phone.delay = async (call) =>
+      call === 'photo' && new Promise((resume) => setTimeout(resume, 1000));
+  });
+
+  test('waits for it, and leaves no form behind', async () => {
+    await tapAll('photo-gallery', 'save');
+    expect(textOf('photo-working')).toBe('Preparing the photo…');
+    await wait(2500);
+    expect([isShown('milling-row'), storedPixels()]).toEqual([true, ['receipt']]);
+    await restart();
+    expect(isShown('calculator')).toBe(true);
+  });
+
+  test('saves nothing if it cannot be read, and says so', async () => {
+    await tapAll('photo-gallery', 'save');
+    rmSync(filesIn('cache', 'ImagePicker')[0]);
+    await wait(2500);
+    expect([isShown('milling-form'), isShown('photo-failed')]).toEqual([true, true]);
+  });
+});
+
+test('a picture that may be transparent is never a JPEG on Android, which would blacken it', async () => {
+  camera.picture.mimeType = 'image/png';
+  await saveWithPhoto('gallery');
+  expect(picturesIn('documents', 'receipts')).toMatchObject([
+    { format: Platform.OS === 'android' ? 'png' : 'jpeg' },
+  ]);
+});
+
+test('the receipt zooms with plain buttons, inside a window that pans both ways', async () => {
+  await tapAll('photo-camera', 'open-photo');
+  await fireEventAsync(screen.getByTestId('receipt-window'), 'layout', {
+    nativeEvent: { layout: { width: 360, height: 500 } },
+  });
+  expect(screen.getByTestId('zoom-out')).toBeDisabled();
+  await tapAll('zoom-in', 'zoom-in', 'zoom-in', 'zoom-out');
+  expect(screen.getByTestId('receipt-photo')).toHaveStyle({ width: 1080, height: 1500 });
+  expect(
+    ['x', 'y'].map((axis) => screen.getByTestId(`receipt-pan-${axis}`).props.horizontal),
+  ).toEqual([true, false]);
 });
 
 test('a photo file that has gone is reported, and the milling stays whole', async () => {

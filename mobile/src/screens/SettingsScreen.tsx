@@ -7,14 +7,16 @@ import { ReminderSettings } from '../components/settings/ReminderSettings';
 import { SharingSettings } from '../components/settings/SharingSettings';
 import { ScrollPage } from '../components/layout/ScrollPage';
 
-export function SettingsScreen() {
+import type { ScreenProps } from '../hooks/routes';
+
+export function SettingsScreen({ route }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
   return (
     <ScrollPage testID="settings" title={t('settings.title')}>
       <LocaleSettings />
       <ReminderSettings />
       <SharingSettings />
-      <DataSettings />
+      <DataSettings restoreRequest={route.params?.restore} />
       <PrivacyStatement />
     </ScrollPage>
   );

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { MovementPage } from '../components/cellar/MovementPage';
 import { PlaceField } from '../components/cellar/PlaceField';
 import { TakeAllButton } from '../components/cellar/TakeAllButton';
 import { AmountRow } from '../components/forms/AmountRow';
 import { DayField } from '../components/forms/DayField';
 import { FieldProblem } from '../components/forms/FieldProblem';
-import { FormPage } from '../components/forms/FormPage';
 import { SwitchRow } from '../components/lists/SwitchRow';
 import { Panel } from '../components/ui/Panel';
 import { useTransferForm } from '../hooks/cellar/useTransferForm';
@@ -13,38 +13,41 @@ import type { ScreenProps } from '../hooks/routes';
 
 export function TransferFormScreen({ route }: ScreenProps<'TransferForm'>) {
   const { t } = useTranslation();
-  const { cellar } = route.params;
   const form = useTransferForm(route.params);
-  const { outflow } = form;
+  const { outflow, basics } = form;
   return (
-    <FormPage testID="transfer-form" title={t('cellar.transfer')} form={form}>
+    <MovementPage testID="transfer-form" title={t('cellar.transfer')} form={form}>
       <PlaceField
         id="from"
         label={t('cellar.from')}
-        cellar={cellar}
-        value={outflow.from}
-        onChange={outflow.setFrom}
+        cellar={basics.cellar}
+        value={form.from}
+        onChange={form.setFrom}
       />
       <PlaceField
         id="to"
         label={t('cellar.to')}
-        cellar={cellar}
+        cellar={basics.cellar}
         value={form.to}
         onChange={form.setTo}
       />
-      {form.isSamePlace && <FieldProblem id="to" message={t('cellar.samePlace')} />}
+      {form.isSamePlace && (
+        <FieldProblem id="to" label={t('cellar.to')} message={t('cellar.samePlace')} />
+      )}
       <AmountRow amounts={[outflow.litres, form.sediment]} showMissing={form.submission.wasTried} />
-      <TakeAllButton allCl={outflow.allCl} onPress={outflow.litres.follow} />
-      <DayField {...outflow.day} />
-      <Panel flush>
-        <SwitchRow
-          testID="isRacking"
-          title={t('cellar.countsAsRacking')}
-          detail={t('cellar.countsAsRackingHint')}
-          isOn={form.isRacking}
-          onChange={form.setRacking}
-        />
-      </Panel>
-    </FormPage>
+      <TakeAllButton {...outflow.all} />
+      <DayField value={basics.date} onChange={basics.setDate} />
+      {form.offersRacking && (
+        <Panel flush>
+          <SwitchRow
+            testID="isRacking"
+            title={t('cellar.countsAsRacking')}
+            detail={t('cellar.countsAsRackingHint')}
+            isOn={form.isRacking}
+            onChange={form.setRacking}
+          />
+        </Panel>
+      )}
+    </MovementPage>
   );
 }

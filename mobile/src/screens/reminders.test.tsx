@@ -1,6 +1,16 @@
 import { Platform } from 'react-native';
 
-import { comeBack, fill, isShown, launch, pickMoment, restart, tap, textOf } from '../../test/app';
+import {
+  comeBack,
+  fill,
+  isShown,
+  launch,
+  pickMoment,
+  restart,
+  tap,
+  textOf,
+  wait,
+} from '../../test/app';
 import { installNotifee, notifications, scheduled } from '../../test/fakes/notifeeNative';
 import {
   addContainer,
@@ -9,6 +19,7 @@ import {
   openPlace,
   openTab,
   setLevel,
+  tapAll,
 } from '../../test/journeys';
 
 const DRUM = { name: 'Drum', capacity: '100' };
@@ -102,7 +113,11 @@ test('a racking transfer marks its destination, until it is deleted', async () =
   await tap('save');
   expect(scheduled()).toEqual([dueAt('2025-02-14 09:00')]);
   await tap('history-transfer');
-  await tap('confirm');
+  await pickMoment('date', '2025-01-10');
+  await tap('save');
+  expect(scheduled()).toEqual([dueAt('2025-02-09 09:00')]);
+  await openPlace('Drum');
+  await tapAll('edit-racking', 'delete', 'confirm');
   expect(scheduled()).toEqual([dueAt('2025-02-04 09:00')]);
 });
 
@@ -143,4 +158,36 @@ test('a reminder makes a sound, also on a phone that has the silent channel of r
   await setLevel('Drum', '50');
   expect([...notifications.pending.values()]).toMatchObject([{ sound: 'default' }]);
   expect(notifications.channels.has('racking')).toBe(false);
+});
+
+test('Mark racked can be undone, and its day changed or removed', async () => {
+  await launch('2025-01-15T10:00');
+  await addContainer(DRUM);
+  await addMilling({ olives: '200', oil: '30', date: '2024-12-01', into: 'Drum' });
+  await openPlace('Drum');
+  expect(textOf('racking-due')).toBe('Time to rack');
+  await tapAll('mark-racked', 'mark-racked');
+  expect([textOf('next-racking'), isShown('racking-due')]).toEqual(['14 Feb 2025', false]);
+  await tap('undo-racked');
+  expect(textOf('next-racking')).toBe('31 Dec 2024');
+
+  await tapAll('mark-racked', 'edit-racking');
+  await pickMoment('racked-on', '2025-01-08');
+  await tap('save');
+  expect(scheduled()).toEqual([dueAt('2025-02-07 09:00')]);
+  await tapAll('edit-racking', 'not-racked', 'save');
+  expect(isShown('last-racked')).toBe(false);
+});
+
+test('the banner appears at midnight, stays short, and opens a container', async () => {
+  notifications.userAllows = false;
+  await launch('2025-01-15T23:58');
+  for (const name of ['A', 'B', 'C', 'D'])
+    await addContainer({ name, capacity: '10', rackInterval: '1' });
+  await wait(new Date('2025-01-15T23:59:59').getTime() - Date.now());
+  expect(isShown('racking-banner')).toBe(false);
+  await wait(1000);
+  expect(textOf('racking-banner')).toBe('A, B +2: racking is due.');
+  await tap('racking-banner');
+  expect(textOf('place')).toMatch(/^A /);
 });

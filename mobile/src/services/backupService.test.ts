@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { rmSync, truncateSync } from 'node:fs';
 import path from 'node:path';
 
-import { FEE_BASES, kindOfField, OIL_UNITS } from '@olive/core/calculator';
+import { FEE_BASES, kindOfField, MEASURES } from '@olive/core/calculator';
 import { CellarRefusal, CONTAINER_TYPES, movementOf } from '@olive/core/cellar';
 import { LANGUAGES } from '@olive/core/locale';
 import { AMOUNT_LIMITS, shifted } from '@olive/core/numbers';
@@ -18,8 +18,11 @@ import {
   enterMilling,
   everythingIn,
   filesIn,
-  ignoreProgress,
   lastSharedBytes,
+  markRacked,
+  sendBackup,
+  setLevel,
+  withUnsentSharesOff,
   phonePath,
   photoBytes,
   restoreFrom,
@@ -27,12 +30,13 @@ import {
   settleShare,
 } from '../../test/household';
 import { freshInstall, phone } from '../../test/phone';
-import { createBackup, loadLastBackupDay } from './backupService';
-import { deleteContainer, markRacked, saveContainer } from './containerService';
+import { loadBackupState } from './backupService';
+import { deleteContainer, saveContainer } from './containerService';
 import { deleteMilling } from './millingService';
-import { correctLevel, deleteMovement, recordMovement } from './movementService';
+import { deleteMovement, recordMovement } from './movementService';
 import { saveSettings } from './settingsService';
 
+const handedOverOn = async (services) => (await loadBackupState(services)).backupHandedOverOn;
 const sha256 = (data) => createHash('sha256').update(data).digest('hex');
 const photoFiles = () =>
   filesIn('documents', 'receipts').map((name) => phonePath('documents', 'receipts', name));
@@ -40,7 +44,7 @@ const photoFiles = () =>
 test('a backup is one dated zip: the JSON and the photos, stored, with sizes and checksums', async () => {
   const services = servicesOn();
   await enterHousehold(services);
-  expect(await loadLastBackupDay(services)).toBeNull();
+  expect(await handedOverOn(services)).toBeNull();
 
   const methods = new Set();
   const entries = unzipSync(await backUp(services), {
@@ -54,7 +58,7 @@ test('a backup is one dated zip: the JSON and the photos, stored, with sizes and
   ]);
   expect([...methods]).toEqual([0]);
   const { contents, ...envelope } = JSON.parse(strFromU8(entries['backup.json']));
-  expect(envelope).toMatchObject({ schemaVersion: 1, sha256: sha256(JSON.stringify(contents)) });
+  expect(envelope).toMatchObject({ schemaVersion: 2, sha256: sha256(JSON.stringify(contents)) });
   expect(contents.photos).toEqual(
     ['first', 'second'].map(photoBytes).map((bytes) => ({
       name: expect.any(String),
@@ -66,7 +70,7 @@ test('a backup is one dated zip: the JSON and the photos, stored, with sizes and
     ...contents.photos.map(({ name }) => `photos/${name}`),
     'backup.json',
   ]);
-  expect(await loadLastBackupDay(services)).toBe('2025-01-15');
+  expect(await handedOverOn(services)).toBe('2025-01-15');
   expect(openHandles.size).toBe(0);
 });
 
@@ -75,7 +79,7 @@ test('a photo that is gone is reported, and the rest restores', async () => {
   await enterHousehold(services);
   rmSync(photoFiles()[0]);
 
-  const made = await createBackup(services, ignoreProgress);
+  const made = await sendBackup(services);
   const restored = await restoreFrom(services, lastSharedBytes());
 
   for (const summary of [made, restored]) {
@@ -92,14 +96,14 @@ test('changes made while it is being written do not tear the backup', async () =
 
   let changes;
   phone.beforeFileChange = () => {
-    changes ??= Promise.all([deleteMilling(services, 'second'), correctLevel(services, 'jar', 1)]);
+    changes ??= Promise.all([deleteMilling(services, 'second'), setLevel(services, 'jar', 1)]);
   };
   const archive = await backUp(services);
   await changes;
 
   expect((await everythingIn(services)).millings).toHaveLength(2);
   await restoreFrom(services, archive);
-  expect(await everythingIn(services)).toEqual(before);
+  expect(await everythingIn(services)).toEqual(withUnsentSharesOff(before));
 });
 
 test('a full disk leaves no partial file, shares nothing and notes no backup', async () => {
@@ -113,7 +117,7 @@ test('a full disk leaves no partial file, shares nothing and notes no backup', a
   await expect(backUp(services)).rejects.toThrow('No space left');
 
   expect([filesIn('cache', 'outgoing'), shareSheet.offered]).toEqual([[], []]);
-  expect(await loadLastBackupDay(services)).toBeNull();
+  expect(await handedOverOn(services)).toBeNull();
   expect(openHandles.size).toBe(0);
 });
 
@@ -127,6 +131,33 @@ test('photos too large to restore are refused before anything is written', async
 
   await expect(backUp(services)).rejects.toMatchObject({ fault: 'tooLarge' });
   expect(phone.beforeFileChange).not.toHaveBeenCalled();
+});
+
+test.each(['1970-01-02T10:00', '2107-01-02T10:00'])(
+  'a backup made with the clock at %s restores',
+  async (now) => {
+    const services = servicesOn(now);
+    await enterMilling(services, 'only', { photo: photoBytes('only') });
+    expect(await restoreFrom(services, await backUp(services))).toMatchObject({
+      counts: { millings: 1, photos: 1 },
+    });
+  },
+);
+
+test('a name of full length that ends in half an emoji is stored without it, and restores', async () => {
+  const services = servicesOn();
+  await enterMilling(services, 'only', { millName: `${'x'.repeat(77)}🫒🫒`.slice(0, 80) });
+  await restoreFrom(services, await backUp(services));
+  expect((await everythingIn(services)).millings[0].millName).toBe(`${'x'.repeat(77)}🫒`);
+});
+
+test('a stored key that the app does not know stays out of the backup', async () => {
+  const services = servicesOn();
+  await services.store.db
+    .insertInto('preferences')
+    .values({ key: 'theme', json: '"dark"' })
+    .execute();
+  expect(strFromU8(unzipSync(await backUp(services))['backup.json'])).not.toContain('theme');
 });
 
 describe('random data', () => {
@@ -164,19 +195,43 @@ describe('random data', () => {
       notes: text(TEXT_LIMITS.notes),
       photo: fc.option(fc.uint8Array({ maxLength: 300, size: 'max' })),
       olivesKg: amount('olives'),
-      oilAmount: amount('oil'),
-      oilUnit: fc.constantFrom(...OIL_UNITS),
+      oilAmount: fc.option(amount('oil')),
+      oilUnit: fc.constantFrom(...MEASURES),
+      picking: fc.option(amount('money')),
+      oilPrice: fc.option(amount('money')),
+      oilPriceUnit: fc.constantFrom(...MEASURES),
       feeBasis: fc.constant(feeBasis),
-      millFee: fc.option(amount(kindOfField('millFee', feeBasis))),
+      millFee: fc.option(amount(kindOfField('millFee', { feeBasis }))),
       minimumFee: fc.option(amount('money')),
       transport: fc.option(amount('money')),
       otherCosts: fc.option(amount('money')),
       millSharePercent: fc.option(amount('millShare')),
     }),
   );
+  const receipt = fc.oneof(
+    fc.constant({}),
+    fc.record({
+      olivesKg: fc.constant('850'),
+      oilAmount: amount('statedYield'),
+      oilUnit: fc.constant('percent'),
+      yieldBasis: fc.constantFrom('weight', 'litres'),
+    }),
+    fc.record({
+      oilAmount: fc.constant('35.7'),
+      oilIs: fc.constant('takenHome'),
+      millSharePercent: amount('millShare'),
+    }),
+  );
+  const mill = async (services, id, given, asStated) => {
+    const { millings } = await everythingIn(services);
+    const change = { ...given, ...asStated };
+    if (change.oilAmount !== null || !millings.some((each) => each.id === id))
+      await enterMilling(services, id, change);
+  };
   const container = (id) =>
     fc.record({
       id,
+      markedRackedOn: fc.option(date),
       name: text(TEXT_LIMITS.name),
       type: fc.constantFrom(...CONTAINER_TYPES),
       capacityCl: fc.oneof(centilitres, fc.constant(100_000_000)),
@@ -212,7 +267,7 @@ describe('random data', () => {
   };
 
   const anyStep = fc.oneof(
-    { weight: 4, arbitrary: step(enterMilling, millingId, milling) },
+    { weight: 4, arbitrary: step(mill, millingId, milling, receipt) },
     { weight: 5, arbitrary: step(move, anyMovement) },
     step(deleteMilling, millingId),
     step(deleteMovement, movementId),
@@ -220,7 +275,7 @@ describe('random data', () => {
     step(saveContainer, container(containerId)),
     step(deleteContainer, containerId),
     step(markRacked, containerId),
-    step(correctLevel, place, fc.oneof(fc.constant(0), centilitres)),
+    step(setLevel, place, fc.oneof(fc.constant(0), centilitres), date),
     step(
       saveSettings,
       fc.record({
@@ -234,7 +289,12 @@ describe('random data', () => {
   );
   const history = fc
     .tuple(
-      ...['a', 'b', 'c'].map((id) => step(saveContainer, container(fc.constant(id)))),
+      ...['a', 'b', 'c'].map((id) =>
+        step(
+          saveContainer,
+          container(fc.constant(id)).map((each) => ({ ...each, name: id })),
+        ),
+      ),
       fc.array(anyStep, { maxLength: 40, size: 'max' }),
     )
     .map((steps) => steps.flat());
@@ -255,7 +315,7 @@ describe('random data', () => {
         freshInstall();
         const newPhone = servicesOn();
         await restoreFrom(newPhone, archive);
-        expect(await everythingIn(newPhone)).toEqual(before);
+        expect(await everythingIn(newPhone)).toEqual(withUnsentSharesOff(before));
       }),
       { seed: 12, numRuns: 40 },
     ));

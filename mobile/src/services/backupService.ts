@@ -1,36 +1,91 @@
-import { summaryOf } from './backup/summary';
-import { writeArchive } from './backup/writeArchive';
-import type { Services } from './createServices';
+import { BackupRefusal, summaryOf } from '@olive/core/backup';
+import { dayOf, type Day } from '@olive/core/calendar';
+import type { BackupState } from '@olive/core/diary';
+import { isDamage } from '@olive/core/stored';
+
+import { checkArchive } from './backup/checkArchive';
+import { planArchive } from './backup/writeArchive';
 import { putPreferences, selectPreferences } from './database/preferenceRows';
 import { selectRecordCounts, selectRecords } from './database/recordRows';
 import { withPhotos } from './photoService';
-import { pacing, type OnProgress } from './progress';
+import type { Destination, Outlet, ReadableFile } from './platform/fileTypes';
+import { pacing, stretchOf, type OnProgress } from './progress';
+import type { Services } from './services';
 
-export type { BackupSummary } from './backup/summary';
-export type { RecordCounts } from './database/recordRows';
+export const loadBackupState = ({ store }: Services): Promise<BackupState> => store.preferences();
 
-export const loadLastBackupDay = async ({ store }: Services) =>
-  (await store.preferences()).lastBackupOn;
+export const putOffBackup = ({ store, now }: Services) =>
+  store.write((tx) => putPreferences(tx, { backupPutOffOn: dayOf(now()) }));
 
-export const loadRecordCounts = ({ store }: Services) => selectRecordCounts(store.db);
+/** Null where the data is too damaged to count. */
+export const loadRecordCounts = ({ store }: Services) =>
+  selectRecordCounts(store.db).catch((error: unknown) =>
+    isDamage(error) ? null : Promise.reject(error),
+  );
 
-/** Writes the backup and opens the share sheet, which does not tell whether the file was kept. */
-export async function createBackup(services: Services, onProgress: OnProgress) {
+function stateAfter(
+  destination: Destination,
+  day: Day,
+  unsavedSince: Day | null,
+): Partial<BackupState> {
+  if (destination === 'folder') return { backupSavedOn: day, unsavedSince };
+  if (destination === 'download') return { backupHandedOverOn: day, unsavedSince };
+  // The share sheet may have been cancelled, so the reminder is only put off.
+  return { backupHandedOverOn: day, backupPutOffOn: day };
+}
+
+export interface BackupOrder {
+  destination: Destination;
+  outlet: Outlet;
+  includePhotos: boolean;
+}
+
+export async function createBackup(
+  services: Services,
+  { destination, outlet, includePhotos }: BackupOrder,
+  onProgress: OnProgress,
+) {
   const { store, now } = services;
   const advance = pacing(services, onProgress);
-  // No milling can drop or change its photo between the snapshot and the last file read.
-  const { name, contents, handOver } = await withPhotos(services, async () => {
-    const snapshot = await store.read(async (db) => ({
-      settings: (await selectPreferences(db)).settings,
-      ...(await selectRecords(db)),
-    }));
-    return writeArchive(snapshot, now(), advance);
-  });
-  onProgress(1);
-  await handOver();
+  const writtenAt = destination === 'folder' ? 0.6 : 1;
+  const madeAt = now();
+  let unsavedSince: Day | null = null;
+  const stopWatching = store.onWrite(() => void (unsavedSince = dayOf(madeAt)));
 
-  const summary = summaryOf(contents);
-  // The backup exists whether or not its date can be noted.
-  await store.write((tx) => putPreferences(tx, { lastBackupOn: summary.madeOn })).catch(() => {});
-  return { fileName: name, ...summary };
+  const isWhole = (saved: ReadableFile) =>
+    checkArchive(saved, stretchOf(advance, writtenAt, 1)).then(
+      ({ contents, soundPhotos }) => soundPhotos.length === contents.photos.length,
+      (error: unknown) => (error instanceof BackupRefusal ? false : Promise.reject(error)),
+    );
+
+  try {
+    // No record can drop or change its photo between the snapshot and the last file read.
+    const { contents, deliver } = await withPhotos(services, async () => {
+      const snapshot = await store.read(async (db) => ({
+        settings: (await selectPreferences(db)).settings,
+        ...(await selectRecords(db)),
+      }));
+      const { contents, fill } = await planArchive(
+        snapshot,
+        madeAt,
+        includePhotos,
+        stretchOf(advance, 0, writtenAt),
+      );
+      const name = `olive-yield-backup-${dayOf(madeAt)}.zip`;
+      return {
+        contents,
+        deliver: await outlet({ name, mimeType: 'application/zip', fill, isWhole }),
+      };
+    });
+    onProgress(writtenAt);
+    const fileName = await deliver();
+    const summary = summaryOf(contents);
+    // The backup exists whether or not its date can be noted.
+    await store
+      .write((tx) => putPreferences(tx, stateAfter(destination, summary.madeOn, unsavedSince)))
+      .catch(() => {});
+    return { fileName, ...summary };
+  } finally {
+    stopWatching();
+  }
 }

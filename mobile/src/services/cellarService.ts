@@ -1,11 +1,16 @@
-import { dayOf, type Day } from '@olive/core/calendar';
-import type { Centilitres, Place, PlaceId, StockedContainer } from '@olive/core/cellar';
+import type { Day } from '@olive/core/calendar';
+import type { Centilitres, Place, StockedContainer } from '@olive/core/cellar';
 
-import type { Services } from './createServices';
 import { selectPlaces } from './database/containerRows';
-import { selectHistory } from './database/movementRows';
+import {
+  selectHistory,
+  selectRackingInto,
+  selectRecipients,
+  type HistoryScope,
+} from './database/movementRows';
+import type { Services } from './services';
 
-export type { HistoryEntry } from './database/movementRows';
+export type { HistoryScope } from './database/movementRows';
 
 export interface Cellar {
   unassigned: Place;
@@ -14,10 +19,9 @@ export interface Cellar {
   /** Unassigned and every container, archived ones included. */
   places: Place[];
   totalCl: Centilitres;
-  today: Day;
 }
 
-export async function loadCellar({ store, now }: Services): Promise<Cellar> {
+export async function loadCellar({ store }: Services): Promise<Cellar> {
   const places = await store.read(selectPlaces);
   const [unassigned, ...containers] = places;
   return {
@@ -25,9 +29,15 @@ export async function loadCellar({ store, now }: Services): Promise<Cellar> {
     containers: containers.filter(({ archived }) => !archived),
     places,
     totalCl: places.reduce((total, { balanceCl }) => total + balanceCl, 0),
-    today: dayOf(now()),
   };
 }
 
-export const loadHistory = ({ store }: Services, place: PlaceId, limit: number) =>
-  selectHistory(store.db, place, limit);
+export const loadHistory = async (services: Services, scope: HistoryScope, limit: number) => ({
+  cellar: await loadCellar(services),
+  history: await selectHistory(services.store.db, scope, limit),
+});
+
+export const loadRecipients = ({ store }: Services) => selectRecipients(store.db);
+
+export const loadRackingInto = ({ store }: Services, containerId: string, date: Day) =>
+  selectRackingInto(store.db, containerId, date);

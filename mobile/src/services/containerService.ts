@@ -1,52 +1,51 @@
-import { dayOf } from '@olive/core/calendar';
+import { dayOf, type Day } from '@olive/core/calendar';
 import {
+  isNameAmong,
   obstacleToArchiving,
   obstacleToResizing,
   refuse,
   type Container,
+  type StockedContainer,
 } from '@olive/core/cellar';
 import { tidied } from '@olive/core/text';
 
-import type { Services } from './createServices';
-import {
-  insertContainers,
-  selectContainers,
-  setArchived,
-  updateContainer,
-} from './database/containerRows';
-import type { Database } from './database/tables';
+import { unassignedNames } from '../i18n/catalogues';
+import { changeRecords } from './changeRecords';
+import { insertContainers, selectContainers, updateContainer } from './database/containerRows';
+import type { Services } from './services';
 
-type ContainerDetails = Pick<Container, 'id' | 'name' | 'type' | 'capacityCl' | 'rackIntervalDays'>;
+type ContainerDetails = Omit<Container, 'addedOn' | 'archived'>;
 
-const findContainer = async (db: Database, id: string) =>
-  (await selectContainers(db)).find((container) => container.id === id);
+/** A container may keep the name that it has, even one that release 1.0 let it share. */
+export function isNameTaken(name: string, id: string, containers: StockedContainer[]) {
+  if (containers.some((container) => container.id === id && container.name === name)) return false;
+  const others = containers.filter((container) => container.id !== id && !container.archived);
+  return isNameAmong(name, [...others.map((container) => container.name), ...unassignedNames()]);
+}
 
-export const saveContainer = ({ store, now }: Services, { id, ...given }: ContainerDetails) =>
-  store.write(async (tx) => {
+export const saveContainer = (services: Services, { id, ...given }: ContainerDetails) =>
+  changeRecords(services, async (tx) => {
     const details = { ...given, name: tidied(given.name) };
-    const before = await findContainer(tx, id);
-    if (before) {
-      refuse(obstacleToResizing(before, details.capacityCl));
-      await updateContainer(tx, id, details);
-    } else {
-      const added = {
-        id,
-        ...details,
-        addedOn: dayOf(now()),
-        markedRackedOn: null,
-        archived: false,
-      };
-      await insertContainers(tx, [added]);
+    const containers = await selectContainers(tx);
+    if (isNameTaken(details.name, id, containers)) {
+      refuse({ kind: 'nameTaken', place: { id, ...details, balanceCl: 0 }, byCl: 0 });
     }
+    const before = containers.find((container) => container.id === id);
+    if (!before)
+      return insertContainers(tx, [
+        { id, ...details, addedOn: dayOf(services.now()), archived: false },
+      ]);
+    refuse(obstacleToResizing(before, details.capacityCl));
+    return updateContainer(tx, id, details);
   });
 
 /** Archived rather than removed, so that history keeps its name. */
-export const deleteContainer = ({ store }: Services, id: string) =>
-  store.write(async (tx) => {
-    const container = await findContainer(tx, id);
+export const deleteContainer = (services: Services, id: string) =>
+  changeRecords(services, async (tx) => {
+    const container = (await selectContainers(tx)).find((each) => each.id === id);
     refuse(container && obstacleToArchiving(container));
-    await setArchived(tx, [id], true);
+    await updateContainer(tx, id, { archived: true });
   });
 
-export const markRacked = ({ store, now }: Services, id: string) =>
-  store.write((tx) => updateContainer(tx, id, { markedRackedOn: dayOf(now()) }));
+export const setMarkedRacked = (services: Services, id: string, markedRackedOn: Day | null) =>
+  changeRecords(services, (tx) => updateContainer(tx, id, { markedRackedOn }));

@@ -1,19 +1,24 @@
 import type { SeasonId } from '@olive/core/calendar';
 
-import type { Services } from './createServices';
 import { selectContainers } from './database/containerRows';
 import {
   selectMilling,
-  selectMillNames,
-  selectSeasonMillings,
+  selectMillings,
+  selectMills,
   selectSeasonTotals,
 } from './database/millingRows';
+import { selectWaitingLoads } from './database/waitingLoadRows';
+import type { Services } from './services';
 
-export const loadSeasons = ({ store }: Services) => selectSeasonTotals(store.db);
+export const loadDiary = ({ store }: Services) =>
+  store.read(async (db) => ({
+    seasons: await selectSeasonTotals(db),
+    waitingLoads: await selectWaitingLoads(db),
+  }));
 
 export const loadSeason = ({ store }: Services, seasonId: SeasonId) =>
   store.read(async (db) => ({
-    millings: await selectSeasonMillings(db, seasonId),
+    millings: await selectMillings(db, ['seasonId', seasonId]),
     seasons: await selectSeasonTotals(db),
   }));
 
@@ -21,9 +26,9 @@ export const loadSeason = ({ store }: Services, seasonId: SeasonId) =>
 export const loadMilling = ({ store }: Services, id: string) =>
   store.read(async (db) => {
     const milling = await selectMilling(db, id);
-    const containers = await selectContainers(db);
+    const containers = milling?.containerId ? await selectContainers(db) : [];
     const containerName = containers.find((each) => each.id === milling?.containerId)?.name ?? null;
     return milling && { milling, containerName };
   });
 
-export const loadMillNames = ({ store }: Services) => selectMillNames(store.db);
+export const loadMills = ({ store }: Services, exceptId: string) => selectMills(store.db, exceptId);

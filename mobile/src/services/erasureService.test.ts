@@ -12,8 +12,8 @@ import {
   servicesOn,
 } from '../../test/household';
 import { phone } from '../../test/phone';
-import { loadLastBackupDay } from './backupService';
-import { keepCalculatorDraft } from './calculatorDraftService';
+import { loadBackupState } from './backupService';
+import { keepDrafts } from './draftService';
 import { deleteAllData } from './erasureService';
 import { saveSettings } from './settingsService';
 
@@ -37,7 +37,7 @@ beforeEach(async () => {
 
 test('nothing is left readable on the phone but the language and currency', async () => {
   await saveSettings(services, { language: 'el', currency: 'TRY' });
-  await keepCalculatorDraft(services, { ...EMPTY_DRAFT, olives: { text: '4321.5' } });
+  await keepDrafts(services, { calculatorDraft: { ...EMPTY_DRAFT, olivesKg: { text: '4321.5' } } });
   await services.store.db
     .insertInto('areaStats')
     .values({ province: 'IT-BA', seasonId: '2024/25', count: 3, fetchedOn: '2025-01-15' })
@@ -55,10 +55,14 @@ test('nothing is left readable on the phone but the language and currency', asyn
     places: [{ id: null, name: null, capacityCl: null, balanceCl: 0 }],
     seasons: [],
     millings: [],
+    waitingLoads: [],
     movements: [],
     photoFiles: 0,
   });
-  expect(await loadLastBackupDay(services)).toBeNull();
+  expect(await loadBackupState(services)).toMatchObject({
+    backupHandedOverOn: null,
+    unsavedSince: null,
+  });
 });
 
 test('a failure before the commit deletes nothing', async () => {

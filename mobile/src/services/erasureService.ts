@@ -1,16 +1,32 @@
-import type { Services } from './createServices';
 import { deleteAllRows, scrubFile } from './database/erasure';
-import { selectLoosePhotos } from './database/loosePhotoRows';
+import { insertLoosePhotos, selectLoosePhotos } from './database/loosePhotoRows';
+import { putPreferences } from './database/preferenceRows';
+import type { Database } from './database/tables';
 import { withPhotos } from './photoService';
 import { removeLeftoverFiles, removeUnsavedPhotos } from './platform/cacheFolders';
-
-/** The app stays readable, and still knows that the system has shown its permission prompt. */
-const KEPT_PREFERENCES = ['language', 'currency', 'notificationsAsked'];
+import { removeOtherDatabases } from './platform/databaseFiles';
+import { listPhotos } from './platform/photoFiles';
+import type { Services } from './services';
 
 /** The rows go together or not at all. If a later step fails, calling this again finishes it. */
 export async function deleteAllData(services: Services) {
   const { store } = services;
-  await withPhotos(services, () => store.write((tx) => deleteAllRows(tx, KEPT_PREFERENCES)));
+  const inNewFile = await store.isDamaged();
+  const stored = await store
+    .preferences()
+    .catch((error: unknown) => (inNewFile ? null : Promise.reject(error)));
+
+  async function erase(tx: Database) {
+    await deleteAllRows(tx);
+    await insertLoosePhotos(tx, await listPhotos());
+    if (!stored) return;
+    // The app stays readable, and still knows that the system has shown its permission prompt.
+    const { language, currency } = stored.settings;
+    await putPreferences(tx, { language, currency, notificationsAsked: stored.notificationsAsked });
+  }
+
+  await withPhotos(services, () => store.replace(erase, { inNewFile }));
+  await removeOtherDatabases('all');
   await removeLeftoverFiles();
   await removeUnsavedPhotos();
   await store.read(scrubFile);

@@ -2,11 +2,12 @@ import { CellarRefusal, movementOf } from '@olive/core/cellar';
 import Sqlite from 'better-sqlite3';
 import fc from 'fast-check';
 
+import { ENTRY, setLevel } from '../../test/household';
 import { databasePath, freshInstall, phone } from '../../test/phone';
 import { loadCellar } from './cellarService';
 import { deleteContainer, saveContainer } from './containerService';
 import { createServices } from './createServices';
-import { deleteMilling, saveMilling } from './millingService';
+import { deleteMilling, saveMilling, saveWaitingLoad } from './millingService';
 import { correctLevel, deleteMovement, recordMovement } from './movementService';
 
 const CONTAINERS = ['drum', 'demijohn', 'tin'];
@@ -22,7 +23,14 @@ const steps = fc.array(
   fc.oneof(
     {
       weight: 3,
-      arbitrary: step('mill', { id: milling, place, amount, date, share: fc.constantFrom(0, 50) }),
+      arbitrary: step('mill', {
+        id: milling,
+        place,
+        amount,
+        date,
+        share: fc.constantFrom(0, 50),
+        fill: fc.boolean(),
+      }),
     },
     {
       weight: 3,
@@ -30,6 +38,8 @@ const steps = fc.array(
     },
     step('give', { place, amount, date, kind: fc.constantFrom('give', 'sale') }),
     step('correct', { place, amount: fc.oneof(fc.constant(0), amount) }),
+    step('wait', { id: milling, place, date }),
+    { weight: 2, arbitrary: step('edit', { pick: fc.nat(), place, amount, date }) },
     step('deleteMilling', { id: milling }),
     step('deleteMovement', { pick: fc.nat() }),
     step('resize', { id: container, amount }),
@@ -38,24 +48,55 @@ const steps = fc.array(
   { minLength: 120, maxLength: 120 },
 );
 
-const NO_COSTS = {
-  feeBasis: 'total',
-  millFee: null,
-  minimumFee: null,
-  transport: null,
-  otherCosts: null,
+const NO_DETAILS = {
+  share: false,
+  millName: '',
+  notes: '',
+  currency: 'EUR',
+  photo: null,
+  shareProvince: null,
 };
-const NO_DETAILS = { millName: '', notes: '', currency: 'EUR', photo: null, shareProvince: null };
 const resize = (services, id, capacityCl) =>
-  saveContainer(services, { id, name: id, type: 'drum', capacityCl, rackIntervalDays: 30 });
+  saveContainer(services, {
+    id,
+    name: id,
+    type: 'drum',
+    capacityCl,
+    rackIntervalDays: 30,
+    markedRackedOn: null,
+  });
 
-function perform(services, { action, id, place, amount, date, ...rest }, movements) {
+function perform(services, { action, id, place, amount, date, ...rest }, { movements, millings }) {
   const outflow = { id: services.newId(), date, fromContainerId: place, amountCl: amount };
   switch (action) {
     case 'mill': {
       const weights = { olivesKg: '100', oilAmount: (amount / 100).toFixed(2), oilUnit: 'L' };
-      const entry = { ...NO_COSTS, ...weights, millSharePercent: String(rest.share) };
-      return saveMilling(services, { ...NO_DETAILS, id, date, containerId: place }, entry);
+      const entry = { ...ENTRY, ...weights, millSharePercent: String(rest.share) };
+      return saveMilling(services, { ...NO_DETAILS, id, date, containerId: place }, entry, {
+        fillContainer: rest.fill,
+      });
+    }
+    case 'wait': {
+      const { oilAmount: _later, ...load } = ENTRY;
+      if (millings.some((each) => each.id === id)) return Promise.resolve();
+      return saveWaitingLoad(services, { ...NO_DETAILS, id, date, containerId: place }, load);
+    }
+    case 'edit': {
+      const editable = movements.filter(
+        ({ kind, toContainerId }) =>
+          kind !== 'milling' && (kind !== 'transfer' || toContainerId !== place),
+      );
+      const { seq: _turn, ...old } = editable[rest.pick % editable.length] ?? {};
+      if (!old.id) return Promise.resolve();
+      if (old.kind === 'adjust')
+        return correctLevel(services, { id: old.id, place: old.toContainerId, date }, amount);
+      return recordMovement(services, {
+        ...old,
+        isRacking: false,
+        date,
+        fromContainerId: place,
+        amountCl: amount,
+      });
     }
     case 'transfer':
       return recordMovement(
@@ -65,7 +106,7 @@ function perform(services, { action, id, place, amount, date, ...rest }, movemen
     case 'give':
       return recordMovement(services, movementOf({ ...outflow, kind: rest.kind }));
     case 'correct':
-      return correctLevel(services, place, amount);
+      return setLevel(services, place, amount);
     case 'deleteMilling':
       return deleteMilling(services, id);
     case 'deleteMovement':
@@ -98,7 +139,7 @@ test('the litres always add up, and a refused or failed change leaves everything
     const services = { ...createServices(), pool: null };
     for (const id of CONTAINERS) await resize(services, id, 10_000);
     const file = new Sqlite(databasePath(), { readonly: true });
-    const TABLES = ['millings', 'containers', 'movements', 'postings', 'balances'];
+    const TABLES = ['millings', 'waitingLoads', 'containers', 'movements', 'postings', 'balances'];
     const dump = () =>
       Object.fromEntries(TABLES.map((name) => [name, file.prepare(`select * from ${name}`).all()]));
 
@@ -111,7 +152,7 @@ test('the litres always add up, and a refused or failed change leaves everything
         if (/^\s*(begin|insert|update|delete|commit)/.test(sql) && writes++ === each.failAt)
           throw new Error('injected');
       };
-      const outcome = await perform(services, each, before.rows.movements).then(
+      const outcome = await perform(services, each, before.rows).then(
         () => 'done',
         (error) =>
           error instanceof CellarRefusal
@@ -133,8 +174,12 @@ test('the litres always add up, and a refused or failed change leaves everything
         kind === 'transfer' ? -lossCl : ['give', 'sale'].includes(kind) ? -amountCl : amountCl;
       expect(totalCl).toBe(rows.movements.reduce((total, row) => total + net(row), 0));
 
-      const takenHome = ({ oilAmount, millSharePercent }) =>
-        Math.ceil((Number(oilAmount.replace('.', '')) * (100 - millSharePercent)) / 100);
+      const typedCl = ({ oilAmount }) => Number(oilAmount.replace('.', ''));
+      // Half of it is worked out, and so goes to the nearest tenth of a litre.
+      const takenHome = (row) =>
+        row.millSharePercent === '0' ? typedCl(row) : 10 * Math.round(typedCl(row) / 20);
+      const waiting = rows.waitingLoads.map(({ id }) => id);
+      expect(rows.millings.filter(({ id }) => waiting.includes(id))).toEqual([]);
       const inflows = rows.movements.filter(({ kind }) => kind === 'milling');
       expect(
         inflows.map((row) => [row.millingId, row.date, row.toContainerId, row.amountCl]).sort(),

@@ -1,38 +1,86 @@
-import { netChanges, obstaclesTo, refuse, type Movement } from '@olive/core/cellar';
+import {
+  freeName,
+  isContainer,
+  netChanges,
+  obstaclesTo,
+  placeAfter,
+  postingsOf,
+  refuse,
+  type Movement,
+  type Obstacle,
+  type Place,
+} from '@olive/core/cellar';
+import { TEXT_LIMITS, tidied } from '@olive/core/text';
 
-import { selectPlaces, setArchived } from './database/containerRows';
-import { deleteMovementRow, insertMovements } from './database/movementRows';
+import { selectPlaces, updateContainer } from './database/containerRows';
+import { deleteMovementRow, insertMovements, selectOutflowsAfter } from './database/movementRows';
 import type { StoredMovement } from './database/postingRows';
 import type { Database } from './database/tables';
 
-export const obstaclesToReplacing = async (
-  db: Database,
-  before: Movement | null,
-  after: Movement | null,
-) => obstaclesTo(netChanges(before, after), await selectPlaces(db));
+const MOST_OUTFLOWS_NAMED = 3;
 
-/** Adds, edits or removes a movement, or throws a CellarRefusal. */
-export async function replaceMovement(
-  tx: Database,
-  before: StoredMovement | null,
-  after: Movement | null,
-) {
-  const [obstacle] = await obstaclesToReplacing(tx, before, after);
-  refuse(obstacle);
-  await replaceUnguarded(tx, before, after);
+/** Adds, edits or removes a movement. The first of `after` takes the place of `before`. */
+export interface Replacement {
+  before: StoredMovement | null;
+  after: Movement[];
 }
 
-export async function replaceUnguarded(
+export interface Forecast {
+  /** Each place that changes, as it would be. */
+  levels: Place[];
+  obstacle: Obstacle | undefined;
+}
+
+export async function forecastOf(
+  db: Database,
+  { before, after }: Replacement,
+  places: Place[],
+): Promise<Forecast> {
+  const changes = netChanges(before, ...after);
+  const levels = places
+    .filter(({ id }) => changes.some(({ place }) => place === id))
+    .map((place) => placeAfter(place, changes));
+  const [obstacle] = obstaclesTo(changes, places);
+  if (obstacle?.kind !== 'short') return { levels, obstacle };
+
+  const { id } = obstacle.place;
+  const broughtOil =
+    before && postingsOf(before).some(({ place, changeCl }) => place === id && changeCl > 0);
+  const takenBy = broughtOil
+    ? await selectOutflowsAfter(db, id, before.seq, MOST_OUTFLOWS_NAMED)
+    : [];
+  const sedimentCl = after.find(({ fromContainerId }) => fromContainerId === id)?.lossCl;
+  return { levels, obstacle: { ...obstacle, takenBy, sedimentCl } };
+}
+
+/** Throws a CellarRefusal if the change makes a place worse, unless `despiteObstacles`. */
+export async function replaceMovement(
   tx: Database,
-  before: StoredMovement | null,
-  after: Movement | null,
+  replacement: Replacement,
+  { despiteObstacles = false } = {},
 ) {
+  const places = await selectPlaces(tx);
+  const { levels, obstacle } = await forecastOf(tx, replacement, places);
+  if (!despiteObstacles) refuse(obstacle);
+
+  const {
+    before,
+    after: [first, ...others],
+  } = replacement;
   if (before) await deleteMovementRow(tx, before);
-  if (after) {
+  if (first) {
     // An edit keeps its turn in the order of entry, unless the oil is new to its destination.
-    const keepsTurn = before !== null && before.toContainerId === after.toContainerId;
-    await insertMovements(tx, [after], keepsTurn ? before.seq : undefined);
+    const keepsTurn = before !== null && before.toContainerId === first.toContainerId;
+    await insertMovements(tx, [first], keepsTurn ? before.seq : undefined);
   }
-  const changed = netChanges(before, after).flatMap(({ place }) => place ?? []);
-  if (changed.length > 0) await setArchived(tx, changed, false);
+  if (others.length > 0) await insertMovements(tx, others);
+
+  const names = places
+    .filter(isContainer)
+    .flatMap(({ name, archived }) => (archived ? [] : (name ?? [])));
+  for (const returning of levels.filter(isContainer).filter(({ archived }) => archived)) {
+    const name = tidied(freeName(returning.name, names, TEXT_LIMITS.name));
+    names.push(name);
+    await updateContainer(tx, returning.id, { name, archived: false });
+  }
 }

@@ -1,8 +1,15 @@
-import type { MillingEntry } from '@olive/core/calculator';
-import { inflowOf, sharingAfterSave, type Milling, type MillingForm } from '@olive/core/diary';
+import type { LoadEntry, MillingEntry } from '@olive/core/calculator';
+import {
+  editedInflow,
+  inflowOf,
+  sharingAfterSave,
+  type Milling,
+  type MillingForm,
+  type MillVisit,
+} from '@olive/core/diary';
 import { tidied } from '@olive/core/text';
 
-import type { Services } from './createServices';
+import { changeRecords } from './changeRecords';
 import {
   deleteMillingRow,
   insertMillings,
@@ -10,45 +17,49 @@ import {
   updateMilling,
 } from './database/millingRows';
 import { selectMovement } from './database/movementRows';
-import { obstaclesToReplacing, replaceMovement, replaceUnguarded } from './ledger';
+import { dropParkedForm } from './database/preferenceRows';
+import type { Database } from './database/tables';
+import { insertWaitingLoads, takeWaitingLoad } from './database/waitingLoadRows';
+import { replaceMovement } from './ledger';
+import { enterInflow } from './millingInflow';
 import { withPhotos, type ReserveNames } from './photoService';
 import { copyPhotoIn } from './platform/photoFiles';
 import { discardCachedCopy } from './platform/pickedFiles';
+import type { Services } from './services';
 import { sendPendingShares } from './shareService';
 
 /** A null `shareProvince` means that the milling is not to be shared. */
-type MillingDetails = Omit<MillingForm, 'draft' | 'origin' | 'share'>;
+type VisitDetails = Omit<MillingForm, 'draft' | 'origin'>;
 
-/** Writes the milling and its inflow together. Saving the same form again is an edit. */
-export function saveMilling(services: Services, details: MillingDetails, entry: MillingEntry) {
+type WriteVisit = (tx: Database, visit: MillVisit, milling: Milling | null) => Promise<unknown>;
+
+/** One transaction writes the record, and drops its parked form and the load that it was. */
+function saveVisit(services: Services, details: VisitDetails, write: WriteVisit) {
+  const { id, date, currency, containerId, photo } = details;
   return withPhotos(services, async (reserveNames) => {
-    const { photo } = details;
     const freshUri = photo && 'freshUri' in photo ? photo.freshUri : null;
     const freshName = freshUri ? await copyIn(freshUri, reserveNames) : null;
     const savedAt = services.now().toISOString();
-    await services.store.write(async (tx) => {
-      const before = await selectMilling(tx, details.id);
-      const milling: Milling = {
-        ...entry,
-        ...sharingAfterSave(before, details.shareProvince),
-        id: details.id,
-        date: details.date,
+
+    await changeRecords(services, async (tx) => {
+      const milling = await selectMilling(tx, id);
+      const before = milling ?? (await takeWaitingLoad(tx, id));
+      const visit: MillVisit = {
+        id,
+        date,
+        currency,
+        containerId,
         millName: tidied(details.millName),
         notes: tidied(details.notes),
-        currency: details.currency,
-        containerId: details.containerId,
         // Not the name that the form remembers: a restore may have renamed the file since.
         photoName: photo && (freshName ?? before?.photoName ?? null),
         createdAt: before?.createdAt ?? savedAt,
         updatedAt: savedAt,
       };
-      await (before ? updateMilling(tx, milling) : insertMillings(tx, [milling]));
-      const inflow = await selectMovement(tx, 'millingId', milling.id);
-      await replaceMovement(tx, inflow, inflowOf(milling, inflow?.id ?? services.newId()));
+      await write(tx, visit, milling);
+      await dropParkedForm(tx, id);
     });
     if (freshUri) discardCachedCopy(freshUri);
-    // Saving never waits for the network, and a share that does not go out stays pending.
-    void sendPendingShares(services).catch(() => {});
   });
 }
 
@@ -58,22 +69,51 @@ async function copyIn(uri: string, reserveNames: ReserveNames) {
   return name;
 }
 
-/** The place that would be left below zero, if any. */
-export const shortageAfterDeleting = ({ store }: Services, id: string) =>
-  store.read(async (db) => {
-    const [shortage] = await obstaclesToReplacing(
-      db,
-      await selectMovement(db, 'millingId', id),
-      null,
-    );
-    return shortage ?? null;
+/**
+ * Writes the milling and its inflow together. Saving the same form again is an edit. With
+ * `fillContainer`, the container gets what fits and the rest stays Unassigned.
+ */
+export async function saveMilling(
+  services: Services,
+  details: VisitDetails,
+  entry: MillingEntry,
+  { fillContainer = false } = {},
+) {
+  await saveVisit(services, details, async (tx, visit, old) => {
+    const milling: Milling = {
+      ...entry,
+      ...visit,
+      ...sharingAfterSave(old, details.shareProvince),
+    };
+    const stored = fillContainer ? { ...milling, containerId: null } : milling;
+    await (old ? updateMilling(tx, stored) : insertMillings(tx, [stored]));
+
+    const before = old && (await selectMovement(tx, 'millingId', milling.id));
+    await enterInflow(tx, {
+      before,
+      inflow:
+        old && before ? editedInflow(before, old, milling) : inflowOf(milling, services.newId()),
+      transferId: fillContainer ? services.newId() : null,
+    });
+  });
+  // Saving never waits for the network, and a share that does not go out stays pending.
+  if (details.shareProvince) void sendPendingShares(services).catch(() => {});
+}
+
+export const saveWaitingLoad = (services: Services, details: VisitDetails, entry: LoadEntry) =>
+  saveVisit(services, details, async (tx, visit, milling) => {
+    if (milling) throw new Error('A milling cannot go back to waiting for its oil');
+    await insertWaitingLoads(tx, [{ ...entry, ...visit, share: details.share }]);
   });
 
-/** Goes ahead even where it leaves a place below zero: the grower has been warned. */
+/** A milling or a waiting load. Goes ahead even where it leaves a place below zero: the grower has been warned. */
 export const deleteMilling = (services: Services, id: string) =>
   withPhotos(services, () =>
-    services.store.write(async (tx) => {
-      await replaceUnguarded(tx, await selectMovement(tx, 'millingId', id), null);
+    changeRecords(services, async (tx) => {
+      const before = await selectMovement(tx, 'millingId', id);
+      await replaceMovement(tx, { before, after: [] }, { despiteObstacles: true });
       await deleteMillingRow(tx, id);
+      await takeWaitingLoad(tx, id);
+      await dropParkedForm(tx, id);
     }),
   );

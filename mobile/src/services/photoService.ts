@@ -1,8 +1,11 @@
-import type { Services } from './createServices';
+import type { Services } from './services';
 import { deleteLoosePhotos, insertLoosePhotos, selectLoosePhotos } from './database/loosePhotoRows';
 import { removePhoto } from './platform/photoFiles';
 
-/** Fresh file names, noted as loose until a committed milling refers to them. */
+export const freshPhotoNames = ({ newId }: Services, count: number) =>
+  Array.from({ length: count }, () => `${newId()}.jpg`);
+
+/** Fresh file names, noted as loose until a committed record refers to them. */
 export type ReserveNames = (count: number) => Promise<string[]>;
 
 /**
@@ -14,7 +17,7 @@ export function withPhotos<Result>(
   work: (reserveNames: ReserveNames) => Promise<Result>,
 ): Promise<Result> {
   const reserveNames: ReserveNames = async (count) => {
-    const names = Array.from({ length: count }, () => `${services.newId()}.jpg`);
+    const names = freshPhotoNames(services, count);
     await insertLoosePhotos(services.store.db, names);
     return names;
   };

@@ -1,4 +1,4 @@
-import type { Services } from './createServices';
+import type { Services } from './services';
 
 /** From 0 to 1. */
 export type OnProgress = (fraction: number) => void;

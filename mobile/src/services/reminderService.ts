@@ -1,7 +1,7 @@
 import { plannedReminders } from '@olive/core/cellar';
 
 import { translatorFor } from '../i18n/translator';
-import type { Services } from './createServices';
+import type { Services } from './services';
 import { selectContainers } from './database/containerRows';
 import { putPreferences } from './database/preferenceRows';
 import { loadNotifier } from './platform/notifier';

@@ -1,26 +1,27 @@
-import { truncateSync, writeFileSync } from 'node:fs';
+import { appendFileSync, truncateSync, writeFileSync } from 'node:fs';
 
 import { BackupRefusal } from '@olive/core/backup';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
-import { documentPicker } from '../../test/fakes/expoDocumentPicker';
+import { File } from '../../test/fakes/expoFileSystem';
 import {
   backUp,
   enterHousehold,
   enterMilling,
   everythingIn,
   filesIn,
-  ignoreProgress,
   photoBytes,
+  pickedCopies,
+  sendBackup,
+  withUnsentSharesOff,
   restoreFrom,
   servicesOn,
   settleShare,
 } from '../../test/household';
 import { freshInstall, killApp, phone } from '../../test/phone';
-import { createBackup, loadLastBackupDay } from './backupService';
+import { loadBackupState } from './backupService';
 import { sweepPhotos } from './photoService';
-import { pickBackup, restoreBackup } from './restoreService';
 
 const MB = 1024 * 1024;
 
@@ -38,7 +39,7 @@ async function anotherPhone() {
 beforeEach(async () => {
   const source = servicesOn();
   await enterHousehold(source);
-  backedUp = await everythingIn(source);
+  backedUp = withUnsentSharesOff(await everythingIn(source));
   archive = await backUp(source);
   await anotherPhone();
 });
@@ -48,21 +49,23 @@ test('a restore replaces everything, under fresh photo names, and leaves no file
 
   expect(summary).toEqual({
     madeOn: '2025-01-15',
-    counts: { millings: 3, photos: 2, containers: 3, movements: 8 },
+    counts: { millings: 3, photos: 2, containers: 3, movements: 8, waitingLoads: 0 },
     missingPhotos: 0,
+    damagedPhotos: 0,
+    sharesSwitchedOff: 2,
   });
   expect(await everythingIn(services)).toEqual(backedUp);
   expect(backedUp.places.find(({ id }) => id === 'tin').balanceCl).toBe(-500);
   for (const name of filesIn('documents', 'receipts')) {
     expect(Object.keys(unzipSync(archive))).not.toContain(`photos/${name}`);
   }
-  expect(filesIn('cache', 'DocumentPicker')).toEqual([]);
+  expect(pickedCopies()).toEqual([]);
 });
 
 test('checking a backup, or backing out of the picker, changes nothing', async () => {
-  expect(await pickBackup(services, ignoreProgress)).toBeNull();
-  documentPicker.file = archive;
-  await pickBackup(services, ignoreProgress);
+  expect(await restoreFrom(services, null)).toBeNull();
+  expect(await restoreFrom(services, archive, { mayRestore: async () => false })).toBeNull();
+  expect(pickedCopies()).toEqual([]);
   expect(await everythingIn(services)).toEqual(current);
 });
 
@@ -74,21 +77,23 @@ test('a share sent since the backup was made stays sent', async () => {
 
   const { millings } = await everythingIn(services);
   expect(millings.map((each) => [each.id, each.shareState, each.shareRemoteId])).toEqual([
-    ['earlier', 'failed', null],
+    ['earlier', 'off', null],
     ['first', 'sent', 'remote-first'],
     ['second', 'sent', 'remote-second'],
   ]);
 });
 
-test('the last backup is the restored one, unless this phone has made a later one', async () => {
-  await restoreFrom(services, archive);
-  expect(await loadLastBackupDay(services)).toBe('2025-01-15');
+test('the last saved backup is the restored one, whatever was only handed over', async () => {
   await backUp(services);
   await restoreFrom(services, archive);
-  expect(await loadLastBackupDay(services)).toBe('2025-02-01');
+  expect(await loadBackupState(services)).toMatchObject({
+    backupSavedOn: '2025-01-15',
+    backupHandedOverOn: '2025-02-01',
+    unsavedSince: null,
+  });
 });
 
-test('photos that span several batches come back whole, with progress that only rises', async () => {
+test('photos of any size come back whole, with progress that only rises', async () => {
   for (const [index, size] of [3 * MB, 9 * MB, 0, MB, 2 * MB].entries()) {
     await enterMilling(services, `large-${index}`, { photo: Buffer.alloc(size, `photo ${index}`) });
   }
@@ -97,10 +102,11 @@ test('photos that span several batches come back whole, with progress that only 
   const slow = { ...services, now: () => new Date(Date.UTC(2025, 1, 1) + 100 * ticks++) };
   const [writing, checking, restoring] = [[], [], []];
 
-  await createBackup(slow, (fraction) => writing.push(fraction));
-  documentPicker.file = await backUp(services);
-  const backup = await pickBackup(slow, (fraction) => checking.push(fraction));
-  await restoreBackup(slow, backup, (fraction) => restoring.push(fraction));
+  await sendBackup(slow, (fraction) => writing.push(fraction));
+  await restoreFrom(slow, await backUp(services), {
+    onChecking: (fraction) => checking.push(fraction),
+    onRestoring: (fraction) => restoring.push(fraction),
+  });
 
   expect(JSON.stringify(await everythingIn(services)) === JSON.stringify(before)).toBe(true);
   for (const fractions of [writing, checking, restoring]) {
@@ -110,22 +116,69 @@ test('photos that span several batches come back whole, with progress that only 
   }
 });
 
-describe('a file that is refused changes nothing', () => {
-  const rezipped = (change) => {
-    const entries = unzipSync(archive);
-    change(entries, Object.keys(entries)[0]);
-    return zipSync(entries, { level: 0 });
+function rezipped(change) {
+  const entries = unzipSync(archive);
+  change(entries, Object.keys(entries)[0]);
+  return zipSync(entries, { level: 0 });
+}
+
+function flippedAt(text) {
+  const copy = archive.slice();
+  copy[Buffer.from(archive).indexOf(text)] ^= 1;
+  return copy;
+}
+
+/** As the backup holds it, less the photos that `restored` lacks. */
+function withPhotosOf(restored) {
+  const millings = backedUp.millings.map((milling, index) =>
+    restored.millings[index]?.photo ? milling : { ...milling, photo: null },
+  );
+  return { ...backedUp, millings, photoFiles: millings.filter(({ photo }) => photo).length };
+}
+
+test.each([
+  ['a flipped bit', () => flippedAt('firstPK')],
+  ['a broken header', () => flippedAt('PK\x03\x04')],
+  ['been taken out', () => rezipped((entries, photo) => delete entries[photo])],
+])('a photo that has %s is counted before asking, and the rest restores', async (_, file) => {
+  const mayRestore = jest.fn(async () => true);
+  await restoreFrom(services, file(), { mayRestore });
+  expect(mayRestore.mock.lastCall).toMatchObject([{ damagedPhotos: 1, counts: { photos: 1 } }]);
+  const restored = await everythingIn(services);
+  expect(restored).toEqual({ ...withPhotosOf(restored), photoFiles: 1 });
+});
+
+test('a 500 MB video is refused after reading a small part of it', async () => {
+  const open = File.prototype.open;
+  let bytesRead = 0;
+  const spy = jest.spyOn(File.prototype, 'open').mockImplementation(function (mode) {
+    const handle = open.call(this, mode);
+    const readBytes = handle.readBytes.bind(handle);
+    return Object.assign(handle, {
+      readBytes: (length) => ((bytesRead += length), readBytes(length)),
+    });
+  });
+  const video = (path) => {
+    writeFileSync(path, '\0\0\0 ftypisom');
+    truncateSync(path, 500 * MB);
   };
+  await expect(restoreFrom(services, video)).rejects.toMatchObject({ fault: 'notAZip' });
+  spy.mockRestore();
+  expect(bytesRead).toBeLessThan(100_000);
+});
+
+describe('a file that is refused changes nothing', () => {
   const edited = (change) =>
     rezipped((entries) => {
       const manifest = JSON.parse(strFromU8(entries['backup.json']));
       change(manifest, entries);
       entries['backup.json'] = strToU8(JSON.stringify(manifest));
     });
-  const flippedAt = (text) => {
-    const copy = archive.slice();
-    copy[Buffer.from(archive).indexOf(text)] ^= 1;
-    return copy;
+  /** With a field of the index changed for every entry. */
+  const indexed = (change) => {
+    const zip = Buffer.from(zipSync(unzipSync(archive)));
+    for (let at = -1; (at = zip.indexOf('PK\x01\x02', at + 1)) >= 0;) change(zip, at);
+    return zip;
   };
   /** Entries whose index declares a size that they do not hold. */
   const declaring = (count, megabytes) => {
@@ -145,8 +198,9 @@ describe('a file that is refused changes nothing', () => {
       for (let index = 0; index < 9998; index++) entries[index] = new Uint8Array();
     });
   const sparseFile = (path) => {
-    writeFileSync(path, archive);
+    writeFileSync(path, archive.subarray(0, -22));
     truncateSync(path, 512 * MB + 1);
+    appendFileSync(path, archive.subarray(-22));
   };
   const escaping = ({ contents: { photos, millings } }, entries) => {
     const name = '../../SQLite/olive-yield.db';
@@ -166,15 +220,12 @@ describe('a file that is refused changes nothing', () => {
       'severalBackups',
       () => zipSync({ a: unzipSync(archive), b: unzipSync(archive) }),
     ],
-    ['a flipped byte in a photo', 'damagedPhoto', () => flippedAt('firstPK')],
+    ['a password', 'password', () => indexed((zip, at) => (zip[at + 8] |= 1))],
+    ['LZMA', 'compression', () => indexed((zip, at) => zip.writeUInt16LE(14, at + 10))],
     ['a flipped byte in a name', 'damaged', () => flippedAt('Steel drum')],
     ['a flipped byte in the syntax', 'damaged', () => flippedAt('{"format"')],
-    [
-      'a photo taken out',
-      'damagedPhoto',
-      () => rezipped((entries, photo) => delete entries[photo]),
-    ],
-    ['a newer version', 'newerVersion', () => edited((manifest) => (manifest.schemaVersion = 2))],
+
+    ['a newer version', 'newerVersion', () => edited((manifest) => (manifest.schemaVersion = 3))],
     ['a broken reference', 'brokenReference', () => edited((m) => m.contents.containers.pop())],
     ["a path in a photo's name", 'pathInName', () => edited(escaping)],
     ['10,001 entries', 'tooManyEntries', manyEntries],
@@ -184,11 +235,11 @@ describe('a file that is refused changes nothing', () => {
   ])('%s: %s', async (_, fault, file) => {
     await expect(restoreFrom(services, file())).rejects.toMatchObject({ fault });
     expect(await everythingIn(services)).toEqual(current);
-    expect(filesIn('cache', 'DocumentPicker')).toEqual([]);
+    expect(pickedCopies()).toEqual([]);
   });
 });
 
-test('a mutated archive ends in a whole restore or an untouched app', async () => {
+test('a mutated archive ends in whole records and no wrong photo, or in an untouched app', async () => {
   const sources = { stored: archive, deflated: zipSync({ folder: unzipSync(archive) }) };
   const mutation = fc.record({
     source: fc.constantFrom('stored', 'deflated'),
@@ -211,17 +262,18 @@ test('a mutated archive ends in a whole restore or an untouched app', async () =
         ...(kind === 'remove' ? [] : bytes),
       );
 
-    const refusal = await restoreFrom(services, Uint8Array.from(mutant)).then(
-      () => null,
-      (error) => error,
-    );
-    if (refusal) expect(refusal).toBeInstanceOf(BackupRefusal);
-    expect(await everythingIn(services)).toEqual(refusal ? current : backedUp);
-    if (!refusal) await anotherPhone();
-    outcomes.add(refusal?.fault ?? 'restored');
+    const outcome = await restoreFrom(services, Uint8Array.from(mutant)).catch((error) => error);
+    const after = await everythingIn(services);
+    if (outcome instanceof BackupRefusal) {
+      expect(after).toEqual(current);
+    } else {
+      expect(after).toEqual({ ...withPhotosOf(after), photoFiles: 2 - outcome.damagedPhotos });
+      await anotherPhone();
+    }
+    outcomes.add(outcome.fault ?? (outcome.damagedPhotos ? 'partly' : 'restored'));
   }
   expect([...outcomes]).toEqual(
-    expect.arrayContaining(['restored', 'incomplete', 'damaged', 'damagedPhoto', 'invalidValue']),
+    expect.arrayContaining(['restored', 'partly', 'incomplete', 'damaged', 'invalidValue']),
   );
 });
 

@@ -1,43 +1,69 @@
-import { forEachPhoto } from './backup/archivedPhotos';
-import { checkArchive, type CheckedBackup } from './backup/checkArchive';
-import { summaryOf } from './backup/summary';
-import { swapRecords } from './backup/swapRecords';
-import type { Services } from './createServices';
-import { withPhotos } from './photoService';
-import { pickDocument } from './platform/documentPicker';
-import { writePhoto } from './platform/photoFiles';
-import { pacing, stretchOf, type OnProgress } from './progress';
+import { photoPath, summaryOf, type BackupSummary } from '@olive/core/backup';
 
-/** Lets the user pick a file and checks all of it, changing nothing. Null if they back out. */
-export async function pickBackup(services: Services, onProgress: OnProgress) {
+import { checkArchive, type CheckedBackup } from './backup/checkArchive';
+import { swapRecords } from './backup/swapRecords';
+import { freshPhotoNames, withPhotos } from './photoService';
+import { pickDocument } from './platform/documentPicker';
+import { removePhoto, writePhoto } from './platform/photoFiles';
+import { pacing, stretchOf, type Advance, type OnProgress } from './progress';
+import type { Services } from './services';
+
+interface RestoreDialogue {
+  onChecking: OnProgress;
+  /** Asked once the whole file has been checked, and before anything changes. */
+  mayRestore(summary: BackupSummary): Promise<boolean>;
+  onRestoring: OnProgress;
+}
+
+/** Null if the user backs out of the picker or the question. */
+export async function pickAndRestore(
+  services: Services,
+  { onChecking, mayRestore, onRestoring }: RestoreDialogue,
+) {
   const file = await pickDocument();
   if (!file) return null;
   try {
-    const backup = await checkArchive(file, pacing(services, onProgress));
-    return { ...backup, summary: summaryOf(backup.contents) };
+    const backup = await checkArchive(file, pacing(services, onChecking));
+    const summary = summaryOf(backup.contents, backup.soundPhotos);
+    if (!(await mayRestore(summary))) return null;
+    return { ...summary, ...(await restore(services, backup, pacing(services, onRestoring))) };
   } finally {
     file.discard();
   }
 }
 
 /** New photos first, then the rows in one transaction; `withPhotos` removes whichever files lost. */
-export function restoreBackup(
+function restore(
   services: Services,
-  { contents, zip }: CheckedBackup,
-  onProgress: OnProgress,
+  { contents, soundPhotos, zip }: CheckedBackup,
+  advance: Advance,
 ) {
-  const advance = pacing(services, onProgress);
+  const { store } = services;
   return withPhotos(services, async (reserveNames) => {
-    const freshNames = await reserveNames(contents.photos.length);
+    await advance(0);
+    const isDamaged = await store.isDamaged();
+    const names = isDamaged
+      ? freshPhotoNames(services, soundPhotos.length)
+      : await reserveNames(soundPhotos.length);
     const storedNames = new Map<string | null, string>();
-    await forEachPhoto(zip, contents.photos, stretchOf(advance, 0, 0.7), async (photo, bytes) => {
-      const name = freshNames.pop();
-      if (!name) throw new Error('Too few photo names were reserved');
-      await writePhoto(name, bytes);
-      storedNames.set(photo.name, name);
-    });
-    await services.store.write((tx) =>
-      swapRecords(tx, contents, storedNames, stretchOf(advance, 0.7, 0.95)),
-    );
+    try {
+      for (const [index, { name }] of soundPhotos.entries()) {
+        const [bytes, storedName] = [await zip.read(photoPath(name)), names[index]];
+        if (!bytes || !storedName) throw new Error('The backup changed while it was being read');
+        await writePhoto(storedName, bytes);
+        storedNames.set(name, storedName);
+        await advance((0.7 * storedNames.size) / soundPhotos.length);
+      }
+      return await store.replace(
+        (tx) => swapRecords(tx, contents, storedNames, stretchOf(advance, 0.7, 0.95)),
+        {
+          inNewFile: isDamaged,
+        },
+      );
+    } catch (error) {
+      // A damaged database could not note them as loose.
+      if (isDamaged) for (const name of names) await removePhoto(name);
+      throw error;
+    }
   });
 }

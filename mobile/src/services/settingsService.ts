@@ -1,12 +1,20 @@
+import { changedDraft } from '@olive/core/calculator';
 import type { Settings } from '@olive/core/settings';
 
-import type { Services } from './createServices';
+import type { Services } from './services';
 import { putPreferences } from './database/preferenceRows';
 import { deviceLocale } from './platform/deviceLocale';
 
 export type { Preferences } from './database/preferenceRows';
 
-export const loadPreferences = ({ store }: Services) => store.preferences();
+export async function loadPreferences({ store }: Services) {
+  const stored = await store.preferences();
+  // A draft from release 1.0 does not say which language it was typed in.
+  return {
+    ...stored,
+    calculatorDraft: changedDraft(stored.calculatorDraft, {}, localeOf(stored.settings).language),
+  };
+}
 
 export const loadSettings = async ({ store }: Services) => (await store.preferences()).settings;
 

@@ -1,35 +1,101 @@
-import { PoolRefusal, sharedRecordOf } from '@olive/core/pool';
-
-import type { Services } from './createServices';
+import { causeOfRefusal, type Milling } from '@olive/core/diary';
 import {
-  countUnsent,
+  PoolDeferral,
+  PoolRefusal,
+  sharedRecordOf,
+  type PoolApi,
+  type SharedRecord,
+} from '@olive/core/pool';
+
+import { selectMilling } from './database/millingRows';
+import {
+  countMovable,
+  countShares,
   markFailed,
   markSent,
+  moveUnsent,
   requeueFailed,
-  selectNextPending,
+  selectPendingIds,
+  selectRefusalCauses,
+  setUnconfirmed,
 } from './database/shareRows';
+import type { Services } from './services';
 
-export const loadUnsentCounts = ({ store }: Services) => countUnsent(store.db);
+/** Why a share is still pending. */
+export type ShareDelay = 'unreachable' | 'putOff';
 
-/** One at a time, oldest first. Stops at the first that cannot reach the pool; it stays pending. */
-export const sendPendingShares = ({ store, pool, inTurn }: Services) =>
-  inTurn.shares(async () => {
-    if (!pool) return;
-    // Read afresh each time, so that a share cancelled meanwhile is never sent.
-    for (;;) {
-      const milling = await selectNextPending(store.db);
-      if (!milling?.shareProvince) return;
-      const answer = await pool
-        .share(sharedRecordOf(milling.shareProvince, milling))
-        .catch((error: unknown) => (error instanceof PoolRefusal ? 'refused' : 'unreachable'));
-      if (answer === 'unreachable') return;
-      await store.write((tx) =>
-        answer === 'refused' ? markFailed(tx, milling) : markSent(tx, milling, answer.id),
-      );
+export const loadShareCounts = ({ store }: Services) =>
+  store.read(async (db) => ({
+    ...(await countShares(db)),
+    refusals: await selectRefusalCauses(db),
+  }));
+
+function pendingRecordOf(milling: Milling | null) {
+  if (milling?.shareState !== 'pending' || !milling.shareProvince) return null;
+  return milling.unconfirmedShare ?? sharedRecordOf(milling.shareProvince, milling);
+}
+
+/** A harmless question. If it cannot get through, the share certainly never leaves, and stays free to change. */
+const isReachable = (pool: PoolApi, { province, season }: SharedRecord) =>
+  pool.stats(province, season).then(
+    () => true,
+    (error: unknown) => error instanceof PoolRefusal,
+  );
+
+async function send({ store }: Services, pool: PoolApi, id: string): Promise<ShareDelay | null> {
+  // Fixed on disk before it leaves, so that neither an edit nor a kill can come between.
+  const fixed = await store.write(async (tx) => {
+    const milling = await selectMilling(tx, id);
+    const record = pendingRecordOf(milling);
+    if (record) await setUnconfirmed(tx, id, record);
+    return milling && record && { milling, record };
+  });
+  if (!fixed) return null;
+
+  const { milling, record } = fixed;
+  const answer = await pool.share(record).catch((error: unknown) => ({ error }));
+  if ('id' in answer) {
+    await store.write((tx) => markSent(tx, id, record.province, answer.id));
+    return null;
+  }
+
+  const { error } = answer;
+  if (!(error instanceof PoolRefusal || error instanceof PoolDeferral)) return 'unreachable';
+  await store.write(async (tx) => {
+    // This request stored nothing, but an earlier one may have.
+    await setUnconfirmed(tx, id, milling.unconfirmedShare);
+    if (error instanceof PoolRefusal) await markFailed(tx, milling, causeOfRefusal(error.message));
+  });
+  return error instanceof PoolDeferral ? 'putOff' : null;
+}
+
+/** One at a time, oldest first. A share that is put off holds back only its own province and season. */
+export const sendPendingShares = (services: Services) =>
+  services.inTurn.shares(async (): Promise<ShareDelay | null> => {
+    const { store, pool } = services;
+    if (!pool) return null;
+    const putOff = new Set<string>();
+    for (const id of await selectPendingIds(store.db)) {
+      const milling = await selectMilling(store.db, id);
+      const record = pendingRecordOf(milling);
+      if (!record || putOff.has(record.province + record.season)) continue;
+      if (!milling?.unconfirmedShare && !(await isReachable(pool, record))) return 'unreachable';
+      const delay = await send(services, pool, id);
+      if (delay === 'unreachable') return delay;
+      if (delay) putOff.add(record.province + record.season);
     }
+    return putOff.size > 0 ? 'putOff' : null;
   });
 
 export async function retryShares(services: Services) {
   await services.store.write(requeueFailed);
-  await sendPendingShares(services);
+  return sendPendingShares(services);
+}
+
+export const countMovableShares = ({ store }: Services, province: string) =>
+  countMovable(store.db, province);
+
+export async function moveUnsentShares(services: Services, province: string) {
+  await services.store.write((tx) => moveUnsent(tx, province));
+  void sendPendingShares(services).catch(() => {});
 }

@@ -1,4 +1,4 @@
-import type { Services } from './createServices';
+import type { Services } from './services';
 import { sweepPhotos } from './photoService';
 import { removeLeftoverFiles, removeUnsavedPhotos } from './platform/cacheFolders';
 import { onForeground } from './platform/foreground';

@@ -9,8 +9,8 @@ const face = (size: number, lineHeight: number, fontWeight: TextStyle['fontWeigh
 });
 
 export const textStyles = StyleSheet.create({
-  headline: face(36, 44, '700'),
-  headlineLong: face(24, 44, '700'),
+  headline: face(36, 40, '700'),
+  headlineLong: face(24, 40, '700'),
   figure: face(24, 32, '700'),
   title: face(20, 28, '700'),
   body: face(16, 24, '400'),

@@ -2,7 +2,9 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-import { phone, whenAppIsKilled } from '../phone';
+import { Platform } from 'react-native';
+
+import { closeSheet, nativeDelay, phone, whenAppIsKilled, whenPhoneIsWiped } from '../phone';
 
 // expo-file-system on real files, refusing what its native side refuses.
 
@@ -21,6 +23,17 @@ abstract class Entry {
     return path.basename(this.path);
   }
 
+  get parentDirectory() {
+    return new Directory(this, '..');
+  }
+
+  /** On Android a picked folder, and all in it, has a content:// address. */
+  protected get isContentAddress() {
+    return (
+      Platform.OS === 'android' && this.path.startsWith(path.join(phone.folder, PICKED_FOLDER))
+    );
+  }
+
   protected stat() {
     return fs.statSync(this.path, { throwIfNoEntry: false });
   }
@@ -31,7 +44,34 @@ abstract class Entry {
   }
 }
 
+export const PICKED_FOLDER = 'picked';
+export const folderPicker = { isCancelled: false };
+whenPhoneIsWiped(() => (folderPicker.isCancelled = false));
+
 export class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    if (Date.now() < phone.sheetClosesAt) throw new Error('Another sheet is still closing');
+    await null;
+    if (Platform.OS === 'ios') closeSheet();
+    if (!folderPicker.isCancelled) return sandboxFolder(PICKED_FOLDER);
+    const code = Platform.OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
+    throw Object.assign(new Error('Cancelled by the user'), { code });
+  }
+
+  list() {
+    return fs
+      .readdirSync(this.path, { withFileTypes: true })
+      .map((entry) => new (entry.isFile() ? File : Directory)(this, entry.name));
+  }
+
+  /** Given a name in use, Android's provider numbers the new file, and iOS throws. */
+  createFile(name: string) {
+    const isNumbered = this.isContentAddress && new File(this, name).exists;
+    const file = new File(this, isNumbered ? name.replace(/\.\w+$/, ' (1)$&') : name);
+    phone.beforeFileChange('create', file.path);
+    fs.writeFileSync(file.path, '', { flag: 'wx' });
+    return file;
+  }
   override get uri() {
     return `${super.uri}/`;
   }
@@ -88,6 +128,7 @@ export class File extends Entry {
   }
 
   create({ intermediates = false, overwrite = false } = {}) {
+    if (this.isContentAddress) throw new Error('Use Directory.createFile for a content:// address');
     phone.beforeFileChange('create', this.path);
     if (intermediates) fs.mkdirSync(path.dirname(this.path), { recursive: true });
     fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
@@ -106,8 +147,15 @@ export class File extends Entry {
     return this.stat()?.isFile() ?? false;
   }
 
-  async copy(destination: File) {
+  async move(destination: File) {
     await null;
+    phone.beforeFileChange('move', destination.path);
+    if (destination.exists) throw new Error('The destination already exists');
+    fs.renameSync(this.path, destination.path);
+  }
+
+  async copy(destination: File) {
+    await nativeDelay('copy');
     phone.beforeFileChange('copy', destination.path);
     fs.copyFileSync(this.path, destination.path, fs.constants.COPYFILE_EXCL);
   }

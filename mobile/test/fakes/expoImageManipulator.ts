@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
+import { nativeDelay } from '../phone';
 import { cacheUri } from './expoFileSystem';
 
 // A picture here is JSON. As on a phone, decoding keeps the pixels and drops all else.
@@ -38,6 +39,7 @@ export const ImageManipulator = {
         return context;
       },
       async renderAsync() {
+        await nativeDelay('photo');
         const { width, height, pixels } = JSON.parse(readFileSync(fileURLToPath(uri), 'utf8'));
         const scale = !size ? 1 : size.width ? size.width / width : size.height / height;
         return imageRef({ width: width * scale, height: height * scale, pixels });

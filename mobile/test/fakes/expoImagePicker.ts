@@ -28,7 +28,10 @@ export async function launchImageLibraryAsync() {
   if (!camera.picture) return { canceled: true, assets: null };
   const uri = cacheUri('ImagePicker', `${randomUUID()}.heic`);
   writeFileSync(new URL(uri).pathname, JSON.stringify(camera.picture));
-  const result = { canceled: false, assets: [{ uri, width: 0, height: 0 }] };
+  const result = {
+    canceled: false,
+    assets: [{ uri, width: 0, height: 0, mimeType: camera.picture.mimeType ?? 'image/heic' }],
+  };
   if (!camera.closesTheApp) return result;
   camera.pendingResult = result;
   return new Promise(() => {});

@@ -1,7 +1,7 @@
 import { accessSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
-import { whenAppIsKilled, whenPhoneIsWiped } from '../phone';
+import { phone, whenAppIsKilled, whenPhoneIsWiped } from '../phone';
 
 const defaults = () => ({
   /** The files offered so far. As on a phone, nothing tells whether the user kept one. */
@@ -18,6 +18,7 @@ whenAppIsKilled(() => (isOpen = false));
 
 export async function shareAsync(url: string, { mimeType = '*/*' } = {}) {
   if (isOpen) throw new Error('Another share request is being processed now');
+  if (Date.now() < phone.sheetClosesAt) throw new Error('Another sheet is still closing');
   const path = fileURLToPath(url);
   accessSync(path);
   shareSheet.offered.push({ path, mimeType });

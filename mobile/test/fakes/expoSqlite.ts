@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import Database from 'better-sqlite3';
 
-import { databasePath, phone, whenAppIsKilled } from '../phone';
+import { databasePath, nativeDelay, phone, whenAppIsKilled } from '../phone';
 
 const connections = new Set<Database.Database>();
 
@@ -26,7 +26,7 @@ export async function openDatabaseAsync(name: string, { useNewConnection = false
   connections.add(connection);
 
   const run = async (sql, work) => {
-    await null;
+    await nativeDelay('sql');
     phone.beforeSql(sql);
     return work();
   };

@@ -1,6 +1,6 @@
 import type { SeasonId } from '@olive/core/calendar';
 import type { Decimal } from '@olive/core/numbers';
-import { MIN_RECORDS } from '@olive/core/pool';
+import { MIN_RECORDS, standingAmong } from '@olive/core/pool';
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '../../context/SettingsContext';
@@ -25,8 +25,9 @@ interface ProvinceComparisonProps {
 export function ProvinceComparison({ province, seasonId, ownYield }: ProvinceComparisonProps) {
   const { t } = useTranslation();
   const { formats } = useSettings();
-  const { cached, isOffline, refresh } = useProvinceStats(province, seasonId);
+  const { cached, isOffline, tryAgain } = useProvinceStats(province, seasonId);
   const isEnough = cached !== undefined && cached.count >= MIN_RECORDS;
+  const standing = cached && ownYield && standingAmong(cached, Number(ownYield));
   const percent = (value: number | null | undefined) =>
     isEnough && typeof value === 'number' ? formats.percent(String(value)) : undefined;
 
@@ -46,6 +47,7 @@ export function ProvinceComparison({ province, seasonId, ownYield }: ProvinceCom
             <AppText tone="soft">{t('area.notEnoughHint', { least: MIN_RECORDS })}</AppText>
           </Notice>
         )}
+        {standing && <Notice testID="standing" message={t(`area.standing.${standing}`)} />}
         {isEnough && (
           <FigureRow testID="province-range" label={t('area.middleHalf')}>
             {`${percent(cached.q1)} – ${percent(cached.q3)}`}
@@ -73,11 +75,11 @@ export function ProvinceComparison({ province, seasonId, ownYield }: ProvinceCom
             look="outlined"
             testID="try-again"
             label={t('common.tryAgain')}
-            onPress={refresh}
+            onPress={tryAgain}
           />
         </Notice>
       )}
-      {isEnough && <AppText tone="soft">{t('area.explanation')}</AppText>}
+      {cached && <AppText tone="soft">{t('area.notCounted')}</AppText>}
     </>
   );
 }

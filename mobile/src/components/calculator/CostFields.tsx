@@ -1,62 +1,82 @@
-import { FEE_BASES, isFieldShown, kindOfField, type DraftField } from '@olive/core/calculator';
-import { useMemo } from 'react';
+import {
+  COST_LINES,
+  FEE_BASES,
+  isFieldShown,
+  MEASURES,
+  type FeeBasis,
+  type Measure,
+} from '@olive/core/calculator';
 import { useTranslation } from 'react-i18next';
 
-import { usePageCalculation } from '../../context/CalculationContext';
-import type { AmountSpec } from '../forms/AmountFeedback';
-import { AmountGroup } from '../forms/AmountGroup';
+import { idOfField, type Calculation } from '../../hooks/calculator/useCalculation';
+import { AmountRow } from '../forms/AmountRow';
 import { SegmentedChoice } from '../forms/SegmentedChoice';
-import { CostTotals } from './CostTotals';
+import { GroupTitle } from '../layout/GroupTitle';
+import { MillShareFields } from './MillShareFields';
+import { MoneyRow } from './MoneyRow';
+import { UnusualFeeNote } from './UnusualFeeNote';
 
-const ROWS = [['millFee', 'minimumFee'], ['transport', 'other'], ['millSharePercent']] as const;
+const FEE_FIELDS = ['millFee', 'minimumFee'] as const;
+const PRICE_UNITS = [...MEASURES].reverse();
 
-export const CostFields = () => usePageCalculation().costsOpen && <OpenCostFields />;
+interface CostFieldsProps {
+  calculation: Calculation;
+}
 
-function OpenCostFields() {
+/** Each answer stands under the field that causes it. */
+export function CostFields({ calculation }: CostFieldsProps) {
   const { t } = useTranslation();
-  const { draft, readings, figures, currency, edit } = usePageCalculation();
-  const { feeBasis } = draft;
+  const { amountOf, change, figures } = calculation;
+  const { feeBasis, oilPriceUnit } = calculation.draft;
+  const currencyCode = calculation.currency.code;
+  const setFeeBasis = (basis: FeeBasis) => change({ feeBasis: basis });
+  const setPriceUnit = (unit: Measure) => change({ oilPriceUnit: unit });
 
-  const rows = useMemo(() => {
-    const units: Partial<Record<DraftField, string>> = {
-      millFee: t(`calculator.feeUnit.${feeBasis}`, { sign: currency.sign }),
-      millSharePercent: '%',
-    };
-    return ROWS.map((row) =>
-      row
-        .filter((id) => isFieldShown(id, feeBasis))
-        .map((id): AmountSpec<DraftField> => ({
-          id,
-          kind: kindOfField(id, feeBasis),
-          label: t(`calculator.${id}`),
-          unit: units[id] ?? currency.sign,
-        })),
-    );
-  }, [t, feeBasis, currency]);
-
-  const basisChoice = useMemo(
-    () => (
+  return (
+    <>
+      <GroupTitle title={t('calculator.atTheMill')} />
       <SegmentedChoice
         id="feeBasis"
         label={t('calculator.millCharges')}
         values={FEE_BASES}
         labelOf={(value) => t(`calculator.feeBasis.${value}`)}
         selected={feeBasis}
-        onSelect={edit.feeBasis}
+        onSelect={setFeeBasis}
       />
-    ),
-    [t, feeBasis, edit],
-  );
+      <AmountRow
+        amounts={FEE_FIELDS.filter((field) => isFieldShown(field, feeBasis)).map(amountOf)}
+        nextId="millSharePercent"
+      />
+      <UnusualFeeNote calculation={calculation} />
+      <MoneyRow name="billedFee" value={figures.billedFee} currencyCode={currencyCode} />
+      <MillShareFields calculation={calculation} nextId={idOfField(COST_LINES[0])} />
 
-  return (
-    <>
-      {basisChoice}
-      <AmountGroup rows={rows} typed={draft} readings={readings} onChange={edit.amount} />
-      <CostTotals
-        billedFee={figures.billedFee}
-        totalCost={figures.totalCost}
-        currencyCode={currency.code}
+      <GroupTitle title={t('calculator.ownCosts')} />
+      <AmountRow amounts={COST_LINES.map(amountOf)} nextId="oilPrice" />
+      <MoneyRow name="totalCost" value={figures.totalCost} currencyCode={currencyCode} />
+      <MoneyRow
+        name="millCostPerLitre"
+        value={figures.millCostPerLitre}
+        currencyCode={currencyCode}
       />
+
+      <GroupTitle title={t('calculator.worth')} />
+      <AmountRow
+        amounts={[amountOf('oilPrice')]}
+        beside={
+          <SegmentedChoice
+            beside
+            id="oilPriceUnit"
+            label={t('calculator.oilPriceUnit')}
+            values={PRICE_UNITS}
+            labelOf={(value) => t(`calculator.pricePer.${value}`)}
+            selected={oilPriceUnit}
+            onSelect={setPriceUnit}
+          />
+        }
+      />
+      <MoneyRow name="takeHomeValue" value={figures.takeHomeValue} currencyCode={currencyCode} />
+      <MoneyRow name="keptValue" value={figures.keptValue} currencyCode={currencyCode} />
     </>
   );
 }

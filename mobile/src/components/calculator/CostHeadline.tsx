@@ -1,21 +1,36 @@
-import { memo } from 'react';
+import type { MillingFigures } from '@olive/core/calculator';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { useSettings } from '../../context/SettingsContext';
+import { withUnit } from '../../i18n/formats';
+import { useTextScale } from '../../theme';
 import { SectionTitle } from '../layout/SectionTitle';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 
-interface CostHeadlineProps {
-  costPerLitre: string | undefined;
+interface CostHeadlineProps extends Pick<MillingFigures, 'costPerLitre' | 'keptL'> {
+  currencyCode: string;
+  /** Why there is no figure, where costs have been typed. */
+  obstacle?: string;
   /** Given while the costs are closed. */
-  onOpen?: () => void;
+  onOpen?(): void;
 }
 
-export const CostHeadline = memo(function CostHeadline({
+/** The cost per litre or, where that would stand, what is missing or what was paid in oil. */
+export function CostHeadline({
   costPerLitre,
+  keptL,
+  currencyCode,
+  obstacle,
   onOpen,
 }: CostHeadlineProps) {
   const { t } = useTranslation();
+  const { formats } = useSettings();
+  const flexBasis = 96 * useTextScale();
+  const words =
+    obstacle ??
+    (keptL && t('calculator.paidInOil', { litres: withUnit(formats.tenths(keptL), 'L') }));
   return (
     <SectionTitle title={t('figures.costPerLitre')}>
       {onOpen && (
@@ -26,11 +41,24 @@ export const CostHeadline = memo(function CostHeadline({
           onPress={onOpen}
         />
       )}
-      {costPerLitre && (
+      {costPerLitre ? (
         <AppText testID="result-costPerLitre" variant="figure" tone="olive">
-          {costPerLitre}
+          {formats.money(costPerLitre, currencyCode)}
         </AppText>
+      ) : (
+        words && (
+          <AppText
+            testID={obstacle ? 'cost-missing' : 'paid-in-oil'}
+            variant="label"
+            tone={obstacle ? 'warning' : 'olive'}
+            style={[styles.words, { flexBasis }]}
+          >
+            {words}
+          </AppText>
+        )
       )}
     </SectionTitle>
   );
-});
+}
+
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, textAlign: 'right' } });

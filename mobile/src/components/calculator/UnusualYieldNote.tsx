@@ -1,35 +1,54 @@
-import { likelyMixUps } from '@olive/core/calculator';
+import { likelyMixUps, type MixUp } from '@olive/core/calculator';
+import { prefilled } from '@olive/core/numbers';
+import { useTranslation } from 'react-i18next';
 
-import { usePageCalculation } from '../../context/CalculationContext';
 import { useSettings } from '../../context/SettingsContext';
+import type { Calculation } from '../../hooks/calculator/useCalculation';
 import { useSettled } from '../../hooks/useSettled';
-import { withUnit } from '../../i18n/formats';
-import { translatorFor } from '../../i18n/translator';
-import { unusualYieldText } from '../../i18n/unusualYieldText';
+import { usualYieldText, warnedYield } from '../../i18n/calculatorText';
 import { ActionButton } from '../ui/ActionButton';
 import { Notice } from '../ui/Notice';
 
-/** Appears only once typing pauses, so that it never flashes on the way from 8 to 80. */
-export function UnusualYieldNote() {
-  const { language, formats } = useSettings();
-  const { draft, figures, partialEntry, edit } = usePageCalculation();
-  const { olivesKg, oilAmount, oilUnit } = partialEntry;
-  const isSettled = useSettled([draft.olives.text, draft.oil.text, oilUnit].join('|'));
-  if (!isSettled || !figures.unusualYield || !olivesKg || !oilAmount) return null;
+interface UnusualYieldNoteProps {
+  calculation: Calculation;
+}
 
-  const { t } = translatorFor(language);
+/** Appears only once typing pauses, so that it never flashes on the way from 8 to 80. */
+export function UnusualYieldNote({ calculation }: UnusualYieldNoteProps) {
+  const { t } = useTranslation();
+  const { language, formats } = useSettings();
+  const { draft, figures, readings, partialEntry, change } = calculation;
+  const isSuspect = figures.unusualYield || readings.olivesKg.state === 'outOfRange';
+  const isSettled = useSettled(
+    isSuspect &&
+      [draft.olivesKg.text, draft.oilAmount.text, draft.oilUnit, figures.yieldPercent].join('|'),
+  );
+  if (!isSettled) return null;
+
+  const mixUps = likelyMixUps(draft.olivesKg.text, partialEntry, language);
+  const percent = warnedYield(partialEntry, formats);
+  if (!percent && mixUps.length === 0) return null;
+  const mend = ({ olivesKg, oilAmount }: MixUp) =>
+    change({ olivesKg: prefilled(olivesKg, language), oilAmount: prefilled(oilAmount, language) });
+
   return (
-    <Notice kind="warning" testID="result-unusualYield" message={unusualYieldText(t, formats)}>
-      {likelyMixUps(olivesKg, oilAmount, oilUnit).map((mixUp) => (
+    <Notice
+      kind="warning"
+      testID="result-unusualYield"
+      message={[percent && t('calculator.thisYield', { percent }), usualYieldText(t, formats)]
+        .filter(Boolean)
+        .join(' ')}
+    >
+      {mixUps.map((mixUp) => (
         <ActionButton
-          key={mixUp.kind}
+          key={mixUp.kind + mixUp.olivesKg + mixUp.oilAmount}
           testID={`fix-${mixUp.kind}`}
           look="outlined"
           label={t(`calculator.fix.${mixUp.kind}`, {
             olives: formats.kilograms(mixUp.olivesKg),
-            oil: withUnit(formats.exact(mixUp.oilAmount), oilUnit),
+            oil: formats.amount(mixUp.oilAmount, draft.oilUnit),
           })}
-          onPress={() => edit.fix(mixUp)}
+          onPress={() => mend(mixUp)}
         />
       ))}
     </Notice>

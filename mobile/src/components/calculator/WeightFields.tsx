@@ -1,55 +1,105 @@
-import { OIL_UNITS } from '@olive/core/calculator';
-import { useMemo } from 'react';
+import { OIL_UNITS, YIELD_BASES, type OilUnit, type YieldBasis } from '@olive/core/calculator';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { usePageCalculation } from '../../context/CalculationContext';
-import type { AmountSpec } from '../forms/AmountFeedback';
-import { AmountGroup } from '../forms/AmountGroup';
+import type { Calculation } from '../../hooks/calculator/useCalculation';
+import { useAppNavigation } from '../../hooks/routes';
+import { unitSign } from '../../i18n/formats';
+import { extent } from '../../theme';
+import { AmountRow } from '../forms/AmountRow';
 import { SegmentedChoice } from '../forms/SegmentedChoice';
+import { ActionButton } from '../ui/ActionButton';
 
-interface WeightFieldsProps {
-  showMissing: boolean;
+export interface WeightOptions {
+  inForm?: boolean;
+  showMissing?: boolean;
+  /** The olives can be saved alone. */
+  oilMayWait?: boolean;
+  /** Opens with the keypad on the oil, and Add up at it too. */
+  startsAtOil?: boolean;
 }
 
-export function WeightFields({ showMissing }: WeightFieldsProps) {
-  const { t } = useTranslation();
-  const { draft, readings, edit } = usePageCalculation();
-  const { unit } = draft;
+interface WeightFieldsProps extends WeightOptions {
+  calculation: Calculation;
+}
 
-  const rows = useMemo<AmountSpec<'olives' | 'oil'>[][]>(
-    () => [
-      [
-        { id: 'olives', kind: 'olives', label: t('calculator.olives'), unit: 'kg', required: true },
-        { id: 'oil', kind: 'oil', label: t('calculator.oil'), unit, required: true },
-      ],
-    ],
-    [t, unit],
-  );
-  const unitToggle = useMemo(
-    () => (
-      <SegmentedChoice
-        beside
-        id="unit"
-        label={t('calculator.oilUnit')}
-        values={OIL_UNITS}
-        labelOf={(value) => value}
-        spokenLabelOf={(value) => t(`calculator.oilIn.${value}`)}
-        selected={unit}
-        onSelect={edit.unit}
-      />
-    ),
-    [t, unit, edit],
-  );
+/** A row each, so that the unit can wrap only under the oil. */
+export function WeightFields({
+  calculation,
+  inForm = false,
+  showMissing,
+  oilMayWait,
+  startsAtOil = false,
+}: WeightFieldsProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { amountOf, change } = calculation;
+  const { oilUnit, yieldBasis } = calculation.partialEntry;
+  const setUnit = (unit: OilUnit) => change({ oilUnit: unit });
+  const setBasis = (basis: YieldBasis) => change({ yieldBasis: basis });
+  const addUp = () =>
+    navigation.navigate('AddUp', {
+      weighed: startsAtOil ? 'oil' : 'olives',
+      oilUnit,
+      forForm: inForm,
+    });
 
   return (
-    <AmountGroup
-      large
-      rows={rows}
-      typed={draft}
-      readings={readings}
-      onChange={edit.amount}
-      showMissing={showMissing}
-      beside={unitToggle}
-    />
+    <>
+      <AmountRow
+        large
+        amounts={[amountOf('olivesKg')]}
+        nextId="oil"
+        showMissing={showMissing}
+        beside={
+          <View style={styles.addUp}>
+            <ActionButton
+              look="outlined"
+              testID="add-up"
+              label={`+ ${t('addUp.title')}`}
+              onPress={addUp}
+            />
+          </View>
+        }
+      />
+      <AmountRow
+        large
+        amounts={[amountOf('oilAmount')]}
+        focusedId={startsAtOil && 'oil'}
+        showMissing={showMissing && !oilMayWait}
+        beside={
+          <SegmentedChoice
+            beside
+            id="unit"
+            label={t('calculator.oilUnit')}
+            values={OIL_UNITS}
+            labelOf={unitSign}
+            spokenLabelOf={(value) => t(`calculator.oilIn.${value}`)}
+            selected={oilUnit}
+            onSelect={setUnit}
+          />
+        }
+      />
+      {yieldBasis && (
+        <SegmentedChoice
+          unlabelled
+          id="yieldBasis"
+          label={t('calculator.statedYield')}
+          values={YIELD_BASES}
+          labelOf={(value) => t(`calculator.yieldBasis.${value}`)}
+          selected={yieldBasis}
+          onSelect={setBasis}
+        />
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  // As wide as the unit switch under it.
+  addUp: {
+    minWidth: OIL_UNITS.length * extent.touch + 2,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
+});

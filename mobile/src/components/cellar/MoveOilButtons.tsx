@@ -30,6 +30,14 @@ export function MoveOilButtons({ cellar, from }: MoveOilButtonsProps) {
         label={t('cellar.handOut')}
         onPress={() => navigation.navigate('HandOutForm', { cellar, from })}
       />
+      {from !== undefined && (
+        <ActionButton
+          look="outlined"
+          testID="correct-level"
+          label={t('cellar.correctLevel')}
+          onPress={() => navigation.navigate('LevelForm', { cellar, from })}
+        />
+      )}
     </ButtonGrid>
   );
 }

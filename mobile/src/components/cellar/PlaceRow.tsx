@@ -1,8 +1,8 @@
-import type { Day } from '@olive/core/calendar';
 import { isContainer, isRackingDue, type Place } from '@olive/core/cellar';
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '../../context/SettingsContext';
+import { useToday } from '../../context/TodayContext';
 import { placeName } from '../../i18n/cellarText';
 import { useAppNavigation } from '../../hooks/routes';
 import { TapRow } from '../lists/TapRow';
@@ -11,10 +11,10 @@ import { FillBar } from '../ui/FillBar';
 
 interface PlaceRowProps {
   place: Place;
-  today: Day;
 }
 
-export function PlaceRow({ place, today }: PlaceRowProps) {
+export function PlaceRow({ place }: PlaceRowProps) {
+  const today = useToday();
   const { t } = useTranslation();
   const { formats } = useSettings();
   const navigation = useAppNavigation();

@@ -1,7 +1,14 @@
-import { isContainer, lastRackedOn, nextRackingOn, type Place } from '@olive/core/cellar';
+import {
+  isContainer,
+  isRackingDue,
+  lastRackedOn,
+  nextRackingOn,
+  type Place,
+} from '@olive/core/cellar';
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '../../context/SettingsContext';
+import { useToday } from '../../context/TodayContext';
 import { Columns } from '../layout/Columns';
 import { FigureRow } from '../ui/FigureRow';
 import { FigureTile } from '../ui/FigureTile';
@@ -16,6 +23,7 @@ interface PlaceSummaryProps {
 export function PlaceSummary({ place }: PlaceSummaryProps) {
   const { t } = useTranslation();
   const { formats } = useSettings();
+  const today = useToday();
   const day = (value: string | null) => value && formats.day(value);
   return (
     <Panel>
@@ -34,11 +42,14 @@ export function PlaceSummary({ place }: PlaceSummaryProps) {
           <FigureRow label={t('cellar.type')}>{t(`containerTypes.${place.type}`)}</FigureRow>
           <FigureRow label={t('cellar.capacity')}>{formats.litres(place.capacityCl)}</FigureRow>
           <FigureRow testID="last-racked" label={t('cellar.lastRacked')}>
-            {day(lastRackedOn(place))}
+            {day(lastRackedOn(place, today))}
           </FigureRow>
           <FigureRow testID="next-racking" label={t('cellar.nextRacking')}>
-            {day(nextRackingOn(place))}
+            {day(nextRackingOn(place, today))}
           </FigureRow>
+          {isRackingDue(place, today) && (
+            <Notice kind="warning" testID="racking-due" message={t('cellar.rackingDue')} />
+          )}
         </>
       )}
     </Panel>

@@ -6,10 +6,12 @@ import { ActionButton } from '../ui/ActionButton';
 
 interface TakeAllButtonProps {
   allCl: Centilitres;
+  /** The destination has room for less than the source holds. */
+  isLimited: boolean;
   onPress(): void;
 }
 
-export function TakeAllButton({ allCl, onPress }: TakeAllButtonProps) {
+export function TakeAllButton({ allCl, isLimited, onPress }: TakeAllButtonProps) {
   const { t } = useTranslation();
   const { formats } = useSettings();
   if (allCl <= 0) return null;
@@ -17,7 +19,7 @@ export function TakeAllButton({ allCl, onPress }: TakeAllButtonProps) {
     <ActionButton
       look="outlined"
       testID="all"
-      label={t('cellar.all', { litres: formats.litres(allCl) })}
+      label={t(isLimited ? 'cellar.allThatFits' : 'cellar.all', { litres: formats.litres(allCl) })}
       onPress={onPress}
     />
   );

@@ -1,40 +1,40 @@
-import { TEXT_LIMITS } from '@olive/core/text';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { useMillSuggestions } from '../../hooks/diary/useMillSuggestions';
-import { TextField } from '../forms/TextField';
-import { Columns } from '../layout/Columns';
+import { useSettings } from '../../context/SettingsContext';
+import type { MillingFormState } from '../../hooks/diary/useMillingForm';
+import { useMills } from '../../hooks/diary/useMills';
+import { termsText } from '../../i18n/calculatorText';
+import { NameField } from '../forms/NameField';
+import { TapShield } from '../layout/TapShield';
 import { ActionButton } from '../ui/ActionButton';
 
-interface MillFieldProps {
-  value: string;
-  onChange(millName: string): void;
-}
+type MillFieldProps = Pick<MillingFormState, 'form' | 'calculation' | 'set'>;
 
-export function MillField({ value, onChange }: MillFieldProps) {
+export function MillField({ form, calculation, set }: MillFieldProps) {
   const { t } = useTranslation();
-  const suggestions = useMillSuggestions(value);
+  const { formats } = useSettings();
+  const { names, terms, applyTerms } = useMills({ form, calculation });
   return (
     <>
-      <TextField
+      <NameField
         id="millName"
         label={t('diary.mill')}
-        value={value}
-        onChange={onChange}
-        limit={TEXT_LIMITS.name}
+        value={form.millName}
+        onChange={(millName) => set({ millName })}
+        pastNames={names}
+        suggestionTestID="mill-suggestion"
       />
-      {suggestions.length > 0 && (
-        <Columns>
-          {suggestions.map((name) => (
-            <ActionButton
-              key={name}
-              look="outlined"
-              testID="mill-suggestion"
-              label={name}
-              onPress={() => onChange(name)}
-            />
-          ))}
-        </Columns>
+      {terms && (
+        <View>
+          <ActionButton
+            look="outlined"
+            testID="mill-terms"
+            label={t('diary.useLastTerms', { terms: termsText(terms, t, formats) })}
+            onPress={applyTerms}
+          />
+          <TapShield />
+        </View>
       )}
     </>
   );

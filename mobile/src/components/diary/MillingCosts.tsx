@@ -1,12 +1,22 @@
-import type { MillingFigures } from '@olive/core/calculator';
+import { OPTIONAL_AMOUNTS, type MillingFigures, type OptionalAmount } from '@olive/core/calculator';
 import type { Milling } from '@olive/core/diary';
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '../../context/SettingsContext';
+import { feeText } from '../../i18n/calculatorText';
+import { CostHeadline } from '../calculator/CostHeadline';
+import { MoneyRow } from '../calculator/MoneyRow';
+import { OilRow } from '../calculator/OilRow';
 import { FigureRow } from '../ui/FigureRow';
 import { Panel } from '../ui/Panel';
-import { CostHeadline } from '../calculator/CostHeadline';
-import { CostTotals } from '../calculator/CostTotals';
+
+const WORKED_OUT = [
+  'billedFee',
+  'totalCost',
+  'millCostPerLitre',
+  'takeHomeValue',
+  'keptValue',
+] as const;
 
 interface MillingCostsProps {
   milling: Milling;
@@ -17,34 +27,42 @@ interface MillingCostsProps {
 export function MillingCosts({ milling, figures }: MillingCostsProps) {
   const { t } = useTranslation();
   const { formats } = useSettings();
-  const { currency, feeBasis, millFee, millSharePercent } = milling;
-  const money = (amount: string | null | undefined) =>
-    amount ? formats.money(amount, currency) : undefined;
+  const { currency } = milling;
 
-  const entered = [
-    ['millFee', millFee && t(`calculator.feeUnit.${feeBasis}`, { sign: money(millFee) })],
-    ['minimumFee', money(milling.minimumFee)],
-    ['transport', money(milling.transport)],
-    ['other', money(milling.otherCosts)],
-    ['millSharePercent', millSharePercent && formats.exactPercent(millSharePercent)],
-  ] as const;
-  const rows = entered.filter(([, text]) => text);
-  if (rows.length === 0) return null;
+  function textOf(field: OptionalAmount) {
+    const amount = milling[field];
+    if (amount === null || field === 'millFee') return amount && feeText(milling, t, formats);
+    if (field === 'millSharePercent') return formats.exactPercent(amount);
+    return (
+      formats.money(amount, currency) + (field === 'oilPrice' ? `/${milling.oilPriceUnit}` : '')
+    );
+  }
 
+  const entered = OPTIONAL_AMOUNTS.filter((field) => milling[field] !== null);
+  if (entered.length === 0) return null;
   return (
     <>
-      <CostHeadline costPerLitre={money(figures.costPerLitre)} />
+      <CostHeadline
+        costPerLitre={figures.costPerLitre}
+        keptL={figures.keptL}
+        currencyCode={currency}
+      />
       <Panel testID="milling-costs">
-        {rows.map(([field, text]) => (
+        {entered.map((field) => (
           <FigureRow key={field} label={t(`calculator.${field}`)}>
-            {text}
+            {textOf(field)}
           </FigureRow>
         ))}
-        <CostTotals
-          billedFee={figures.billedFee}
-          totalCost={figures.totalCost}
-          currencyCode={currency}
+        <OilRow name="kept" label={t('figures.kept')} kg={figures.keptKg} litres={figures.keptL} />
+        <OilRow
+          name="takeHome"
+          label={t('figures.takeHomeL')}
+          kg={figures.takeHomeKg}
+          litres={figures.takeHomeL}
         />
+        {WORKED_OUT.map((name) => (
+          <MoneyRow key={name} name={name} value={figures[name]} currencyCode={currency} />
+        ))}
       </Panel>
     </>
   );

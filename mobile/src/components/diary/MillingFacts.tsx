@@ -1,10 +1,13 @@
-import type { Milling } from '@olive/core/diary';
+import { shownShareState, type Milling } from '@olive/core/diary';
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '../../context/SettingsContext';
 import { placeName } from '../../i18n/cellarText';
-import { withUnit } from '../../i18n/formats';
+import { fieldLabel } from '../../i18n/calculatorText';
+import { unitSign } from '../../i18n/formats';
+import { provinceName } from '../../i18n/provinceName';
 import { FigureRow } from '../ui/FigureRow';
+import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
 
 interface MillingFactsProps {
@@ -14,19 +17,36 @@ interface MillingFactsProps {
 
 export function MillingFacts({ milling, containerName }: MillingFactsProps) {
   const { t } = useTranslation();
-  const { formats } = useSettings();
+  const { language, formats } = useSettings();
+  const { yieldBasis, shareProvince, shareRefusal } = milling;
+  const oil = formats.amount(milling.oilAmount, unitSign(milling.oilUnit));
   return (
     <Panel testID="milling-facts">
       <FigureRow label={t('forms.date')}>{formats.day(milling.date)}</FigureRow>
       <FigureRow label={t('diary.mill')}>{milling.millName}</FigureRow>
       <FigureRow label={t('calculator.olives')}>{formats.kilograms(milling.olivesKg)}</FigureRow>
-      <FigureRow label={t('calculator.oil')}>
-        {withUnit(formats.exact(milling.oilAmount), milling.oilUnit)}
+      <FigureRow label={fieldLabel('oilAmount', milling, t)}>
+        {yieldBasis ? `${oil} · ${t(`calculator.yieldBasis.${yieldBasis}`)}` : oil}
       </FigureRow>
       <FigureRow label={t('diary.destination')}>{placeName({ name: containerName }, t)}</FigureRow>
       <FigureRow testID="share-state" label={t('sharing.title')}>
-        {t(`shareStates.${milling.shareState}`)}
+        {t(`shareStates.${shownShareState(milling)}`)}
       </FigureRow>
+      {shareProvince && (
+        <FigureRow testID="share-province" label={t('area.province')}>
+          {provinceName(shareProvince, language)}
+        </FigureRow>
+      )}
+      {milling.unconfirmedShare && (
+        <Notice testID="may-have-gone" message={t('sharing.mayHaveGone')} />
+      )}
+      {shareRefusal && (
+        <Notice
+          kind="warning"
+          testID="share-refusal"
+          message={t(`sharing.refused.${shareRefusal}`)}
+        />
+      )}
     </Panel>
   );
 }

@@ -4,11 +4,13 @@ import { View } from 'react-native';
 import type { ReceiptPicker } from '../../hooks/diary/useReceiptPicker';
 import { controlStyles } from '../forms/controlStyles';
 import { ButtonGrid } from '../layout/ButtonGrid';
+import { Revealed } from '../layout/Revealed';
 import { Stack } from '../layout/Stack';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 import { OpenSettingsButton } from '../ui/OpenSettingsButton';
+import { Working } from '../ui/Working';
 import { ReceiptPreview } from './ReceiptPreview';
 
 interface ReceiptFieldProps {
@@ -17,18 +19,24 @@ interface ReceiptFieldProps {
 
 export function ReceiptField({ picker }: ReceiptFieldProps) {
   const { t } = useTranslation();
-  const { photo, isDenied, hasFailed, busy, pick, remove } = picker;
+  const { photo, status, pick, remove } = picker;
+  const busy = status === 'working';
   return (
     <View style={controlStyles.labelled}>
       <AppText variant="label">{t('photo.title')}</AppText>
       <Stack>
         {photo && <ReceiptPreview photo={photo} />}
-        {isDenied && (
+        {busy && <Working testID="photo-working" message={t('photo.working')} />}
+        {status === 'denied' && (
           <Notice kind="warning" testID="photo-denied" message={t('photo.denied')}>
             <OpenSettingsButton />
           </Notice>
         )}
-        {hasFailed && <Notice kind="error" testID="photo-failed" message={t('photo.failed')} />}
+        {status === 'failed' && (
+          <Revealed>
+            <Notice kind="error" testID="photo-failed" message={t('photo.failed')} />
+          </Revealed>
+        )}
         <ButtonGrid>
           {(['camera', 'gallery'] as const).map((source) => (
             <ActionButton
@@ -45,6 +53,7 @@ export function ReceiptField({ picker }: ReceiptFieldProps) {
               look="danger"
               testID="photo-remove"
               label={t('photo.remove')}
+              disabled={busy}
               onPress={remove}
             />
           )}

@@ -1,42 +1,29 @@
-import {
-  AMOUNT_LIMITS,
-  ungrouped,
-  type AmountKind,
-  type AmountReading,
-  type Decimal,
-} from '@olive/core/numbers';
+import { AMOUNT_LIMITS, ungrouped } from '@olive/core/numbers';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '../../context/SettingsContext';
+import type { Amount } from '../../hooks/useAmount';
 import { withUnit } from '../../i18n/formats';
 import { gap } from '../../theme';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { FieldProblem } from './FieldProblem';
 
-export interface AmountSpec<Id extends string = string> {
-  id: Id;
-  label: string;
-  unit: string;
-  kind: AmountKind;
-  required?: boolean;
-}
-
 interface AmountFeedbackProps {
-  spec: AmountSpec;
-  reading: AmountReading;
-  onChoose(value: Decimal): void;
+  amount: Amount;
 }
 
-/** Why a field is refused or, where its text has two readings, which one was taken. */
-export function AmountFeedback({ spec, reading, onChoose }: AmountFeedbackProps) {
+/** Why a field is refused or, where its text had to be interpreted, how it was read. */
+export function AmountFeedback({
+  amount: { spec, typed, reading, setTyped },
+}: AmountFeedbackProps) {
   const { t } = useTranslation();
   const { language, formats } = useSettings();
   const { id, label, unit, kind } = spec;
 
   if (reading.state !== 'ok') {
-    const { min, max, decimals } = AMOUNT_LIMITS[kind];
+    const { min, max, decimals } = AMOUNT_LIMITS[reading.state === 'oilOutOfRange' ? 'oil' : kind];
     const cause = reading.state === 'notANumber' ? reading.cause : reading.state;
     const key = cause === 'tooManyDecimals' && decimals === 0 ? 'notWhole' : cause;
     const message = t(`amounts.${key}`, {
@@ -44,27 +31,28 @@ export function AmountFeedback({ spec, reading, onChoose }: AmountFeedbackProps)
       unit,
       decimals,
       min: formats.exact(min),
-      max: withUnit(formats.exact(max), unit),
+      max: reading.state === 'oilOutOfRange' ? formats.exact(max) : formats.amount(max, unit),
       example: ungrouped('1250.5', language),
     });
-    return <FieldProblem id={id} message={message} />;
+    return <FieldProblem id={id} label={label} message={message} />;
   }
 
   const { value, alternative } = reading;
-  if (alternative === undefined) return null;
-  const other = ungrouped(alternative, language);
+  const offer = alternative && t('amounts.useInstead', { value: ungrouped(alternative, language) });
   return (
-    <View testID={`reading-${id}`} style={styles.hint}>
+    <View testID={`reading-${id}`} style={[styles.hint, Boolean(offer) && styles.withButton]}>
       <AppText variant="small" tone="soft" style={styles.taken}>
         {t('amounts.readAs', { field: label, value: withUnit(ungrouped(value, language), unit) })}
       </AppText>
-      <ActionButton
-        look="link"
-        testID={`alternative-${id}`}
-        label={t('amounts.useInstead', { value: other })}
-        spokenLabel={`${label}: ${t('amounts.useInstead', { value: other })} ${unit}`}
-        onPress={() => onChoose(alternative)}
-      />
+      {offer && (
+        <ActionButton
+          look="link"
+          testID={`alternative-${id}`}
+          label={offer}
+          spokenLabel={`${label}: ${offer} ${unit}`}
+          onPress={() => setTyped({ ...typed, chosen: alternative }, id)}
+        />
+      )}
     </View>
   );
 }
@@ -76,9 +64,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: gap.snug,
-    // Its button is tall enough to stand in for the usual gaps.
-    marginTop: -gap.hair,
-    marginBottom: -gap.snug,
   },
+  // The button is tall enough to stand in for the usual gaps.
+  withButton: { marginTop: -gap.tight, marginBottom: -gap.snug },
   taken: { flexShrink: 1 },
 });

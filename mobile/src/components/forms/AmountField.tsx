@@ -1,114 +1,163 @@
-import { MAX_AMOUNT_LENGTH } from '@olive/core/numbers';
-import { memo, useMemo, useState } from 'react';
+import { MAX_AMOUNT_LENGTH, type TypedAmount } from '@olive/core/numbers';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 
-import { extent, gap, textSize, useTextWidth } from '../../theme';
+import { usePage } from '../../context/PageContext';
+import { extent, gap, textSize, useTextScale } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { controlStyles } from './controlStyles';
 
-/** What a field reports to its group. One stable object, so that untouched fields do not redraw. */
-export interface AmountFieldEvents {
-  attach(id: string, input: TextInput | null): void;
-  focus(id: string): void;
-  type(id: string, text: string): void;
-  leave(id: string): void;
+export interface AmountFieldOptions {
+  /** Has its label inside its box, which keeps the results above the keypad. */
+  large?: boolean;
+  /** For a row of three. */
+  narrow?: boolean;
+
+  /** Where the keypad's Next key goes. Without one, the key says Done. */
+  nextId?: string;
+  /** Takes the place of Done, and leaves the keypad open. */
+  submit?: { label: string; run(): void };
 }
 
-interface AmountFieldProps {
+interface AmountFieldProps extends AmountFieldOptions {
   id: string;
   label: string;
   unit: string;
   text: string;
   invalid: boolean;
-  large: boolean;
-  /** Where the keypad's Next key goes. Without one, the key says Done. */
-  nextId: string | undefined;
-  events: AmountFieldEvents;
+  autoFocus: boolean;
+  onType(typed: TypedAmount, id: string): void;
+  onEditing(id: string | null): void;
+  onLeave: (() => void) | undefined;
 }
 
-export const AmountField = memo(function AmountField(props: AmountFieldProps) {
-  const { id, label, unit, text, invalid, large, nextId, events } = props;
-  const { t } = useTranslation();
-  const [isFocused, setFocused] = useState(false);
-  const flexBasis = useTextWidth(large ? 96 : 140);
+/** The width of a bold digit, as a share of the font size. */
+const DIGIT_WIDTH = 0.6;
+const LABEL_HEIGHT = 20;
 
-  // All but the text is the same from one keystroke to the next.
-  const inputProps = useMemo(
-    () => ({
-      ref: (input: TextInput | null) => events.attach(id, input),
-      testID: id,
-      'aria-label': `${label}, ${unit}`,
-      enterKeyHint: nextId ? ('next' as const) : ('done' as const),
-      submitBehavior: nextId ? ('submit' as const) : ('blurAndSubmit' as const),
-      inputAccessoryViewButtonLabel: t(nextId ? 'common.next' : 'common.done'),
-      onChangeText: (typed: string) => events.type(id, typed),
-      onSubmitEditing: () => nextId && events.focus(nextId),
-      onFocus: () => setFocused(true),
-      onBlur: () => {
-        setFocused(false);
-        events.leave(id);
-      },
-    }),
-    [id, label, unit, nextId, events, t],
+// Memoised by hand, because the compiler does not memoise the items of a list.
+export const AmountField = memo(function AmountField(props: AmountFieldProps) {
+  const {
+    id,
+    label,
+    unit,
+    text,
+    invalid,
+    large,
+    narrow,
+    autoFocus,
+    nextId,
+    submit,
+    onType,
+    onEditing,
+    onLeave,
+  } = props;
+  const { t } = useTranslation();
+  const page = usePage();
+  const scale = useTextScale();
+  const [isFocused, setFocused] = useState(false);
+
+  // The field asks for the room that its text needs. What is beside it, the unit last of all, gives way.
+  const size = text.length > 9 ? 'small' : large && text.length <= 5 ? 'large' : 'medium';
+  const digitsWidth =
+    Math.max(text.length, narrow ? 3 : 5) * FONT_SIZES[size] * DIGIT_WIDTH * scale + gap.snug;
+  const fieldWidth = Math.max(
+    digitsWidth + unit.length * 9 * scale + gap.page,
+    (narrow ? 76 : large ? 96 : 140) * scale,
   );
-  const suffix = useMemo(
-    () => (
-      <Pressable aria-hidden tabIndex={-1} onPress={() => events.focus(id)} style={styles.unit}>
-        <AppText tone="soft">{unit}</AppText>
-      </Pressable>
-    ),
-    [id, unit, events],
+  const underLabel = large && {
+    marginTop: -LABEL_HEIGHT * scale,
+    paddingTop: LABEL_HEIGHT * scale,
+  };
+  const keyLabel = nextId ? t('common.next') : (submit?.label ?? t('common.done'));
+  const caption = (
+    <AppText variant="label" style={large && styles.innerLabel}>
+      {label}
+    </AppText>
   );
 
   return (
-    <View style={[controlStyles.labelled, styles.field, { flexBasis }]}>
-      <AppText variant="label">{label}</AppText>
+    <View style={[controlStyles.labelled, styles.field, { flexBasis: fieldWidth }]}>
+      {!large && caption}
       <View
         style={[
           controlStyles.box,
-          styles.box,
           isFocused && controlStyles.focused,
           invalid && controlStyles.invalid,
         ]}
       >
-        <TextInput
-          // iOS builds the keypad's button once, so a new label needs a new input.
-          key={inputProps.inputAccessoryViewButtonLabel}
-          {...inputProps}
-          value={text}
-          inputMode="decimal"
-          autoComplete="off"
-          autoCorrect={false}
-          // One more than the reader takes, so that a long paste is refused and not cut to fit.
-          maxLength={MAX_AMOUNT_LENGTH + 1}
-          aria-invalid={invalid}
-          style={[controlStyles.typedText, styles.input, large && largeInput(text)]}
-        />
-        {suffix}
+        {large && caption}
+        <View style={styles.line}>
+          <TextInput
+            // iOS builds the keypad's button once, so a new label needs a new input.
+            key={keyLabel}
+            ref={(input) => page.attachInput(id, input)}
+            testID={id}
+            aria-label={`${label}, ${unit}`}
+            aria-invalid={invalid}
+            value={text}
+            inputMode="decimal"
+            autoComplete="off"
+            autoCorrect={false}
+            autoFocus={autoFocus}
+            // One more than the reader takes, so that a long paste is refused and not cut to fit.
+            maxLength={MAX_AMOUNT_LENGTH + 1}
+            enterKeyHint={nextId || submit ? 'next' : 'done'}
+            // Not submitBehavior, which React Native for Web does not know.
+            blurOnSubmit={!nextId && !submit}
+            inputAccessoryViewButtonLabel={keyLabel}
+            onChangeText={(typed) => {
+              onEditing(id);
+              onType({ text: typed }, id);
+            }}
+            onSubmitEditing={() => (nextId ? page.focus(nextId) : submit?.run())}
+            onFocus={() => setFocused(true)}
+            onBlur={() => {
+              setFocused(false);
+              onEditing(null);
+              onLeave?.();
+            }}
+            style={[
+              controlStyles.typedText,
+              styles.input,
+              styles[size],
+              { flexBasis: digitsWidth },
+              underLabel,
+            ]}
+          />
+          <Pressable aria-hidden tabIndex={-1} onPress={() => page.focus(id)} style={styles.unit}>
+            <AppText tone="soft">{unit}</AppText>
+          </Pressable>
+        </View>
       </View>
     </View>
   );
 });
 
-/** The weights share a row with the unit toggle, so a long one is set smaller to stay in view. */
-const largeInput = (text: string) => [styles.tall, text.length > 5 ? styles.long : styles.large];
+const FONT_SIZES = { large: 24, medium: 20, small: 16 };
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1, flexShrink: 1, justifyContent: 'flex-end' },
-  box: { flexDirection: 'row' },
+  innerLabel: { paddingHorizontal: gap.tight, paddingTop: 2 },
+  line: { flexDirection: 'row', flexWrap: 'wrap' },
   input: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minWidth: 0,
     minHeight: extent.touch,
     paddingLeft: gap.tight,
     paddingRight: 0,
     paddingVertical: 0,
-    fontSize: textSize(20),
     fontWeight: '600',
   },
-  tall: { minHeight: extent.row - 2 },
-  large: { fontSize: textSize(24) },
-  long: { fontSize: textSize(16) },
-  unit: { justifyContent: 'center', paddingLeft: gap.hair, paddingRight: gap.tight },
+  large: { fontSize: textSize(FONT_SIZES.large) },
+  medium: { fontSize: textSize(FONT_SIZES.medium) },
+  small: { fontSize: textSize(FONT_SIZES.small) },
+  unit: {
+    justifyContent: 'center',
+    marginLeft: 'auto',
+    paddingLeft: gap.hair,
+    paddingRight: gap.tight,
+  },
 });

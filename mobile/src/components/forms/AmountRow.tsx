@@ -1,22 +1,65 @@
-import type { Amount } from '../../hooks/useAmount';
-import { AmountGroup } from './AmountGroup';
+import { isRefused } from '@olive/core/numbers';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
-interface AmountRowProps {
+import type { Amount } from '../../hooks/useAmount';
+import { Columns } from '../layout/Columns';
+import { AmountFeedback } from './AmountFeedback';
+import { AmountField, type AmountFieldOptions } from './AmountField';
+import { controlStyles } from './controlStyles';
+
+interface AmountRowProps extends AmountFieldOptions {
   amounts: Amount[];
-  showMissing: boolean;
+  /** Once a save has been tried, an empty required field is a problem. */
+  showMissing?: boolean;
+  /** Shares the row with the fields. */
+  beside?: ReactNode;
+  /** The field that opens with the keypad up. */
+  focusedId?: string | false;
 }
 
-/** One row of number fields, each kept by its own `useAmount`. */
-export function AmountRow({ amounts, showMissing }: AmountRowProps) {
-  const byId = <Value,>(pick: (amount: Amount) => Value) =>
-    Object.fromEntries(amounts.map((amount) => [amount.spec.id, pick(amount)]));
+/** A row of number fields above their messages. The keypad's Next key leads along it, then to `nextId`. */
+export function AmountRow({
+  amounts,
+  showMissing = false,
+  beside,
+  focusedId,
+  nextId,
+  ...options
+}: AmountRowProps) {
+  const [editingId, setEditingId] = useState<string | null>(null);
+
+  const isInvalid = ({ spec, reading }: Amount) => {
+    if (isRefused(reading)) return !(reading.unfinished && spec.id === editingId);
+    return reading.state === 'empty' && showMissing && spec.required === true;
+  };
+  const hasFeedback = (amount: Amount) =>
+    isInvalid(amount) || 'alternative' in amount.reading || 'converted' in amount.reading;
+
   return (
-    <AmountGroup
-      rows={[amounts.map(({ spec }) => spec)]}
-      typed={byId(({ typed }) => typed)}
-      readings={byId(({ reading }) => reading)}
-      onChange={(id, typed) => amounts.find(({ spec }) => spec.id === id)?.setTyped(typed)}
-      showMissing={showMissing}
-    />
+    <View style={controlStyles.labelled}>
+      <Columns>
+        {amounts.map((amount, index) => (
+          <AmountField
+            key={amount.spec.id}
+            {...options}
+            id={amount.spec.id}
+            label={amount.spec.label}
+            unit={amount.spec.unit}
+            text={amount.typed.text}
+            invalid={isInvalid(amount)}
+            nextId={amounts[index + 1]?.spec.id ?? nextId}
+            autoFocus={amount.spec.id === focusedId}
+            onType={amount.setTyped}
+            onEditing={setEditingId}
+            onLeave={amount.onLeave}
+          />
+        ))}
+        {beside}
+      </Columns>
+      {amounts.filter(hasFeedback).map((amount) => (
+        <AmountFeedback key={amount.spec.id} amount={amount} />
+      ))}
+    </View>
   );
 }

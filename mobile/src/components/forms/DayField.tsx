@@ -2,30 +2,41 @@ import { dayProblem, type Day } from '@olive/core/calendar';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useToday } from '../../context/TodayContext';
+import { AppText } from '../ui/AppText';
 import { controlStyles } from './controlStyles';
 import { FieldProblem } from './FieldProblem';
 import { MomentField } from './MomentField';
 
 interface DayFieldProps {
   value: Day;
-  today: Day;
   onChange(day: Day): void;
+  id?: string;
+  label?: string;
+  hint?: string | false;
 }
 
-export function DayField({ value, today, onChange }: DayFieldProps) {
+export function DayField({ value, onChange, id = 'date', label, hint }: DayFieldProps) {
   const { t } = useTranslation();
+  const today = useToday();
   const problem = dayProblem(value, today);
+  const name = label ?? t('forms.date');
   return (
     <View style={controlStyles.labelled}>
       <MomentField
-        id="date"
+        id={id}
         mode="date"
-        label={t('forms.date')}
+        label={name}
         value={value}
         latest={today}
         onChange={onChange}
       />
-      {problem && <FieldProblem id="date" message={t(`forms.${problem}`)} />}
+      {problem && <FieldProblem id={id} label={name} message={t(`forms.${problem}`)} />}
+      {!problem && hint && (
+        <AppText testID={`hint-${id}`} variant="label" tone="warning">
+          {hint}
+        </AppText>
+      )}
     </View>
   );
 }

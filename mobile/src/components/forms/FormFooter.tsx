@@ -1,56 +1,56 @@
-import type { ReactNode } from 'react';
+import { use, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ProblemsContext, usePage } from '../../context/PageContext';
 import type { Submission } from '../../hooks/useSubmission';
-import { extent, gap, palette } from '../../theme';
-import { FailureNotice } from '../ui/FailureNotice';
+import { FootBar } from '../layout/FootBar';
 import { ActionButton } from '../ui/ActionButton';
+import { FailureNotice } from '../ui/FailureNotice';
 import { Notice } from '../ui/Notice';
+
+/** For the messages that a refusal brings up to be drawn. */
+const LAYOUT_MS = 50;
 
 interface FormFooterProps {
   submission: Submission;
   onSave(): void;
+  saveLabel?: string;
   /** A way round the failure, shown with it. */
   remedy?: ReactNode;
 }
 
 /** Save, and beside it the reason why the last try did not go through. */
-export function FormFooter({ submission, onSave, remedy }: FormFooterProps) {
+export function FormFooter({ submission, onSave, saveLabel, remedy }: FormFooterProps) {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
-  const { error, showInvalid, busy } = submission;
+  const page = usePage();
+  const problems = use(ProblemsContext);
+  const { error, wasTried, busy, lastTry } = submission;
+
+  const revealProblem = useEffectEvent(() => page.reveal(problems[0]?.view.current ?? null));
+  useEffect(() => {
+    const timer = lastTry && !busy ? setTimeout(() => revealProblem(), LAYOUT_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [lastTry, busy]);
+
+  const fields = wasTried && problems.map(({ label }) => label).join(', ');
+  const notice = fields ? (
+    <Notice kind="error" testID="invalid" message={t('forms.invalid', { fields })} />
+  ) : (
+    error !== null && (
+      <FailureNotice error={error} during="save">
+        {remedy}
+      </FailureNotice>
+    )
+  );
+
   return (
-    <View role="contentinfo" style={[styles.bar, { paddingBottom: bottom + gap.snug }]}>
-      {(showInvalid || Boolean(error)) && (
-        <ScrollView tabIndex={0} style={styles.content}>
-          {showInvalid && <Notice kind="error" testID="invalid" message={t('forms.invalid')} />}
-          <FailureNotice error={error} during="save">
-            {remedy}
-          </FailureNotice>
-        </ScrollView>
-      )}
-      <View style={styles.content}>
-        <ActionButton testID="save" label={t('forms.save')} disabled={busy} onPress={onSave} />
-      </View>
-    </View>
+    <FootBar notice={notice}>
+      <ActionButton
+        testID="save"
+        label={saveLabel ?? t('forms.save')}
+        disabled={busy}
+        onPress={onSave}
+      />
+    </FootBar>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {
-    maxHeight: '55%',
-    gap: gap.tight,
-    paddingTop: gap.snug,
-    borderTopWidth: 1,
-    borderTopColor: palette.hairline,
-    backgroundColor: palette.card,
-  },
-  content: {
-    width: '100%',
-    maxWidth: extent.widestPage,
-    alignSelf: 'center',
-    paddingHorizontal: gap.page,
-  },
-});

@@ -8,12 +8,20 @@ import { FormFooter } from './FormFooter';
 interface FormPageProps {
   title: string;
   form: { submission: Submission; save(): void };
+  remedy?: ReactNode;
   children: ReactNode;
   testID: string;
 }
 
-export function FormPage({ form, ...page }: FormPageProps) {
+export function FormPage({ form, remedy, ...page }: FormPageProps) {
   const navigation = useAppNavigation();
-  const footer = <FormFooter submission={form.submission} onSave={form.save} />;
-  return <ScrollPage {...page} onBack={navigation.goBack} footer={footer} />;
+  const footer = <FormFooter submission={form.submission} onSave={form.save} remedy={remedy} />;
+  return (
+    <ScrollPage
+      {...page}
+      onBack={navigation.goBack}
+      footer={footer}
+      isLocked={form.submission.busy}
+    />
+  );
 }

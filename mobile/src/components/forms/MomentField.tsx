@@ -31,7 +31,7 @@ export function MomentField({ id, label, mode, value, onChange, latest }: Moment
 
   const picker = {
     mode,
-    value: isDate ? momentOn(value) : momentOn(PLAIN_DAY, value),
+    value: isDate ? momentOn(value || (latest ?? PLAIN_DAY)) : momentOn(PLAIN_DAY, value),
     minimumDate: isDate ? momentOn(EARLIEST_DAY) : undefined,
     maximumDate: latest ? momentOn(latest, '23:59') : undefined,
     onValueChange: (_event: unknown, picked: Date) =>
@@ -47,7 +47,7 @@ export function MomentField({ id, label, mode, value, onChange, latest }: Moment
       <PickerField
         id={id}
         label={label}
-        value={isDate ? formats.day(value) : value}
+        value={isDate && value ? formats.day(value) : value}
         glyph={isDate ? 'calendar-outline' : 'time-outline'}
         onPress={toggle}
       />

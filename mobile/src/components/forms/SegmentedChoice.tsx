@@ -13,15 +13,18 @@ interface SegmentedChoiceProps<Value extends string> {
   spokenLabelOf?(value: Value): string;
   selected: Value;
   onSelect(value: NoInfer<Value>): void;
-  /** Sits unlabelled beside the large fields, at their height. */
+  /** Sits unlabelled at the end of a row of fields. */
   beside?: boolean;
+  /** For a choice whose segments explain themselves. */
+  unlabelled?: boolean;
 }
 
 export function SegmentedChoice<Value extends string>(props: SegmentedChoiceProps<Value>) {
-  const { id, label, values, labelOf, spokenLabelOf, selected, onSelect, beside } = props;
+  const { id, label, values, labelOf, spokenLabelOf, selected, onSelect, beside, unlabelled } =
+    props;
   return (
     <View style={beside ? styles.beside : controlStyles.labelled}>
-      {!beside && <AppText variant="label">{label}</AppText>}
+      {!beside && !unlabelled && <AppText variant="label">{label}</AppText>}
       <View role="radiogroup" aria-label={label} style={[controlStyles.box, styles.segments]}>
         {values.map((value) => (
           <Pressable
@@ -33,7 +36,7 @@ export function SegmentedChoice<Value extends string>(props: SegmentedChoiceProp
             onPress={() => onSelect(value)}
             style={({ pressed }) => [
               styles.segment,
-              beside && styles.tall,
+
               pressed && controlStyles.pressed,
               value === selected && styles.selected,
             ]}
@@ -49,7 +52,7 @@ export function SegmentedChoice<Value extends string>(props: SegmentedChoiceProp
 }
 
 const styles = StyleSheet.create({
-  beside: { alignSelf: 'flex-end' },
+  beside: { alignSelf: 'flex-end', maxWidth: '100%' },
   segments: { flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
   segment: {
     flexGrow: 1,
@@ -60,6 +63,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: gap.tight,
   },
-  tall: { minHeight: extent.row - 2 },
+
   selected: { backgroundColor: palette.olive },
 });

@@ -54,7 +54,7 @@ export function TextField({
           Boolean(message) && controlStyles.invalid,
         ]}
       />
-      {message && <FieldProblem id={id} message={message} />}
+      {message && <FieldProblem id={id} label={label} message={message} />}
     </View>
   );
 }

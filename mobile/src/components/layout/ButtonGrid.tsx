@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTextWidth } from '../../theme';
+import { useTextScale } from '../../theme';
 import { Columns } from './Columns';
 
 interface ButtonGridProps {
@@ -10,7 +10,7 @@ interface ButtonGridProps {
 
 /** Buttons two to a row, or one to a row at large text sizes. */
 export function ButtonGrid({ children }: ButtonGridProps) {
-  const flexBasis = useTextWidth(140);
+  const flexBasis = 140 * useTextScale();
   return (
     <Columns>
       {Children.map(

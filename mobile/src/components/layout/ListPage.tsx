@@ -1,10 +1,17 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type ScrollView } from 'react-native';
+
+import { usePage } from '../../context/PageContext';
 
 import { corner, gap, palette } from '../../theme';
-import { PAGE_SCROLLING, PageFrame, type PageFrameProps } from './PageFrame';
+import { PageFrame, pageStyles, usePageScrolling, type PageFrameProps } from './PageFrame';
+import { Revealed } from './Revealed';
 
-interface ListPageProps<Row> extends Omit<PageFrameProps, 'children'> {
+const FIRST_ROWS = 10;
+
+interface RowListProps<Row> {
+  /** The key of a row to scroll to on opening. */
+  revealedKey?: string;
   rows: Row[];
   keyOf(row: Row): string;
   renderRow(row: Row): ReactNode;
@@ -14,31 +21,49 @@ interface ListPageProps<Row> extends Omit<PageFrameProps, 'children'> {
 }
 
 /** A page around one card of rows, which are drawn only as they come near the screen. */
-export function ListPage<Row>(props: ListPageProps<Row>) {
-  const { rows, keyOf, renderRow, above, below, onEndReached, ...frame } = props;
+export function ListPage<Row>(props: RowListProps<Row> & Omit<PageFrameProps, 'children'>) {
   return (
-    <PageFrame {...frame}>
-      <FlatList
-        contentContainerStyle={[PAGE_SCROLLING.contentContainerStyle, styles.joined]}
-        data={rows}
-        keyExtractor={keyOf}
-        renderItem={({ item, index }) => (
-          <View
-            style={[
-              styles.row,
-              index === 0 && styles.first,
-              index === rows.length - 1 && styles.last,
-            ]}
-          >
-            {renderRow(item)}
-          </View>
-        )}
-        ListHeaderComponent={above ? <View style={styles.above}>{above}</View> : null}
-        ListFooterComponent={below ? <View style={styles.below}>{below}</View> : null}
-        onEndReached={onEndReached}
-        windowSize={5}
-      />
+    <PageFrame {...props}>
+      <RowList {...props} />
     </PageFrame>
+  );
+}
+
+function RowList<Row>({
+  rows,
+  keyOf,
+  renderRow,
+  above,
+  below,
+  onEndReached,
+  revealedKey,
+}: RowListProps<Row>) {
+  const page = usePage();
+  const revealedIndex = revealedKey ? rows.findIndex((row) => keyOf(row) === revealedKey) : -1;
+  return (
+    <FlatList
+      {...usePageScrolling()}
+      ref={(list) => page.attachScroller((list?.getNativeScrollRef() ?? null) as ScrollView | null)}
+      contentContainerStyle={[pageStyles.content, styles.joined]}
+      initialNumToRender={Math.max(FIRST_ROWS, revealedIndex + 2)}
+      data={rows}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => (
+        <View
+          style={[
+            styles.row,
+            index === 0 && styles.first,
+            index === rows.length - 1 && styles.last,
+          ]}
+        >
+          {index === revealedIndex ? <Revealed>{renderRow(item)}</Revealed> : renderRow(item)}
+        </View>
+      )}
+      ListHeaderComponent={above ? <View style={styles.above}>{above}</View> : null}
+      ListFooterComponent={below ? <View style={styles.below}>{below}</View> : null}
+      onEndReached={onEndReached}
+      windowSize={5}
+    />
   );
 }
 

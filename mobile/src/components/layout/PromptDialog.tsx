@@ -4,14 +4,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corner, extent, gap, palette } from '../../theme';
 import { AppText } from '../ui/AppText';
+import { TapShield } from './TapShield';
 
 interface PromptDialogProps {
+  /** Tells one question from the next in the same dialog. */
+  turn: number;
   title: string;
   onDismiss(): void;
   children: ReactNode;
 }
 
-export function PromptDialog({ title, onDismiss, children }: PromptDialogProps) {
+export function PromptDialog({ turn, title, onDismiss, children }: PromptDialogProps) {
   const insets = useSafeAreaInsets();
   const clearOfBars = { marginTop: insets.top + gap.page, marginBottom: insets.bottom + gap.page };
   return (
@@ -24,6 +27,7 @@ export function PromptDialog({ title, onDismiss, children }: PromptDialogProps) 
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
+          key={turn}
           testID="prompt"
           style={[styles.dialog, clearOfBars]}
           onAccessibilityEscape={onDismiss}
@@ -38,6 +42,7 @@ export function PromptDialog({ title, onDismiss, children }: PromptDialogProps) 
             {title}
           </AppText>
           {children}
+          <TapShield />
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -1,18 +1,34 @@
-import { ScrollView } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, type StyleProp, type ViewStyle } from 'react-native';
 
-import { PAGE_SCROLLING, PageFrame, type PageFrameProps } from './PageFrame';
+import { usePage } from '../../context/PageContext';
+import { PageFrame, pageStyles, usePageScrolling, type PageFrameProps } from './PageFrame';
 
-interface ScrollPageProps extends PageFrameProps {
+interface PageScrollerProps {
+  children: ReactNode;
   /** Positions of the children that stay in view once scrolled to. */
   stickyChildren?: number[];
+  style?: StyleProp<ViewStyle>;
 }
 
-export function ScrollPage({ children, stickyChildren, ...frame }: ScrollPageProps) {
+export function PageScroller({ children, stickyChildren, style }: PageScrollerProps) {
+  const page = usePage();
+  return (
+    <ScrollView
+      {...usePageScrolling()}
+      ref={(node) => page.attachScroller(node)}
+      contentContainerStyle={[pageStyles.content, style]}
+      stickyHeaderIndices={stickyChildren}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export function ScrollPage({ children, ...frame }: PageFrameProps) {
   return (
     <PageFrame {...frame}>
-      <ScrollView {...PAGE_SCROLLING} stickyHeaderIndices={stickyChildren}>
-        {children}
-      </ScrollView>
+      <PageScroller>{children}</PageScroller>
     </PageFrame>
   );
 }

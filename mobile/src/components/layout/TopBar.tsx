@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,7 +13,7 @@ export interface TopBarProps {
   action?: { label: string; testID: string; onPress(): void };
 }
 
-export const TopBar = memo(function TopBar({ title, onBack, action }: TopBarProps) {
+export function TopBar({ title, onBack, action }: TopBarProps) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   return (
@@ -38,7 +37,7 @@ export const TopBar = memo(function TopBar({ title, onBack, action }: TopBarProp
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   bar: {

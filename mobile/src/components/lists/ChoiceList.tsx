@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 
+import type { ChoicePrompt } from '../../context/PromptContext';
+import { useScreenState } from '../../context/LiveScreen';
 import { gap } from '../../theme';
 import { TextField } from '../forms/TextField';
 import { ActionButton } from '../ui/ActionButton';
@@ -11,19 +13,6 @@ import { TapRow } from './TapRow';
 
 // In a browser, "on-drag" would also close it whenever the list shrinks and scrolls.
 const KEYBOARD_DISMISSAL = Platform.OS === 'web' ? 'none' : 'on-drag';
-
-interface Choice<Value> {
-  value: Value;
-  label: string;
-  detail?: string;
-}
-
-export interface ChoicePrompt<Value> {
-  title: string;
-  /** A function makes the list searchable. */
-  choices: Choice<Value>[] | ((query: string) => Choice<Value>[]);
-  selected?: Value;
-}
 
 interface ChoiceListProps<Value> extends ChoicePrompt<Value> {
   cancelLabel?: string;
@@ -39,6 +28,7 @@ export function ChoiceList<Value>({
 }: ChoiceListProps<Value>) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const { isInView } = useScreenState();
   const isSearchable = typeof choices === 'function';
   return (
     <>
@@ -60,7 +50,7 @@ export function ChoiceList<Value>({
         style={isSearchable && styles.steady}
         initialNumToRender={20}
         windowSize={5}
-        automaticallyAdjustKeyboardInsets
+        automaticallyAdjustKeyboardInsets={isInView}
         keyboardDismissMode={KEYBOARD_DISMISSAL}
         keyboardShouldPersistTaps="handled"
         keyExtractor={({ value }) => String(value)}

@@ -1,27 +1,43 @@
-import { readFileSync, rmSync } from 'node:fs';
+import { readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import { screen } from '@testing-library/react-native';
 
-import { fill, isShown, launch, restart, tap, textOf, typedIn, wait } from '../../../test/app';
+import { Platform } from 'react-native';
+
+import {
+  comeBack,
+  fill,
+  isShown,
+  launch,
+  restart,
+  tap,
+  tapAtOnce,
+  textOf,
+  typedIn,
+  wait,
+} from '../../../test/app';
 import { documentPicker } from '../../../test/fakes/expoDocumentPicker';
+import { File, folderPicker, PICKED_FOLDER } from '../../../test/fakes/expoFileSystem';
 import { shareSheet } from '../../../test/fakes/expoSharing';
 import { scheduled } from '../../../test/fakes/notifeeNative';
-import { filesIn, lastSharedBytes, phonePath } from '../../../test/household';
-import { addContainer, addMilling, choose, openTab, startMilling } from '../../../test/journeys';
-import { phone } from '../../../test/phone';
+import { filesIn, lastSharedBytes, phonePath, pickedCopies } from '../../../test/household';
+import {
+  addContainer,
+  addMilling,
+  answer,
+  cellarTotal,
+  choose,
+  openMilling,
+  openTab,
+  runInSettings as run,
+  startMilling,
+} from '../../../test/journeys';
+import { databasePath, killApp, phone } from '../../../test/phone';
 import { readSpreadsheet, recordsOf } from '../../../test/spreadsheet';
 
-async function run(testID) {
-  await openTab('Settings');
-  await tap(testID);
-  await wait(300);
-}
-
-async function answer(testID) {
-  await tap(testID);
-  await wait(300);
-}
+const savedFile = (index = 0) =>
+  readFileSync(phonePath(PICKED_FOLDER, filesIn(PICKED_FOLDER)[index]));
 
 async function enterHarvest() {
   await addContainer({ name: 'Steel drum', capacity: '200' });
@@ -37,16 +53,9 @@ async function enterHarvest() {
 }
 
 async function shownPhoto() {
-  await openTab('Diary');
-  await tap('season-2024/25');
-  await tap('milling-row');
+  await openMilling();
   const [image] = screen.getByTestId('open-photo').findAll((node) => node.props.source?.uri);
   return readFileSync(fileURLToPath(image.props.source.uri));
-}
-
-async function cellarTotal() {
-  await openTab('Cellar');
-  return textOf('cellar-total');
 }
 
 test('acceptance 12: after backup, delete all and restore, millings, photos and containers reappear', async () => {
@@ -59,13 +68,14 @@ test('acceptance 12: after backup, delete all and restore, millings, photos and 
 
   await openTab('Settings');
   expect(textOf('backup')).toContain('No backup made yet');
-  await run('backup');
-  expect(textOf('data-outcome')).toMatch(/backup-2024-11-12\.zip was created.*cannot tell/);
-  expect(textOf('backup')).toContain('Last backup made: 12 Nov 2024');
-  documentPicker.file = lastSharedBytes();
+  await run('backup', 'choice-folder');
+  expect(textOf('data-outcome')).toBe(
+    'olive-yield-backup-2024-11-12.zip was saved in the folder, and checked.',
+  );
+  expect(textOf('backup')).toContain('Last backup saved: 12 Nov 2024');
+  documentPicker.file = savedFile();
 
-  await run('delete-all');
-  await answer('confirm');
+  await run('delete-all', 'safeguard', 'confirm');
   expect(textOf('data-outcome')).toBe('All data was deleted.');
   expect([scheduled(), filesIn('documents', 'receipts'), filesIn('cache', 'outgoing')]).toEqual([
     [],
@@ -87,11 +97,131 @@ test('acceptance 12: after backup, delete all and restore, millings, photos and 
   expect(await cellarTotal()).toContain('87.3 L');
   expect(textOf('place-Steel drum')).toContain('87.3 L');
   expect(scheduled()).toEqual(reminders);
+  expect(pickedCopies()).toEqual([]);
+});
+
+test('a backup that was only sent is never called saved', async () => {
+  await launch();
+  await run('backup', 'choice-send');
+  expect(textOf('data-outcome')).toContain('was handed over');
+  await run('delete-all');
+  for (const text of [textOf('prompt'), textOf('backup')]) {
+    expect(text).toContain('Handed over, but not known to be kept: 15 Jan 2025');
+    expect(text).not.toContain('saved');
+  }
+});
+
+test('saving to a folder never overwrites, and a cancelled or spoilt save leaves nothing', async () => {
+  await launch();
+  await enterHarvest();
+  folderPicker.isCancelled = true;
+  await run('backup', 'choice-folder');
+  expect(isShown('data-outcome')).toBe(false);
+
+  folderPicker.isCancelled = false;
+  for (const task of ['backup', 'export']) {
+    // The folder takes every write, and keeps only ten bytes.
+    const open = jest.spyOn(File.prototype, 'size', 'get').mockReturnValue(10);
+    await run(task, 'choice-folder');
+    open.mockRestore();
+    expect(textOf('data-outcome')).toMatch(/No backup was made|could not be made/);
+  }
+  expect([filesIn(PICKED_FOLDER), textOf('backup')]).toEqual([
+    [],
+    expect.stringContaining('No backup made yet'),
+  ]);
+
+  await run('backup', 'choice-folder', 'backup', 'choice-folder', 'export', 'choice-folder');
+  expect(filesIn(PICKED_FOLDER)).toEqual([
+    'olive-yield-2025-01-15.xlsx',
+    'olive-yield-backup-2025-01-15 (1).zip',
+    'olive-yield-backup-2025-01-15.zip',
+  ]);
+});
+
+test('past the size limit, the records are offered without the photos', async () => {
+  await launch();
+  await enterHarvest();
+  truncateSync(
+    phonePath('documents', 'receipts', filesIn('documents', 'receipts')[0]),
+    65 * 1024 * 1024,
+  );
+  await run('backup', 'choice-folder');
+  expect(textOf('prompt')).toContain('Back up without the photos?');
+  await answer('confirm');
+  expect(textOf('data-outcome')).toMatch(/was saved.*not in the backup: 1/);
+});
+
+test('Diary asks for a backup after 14 days without one, and can be put off', async () => {
+  await launch('2025-01-01T10:00');
+  await enterHarvest();
+  await openTab('Diary');
+  const isAskedOn = (day) => comeBack(`2025-${day}T10:00`).then(() => isShown('backup-nudge'));
+  expect([await isAskedOn('01-14'), await isAskedOn('01-15')]).toEqual([false, true]);
+  await tap('backup-later');
+  expect([await isAskedOn('01-28'), await isAskedOn('01-29')]).toEqual([false, true]);
+  await answer('backup-now', 'choice-folder');
+  expect(textOf('data-outcome')).toContain('was saved');
+  expect(await isAskedOn('06-01')).toBe(false);
+});
+
+test('damaged data says so, and its Restore button brings the backup back', async () => {
+  await launch();
+  await enterHarvest();
+  await run('backup', 'choice-folder');
+  documentPicker.file = savedFile();
+  killApp();
+  writeFileSync(databasePath(), readFileSync(databasePath()).fill(0, 0, 4096));
+  await restart();
+  expect(textOf('failure')).toContain('Your saved data is damaged');
+  await answer('restore-damaged');
+  expect(textOf('prompt')).toContain('Damaged data, which cannot be counted');
+  await answer('confirm');
+  expect(await cellarTotal()).toBe('87.3 L');
+  await tap('tab-Calculator');
+  expect(isShown('failure')).toBe(false);
+});
+
+test('a second tap answers no question, and Delete all data needs its switch', async () => {
+  await launch();
+  await addMilling({ olives: '500', oil: '87.3', unit: 'L' });
+  await openTab('Settings');
+  await tap('setting-language');
+  await wait(250);
+  await tapAtOnce('choice-it');
+  await tap('cancel');
+  expect(isShown('tap-shield')).toBe(true);
+  await run('delete-all', 'confirm');
+  expect(textOf('prompt')).toContain('Delete all data?');
+  await tap('cancel');
+  expect(await cellarTotal()).toBe('87.3 L');
+});
+
+test('on iOS the question waits for the picker to close, and no copy is left, even by a kill', async () => {
+  await launch();
+  await run('backup', 'choice-send');
+  documentPicker.file = lastSharedBytes();
+  await tap('restore');
+  expect(isShown('prompt')).toBe(Platform.OS !== 'ios');
+  await wait(1000);
+  expect([isShown('prompt'), pickedCopies().length]).toEqual([true, 1]);
+  await restart();
+  expect(pickedCopies()).toEqual([]);
+});
+
+test('a setting that cannot be stored goes back, and says so', async () => {
+  await launch();
+  await openTab('Settings');
+  phone.beforeSql = () => {
+    throw new Error('database or disk is full');
+  };
+  await choose('setting-currency', 'TRY');
+  expect([textOf('setting-currency'), isShown('failure')]).toEqual(['Currency EUR (€)', true]);
 });
 
 test('backing out of the picker or of either question changes nothing', async () => {
   await launch();
-  await run('backup');
+  await run('backup', 'choice-send');
   const emptyBackup = lastSharedBytes();
   await addMilling({ olives: '500', oil: '87.3', unit: 'L' });
 
@@ -109,7 +239,7 @@ test('backing out of the picker or of either question changes nothing', async ()
 test('a refused file and a full disk each say why, and keep the data', async () => {
   await launch();
   await enterHarvest();
-  await run('backup');
+  await run('backup', 'choice-send');
   const backup = lastSharedBytes();
 
   documentPicker.file = backup.slice(0, 500);
@@ -123,9 +253,9 @@ test('a refused file and a full disk each say why, and keep the data', async () 
   await run('restore');
   await answer('confirm');
   expect(textOf('data-outcome')).toMatch(/could not be restored, and your data is as it was/);
-  await run('backup');
+  await run('backup', 'choice-send');
   expect(textOf('data-outcome')).toMatch(/^No backup was made/);
-  await run('export');
+  await run('export', 'choice-send');
   expect(textOf('data-outcome')).toMatch(/^The spreadsheet could not be made/);
   expect(await cellarTotal()).toContain('87.3 L');
 });
@@ -136,7 +266,7 @@ test('a missing photo is reported when backing up, before restoring and after', 
   rmSync(phonePath('documents', 'receipts'), { recursive: true });
   const report = 'not in the backup: 1';
 
-  await run('backup');
+  await run('backup', 'choice-send');
   expect(textOf('data-outcome')).toContain(report);
   documentPicker.file = lastSharedBytes();
   await run('restore');
@@ -149,7 +279,7 @@ test('a restore brings back the language, and reports in it', async () => {
   await launch();
   await openTab('Settings');
   await choose('setting-language', 'Italiano');
-  await run('backup');
+  await run('backup', 'choice-send');
   documentPicker.file = lastSharedBytes();
   await choose('setting-language', 'English');
 
@@ -163,9 +293,7 @@ test('deleting all data also clears the calculator, now and after a restart', as
   await launch();
   await fill({ olives: '500' });
 
-  await run('delete-all');
-  await answer('confirm');
-
+  await run('delete-all', 'safeguard', 'confirm');
   await openTab('Calculator');
   expect(typedIn('olives')).toBe('');
   await restart();
@@ -178,7 +306,7 @@ test('an export runs once however often it is tapped, and its file goes at the n
   let closeSheet;
   shareSheet.whileOpen = () => new Promise((resolve) => (closeSheet = resolve));
 
-  await run('export');
+  await run('export', 'choice-send');
   await run('export');
   await run('backup');
   expect(textOf('data-progress')).toBe('Writing the file… 100%');
@@ -186,7 +314,7 @@ test('an export runs once however often it is tapped, and its file goes at the n
   await wait(50);
 
   expect(shareSheet.offered).toHaveLength(1);
-  expect(textOf('data-outcome')).toMatch(/^olive-yield-2025-01-15\.xlsx was created/);
+  expect(textOf('data-outcome')).toMatch(/^olive-yield-2025-01-15\.xlsx was handed over/);
   const exported = lastSharedBytes();
   await restart();
   await wait(300);

@@ -31,11 +31,13 @@ export function LocaleSettings() {
   };
 
   const pickCurrency = async () => {
+    const names: Record<string, string> = t('currencies', { returnObjects: true });
     const picked = await choose({
       title: t('settings.currency'),
       choices: currencyChoices(currency.code).map((value) => ({
         value,
         label: currencyLabel(value),
+        detail: names[value],
       })),
       selected: currency.code,
     });

@@ -14,7 +14,7 @@ import { FailureNotice } from '../ui/FailureNotice';
 export function SharingSettings() {
   const { t } = useTranslation();
   const province = useProvincePicker();
-  const { isSetUp, shareDefault, setShareDefault, unsent, retry, isRetrying, error } =
+  const { isSetUp, shareDefault, setShareDefault, unsent, delay, retry, isRetrying, error } =
     useSharingSettings();
   const title = <SectionTitle title={t('sharing.title')} />;
   if (!isSetUp) {
@@ -53,6 +53,15 @@ export function SharingSettings() {
               {String(unsent.failed)}
             </FigureRow>
           )}
+          {unsent.refusals.map((cause) => (
+            <Notice
+              key={cause}
+              kind="warning"
+              testID="share-refusal"
+              message={t(`sharing.refused.${cause}`)}
+            />
+          ))}
+          {delay && <Notice kind="error" testID="retry-outcome" message={t(`sharing.${delay}`)} />}
           <ActionButton
             look="outlined"
             testID="retry"

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { corner, extent, gap, palette } from '../../theme';
@@ -21,7 +20,7 @@ const TEXT_TONES = {
   link: 'olive',
 } as const;
 
-export const ActionButton = memo(function ActionButton({
+export function ActionButton({
   label,
   onPress,
   look = 'filled',
@@ -48,7 +47,7 @@ export const ActionButton = memo(function ActionButton({
       </AppText>
     </Pressable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   button: {

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { palette, textStyles } from '../../theme';
@@ -8,14 +7,9 @@ interface AppTextProps extends TextProps {
   tone?: TextTone;
 }
 
-export const AppText = memo(function AppText({
-  variant = 'body',
-  tone = 'ink',
-  style,
-  ...rest
-}: AppTextProps) {
+export function AppText({ variant = 'body', tone = 'ink', style, ...rest }: AppTextProps) {
   return <Text {...rest} style={[textStyles[variant], tones[tone], style]} />;
-});
+}
 
 const tones = StyleSheet.create({
   ink: { color: palette.ink },

@@ -1,9 +1,11 @@
+import { isDamage } from '@olive/core/stored';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '../../context/SettingsContext';
 import { failureText } from '../../i18n/failureText';
 import { Notice } from './Notice';
+import { RestoreButton } from './RestoreButton';
 
 interface FailureNoticeProps {
   /** Nothing is shown while there is none. */
@@ -18,7 +20,7 @@ export function FailureNotice({ error, during, children }: FailureNoticeProps) {
   if (!error) return null;
   return (
     <Notice kind="error" testID="failure" message={failureText(error, during, t, formats)}>
-      {children}
+      {isDamage(error) ? <RestoreButton /> : children}
     </Notice>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { gap } from '../../theme';
@@ -11,7 +11,7 @@ interface FigureRowProps {
   testID?: string;
 }
 
-export const FigureRow = memo(function FigureRow({ label, children, testID }: FigureRowProps) {
+export function FigureRow({ label, children, testID }: FigureRowProps) {
   return (
     <View accessible style={styles.row}>
       <AppText tone="soft" style={styles.label}>
@@ -22,7 +22,7 @@ export const FigureRow = memo(function FigureRow({ label, children, testID }: Fi
       </AppText>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: gap.snug, paddingHorizontal: gap.hair },

@@ -1,7 +1,6 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { corner, gap, palette, useTextWidth } from '../../theme';
+import { corner, gap, palette, useTextScale } from '../../theme';
 import { AppText } from './AppText';
 
 interface FigureTileProps {
@@ -20,14 +19,10 @@ const ROOM = { half: 6.9, wide: 8 };
 /** Twice the headline size is already far larger than any other text, and still fits the page. */
 const LARGEST_SCALE = 2;
 
-export const FigureTile = memo(function FigureTile({
-  label,
-  figure,
-  unit,
-  wide = false,
-  testID,
-}: FigureTileProps) {
-  const flexBasis = useTextWidth(132);
+export function FigureTile({ label, figure, unit, wide = false, testID }: FigureTileProps) {
+  const flexBasis = 132 * useTextScale();
+  const room = wide ? ROOM.wide : ROOM.half;
+  const isLong = (figure ?? '').length + (unit ?? '').length / 3 > room;
   return (
     <View accessible style={[styles.tile, { flexBasis }]}>
       <AppText variant="small" tone="soft">
@@ -40,11 +35,7 @@ export const FigureTile = memo(function FigureTile({
       ) : (
         <View testID={testID} style={styles.figureAndUnit}>
           <AppText
-            variant={
-              figure.length + (unit?.length ?? 0) / 3 > (wide ? ROOM.wide : ROOM.half)
-                ? 'headlineLong'
-                : 'headline'
-            }
+            variant={isLong ? 'headlineLong' : 'headline'}
             tone="olive"
             maxFontSizeMultiplier={LARGEST_SCALE}
           >
@@ -55,14 +46,15 @@ export const FigureTile = memo(function FigureTile({
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'space-between',
-    padding: gap.tight,
+    paddingHorizontal: gap.tight,
+    paddingVertical: gap.hair,
     borderRadius: corner.control,
     backgroundColor: palette.tile,
   },

@@ -7,12 +7,17 @@ interface PanelProps {
   children: ReactNode;
   /** For rows that run from edge to edge. */
   flush?: boolean;
+  /** For a card that has to fit above the keypad. */
+  snug?: boolean;
   testID?: string;
 }
 
-export function Panel({ children, flush = false, testID }: PanelProps) {
+export function Panel({ children, flush = false, snug = false, testID }: PanelProps) {
   return (
-    <View testID={testID} style={[styles.panel, flush ? styles.flush : styles.padded]}>
+    <View
+      testID={testID}
+      style={[styles.panel, flush ? styles.flush : styles.padded, snug && styles.snug]}
+    >
       {children}
     </View>
   );
@@ -27,5 +32,6 @@ const styles = StyleSheet.create({
     boxShadow: SOFT_SHADOW,
   },
   padded: { padding: gap.snug, gap: gap.tight },
+  snug: { padding: gap.tight },
   flush: { overflow: 'hidden' },
 });

@@ -6,20 +6,20 @@ import { useTranslation } from 'react-i18next';
 import { usePrompts } from '../../context/PromptContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
-import { useSeasons } from '../diary/useDiary';
+import { useToday } from '../../context/TodayContext';
+import { useDiary } from '../diary/useDiary';
 import { dataOf } from '../useLiveQuery';
-import { useToday } from '../useToday';
 
 export function useArea() {
   const { t } = useTranslation();
   const { choose } = usePrompts();
   const isSetUp = useServices().pool !== null;
   const { province } = useSettings().settings;
-  const query = useSeasons();
+  const query = useDiary();
   const [pickedSeason, setPickedSeason] = useState<SeasonId>();
   const [isSkipped, setSkipped] = useState(false);
 
-  const seasons = dataOf(query) ?? [];
+  const seasons = dataOf(query)?.seasons ?? [];
   const thisYear = firstYearOf(seasonOf(useToday()));
   // Until the new harvest starts, last season is the one worth comparing.
   const seasonId = pickedSeason ?? seasons[0]?.seasonId ?? seasonStartingIn(thisYear);

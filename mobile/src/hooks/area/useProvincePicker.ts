@@ -1,18 +1,20 @@
 import { COUNTRY_OF_LANGUAGE, searchProvinces } from '@olive/core/provinces';
 import { useTranslation } from 'react-i18next';
 
-import type { ChoicePrompt } from '../../components/lists/ChoiceList';
-import { usePrompts } from '../../context/PromptContext';
+import { usePrompts, type ChoicePrompt } from '../../context/PromptContext';
+import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { provinceName } from '../../i18n/provinceName';
-import { useSettingsChange } from '../useSettingsChange';
+import { countMovableShares, moveUnsentShares } from '../../services/shareService';
+import { useAction } from '../useAction';
 
 /** The grower's province: its name, and the list to pick it from. */
 export function useProvincePicker() {
   const { t } = useTranslation();
-  const { settings, language } = useSettings();
-  const { choose } = usePrompts();
-  const { change, error } = useSettingsChange();
+  const services = useServices();
+  const { settings, language, changeSettings } = useSettings();
+  const { choose, confirm } = usePrompts();
+  const { run, error } = useAction();
 
   const prompt: ChoicePrompt<string> = {
     title: t('area.yourProvince'),
@@ -24,8 +26,24 @@ export function useProvincePicker() {
         detail: t(`countries.${country}`),
       })),
   };
-  const keep = (province: string) => change({ province });
 
+  async function keepAndOfferMove(province: string) {
+    // Both at once, so that the question takes over the list's dialog before that closes.
+    const [total] = await Promise.all([
+      countMovableShares(services, province),
+      changeSettings({ province }),
+    ]);
+    if (total === 0) return;
+    const shouldMove = await confirm({
+      title: t('sharing.moveTitle', { province: provinceName(province, language) }),
+      paragraphs: [t('sharing.moveMessage', { total })],
+      confirmLabel: t('sharing.move'),
+      cancelLabel: t('sharing.leaveThem'),
+    });
+    if (shouldMove) await moveUnsentShares(services, province);
+  }
+
+  const keep = (province: string) => run(() => keepAndOfferMove(province));
   return {
     name:
       settings.province === null ? t('area.noProvince') : provinceName(settings.province, language),
@@ -35,7 +53,7 @@ export function useProvincePicker() {
     /** Resolves to undefined if the grower backs out. */
     async pick() {
       const province = await choose(prompt);
-      if (province) keep(province);
+      if (province) await keep(province);
       return province;
     },
   };

@@ -1,30 +1,37 @@
 import type { SeasonId } from '@olive/core/calendar';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { useScreenState } from '../../context/LiveScreen';
 import { useServices } from '../../context/ServicesContext';
 import { loadCachedStats, refreshStats } from '../../services/areaService';
 import { onForeground } from '../../services/platform/foreground';
-import { dataOf, useLiveQueryOf } from '../useLiveQuery';
+import { loadShareCounts, sendPendingShares } from '../../services/shareService';
+import { dataOf, useLiveQuery } from '../useLiveQuery';
 
-/** Asks the pool only while the screen is being looked at, and shows the cache meanwhile. */
+/** Asks the pool while the screen is being looked at, again after each share, and shows the cache meanwhile. */
 export function useProvinceStats(province: string, seasonId: SeasonId) {
   const services = useServices();
-  const selection = useMemo(() => ({ province, seasonId }), [province, seasonId]);
-  const [isOffline, setOffline] = useState(false);
-  const cached = dataOf(useLiveQueryOf(loadCachedStats, selection));
+  const { isInView } = useScreenState();
+  const [tries, setTries] = useState(0);
+  const [failedTry, setFailedTry] = useState<number>();
+  const cached = dataOf(useLiveQuery(loadCachedStats, { province, seasonId }));
+  const sent = dataOf(useLiveQuery(loadShareCounts))?.sent;
 
-  const refresh = useCallback(() => {
-    setOffline(false);
-    refreshStats(services, selection).catch(() => setOffline(true));
-  }, [services, selection]);
+  useEffect(() => onForeground(() => setTries((count) => count + 1)), []);
+  useEffect(() => {
+    if (!isInView || sent === undefined) return;
+    let isLatest = true;
+    refreshStats(services, { province, seasonId }, () => isLatest).then(
+      () => isLatest && setFailedTry(undefined),
+      () => isLatest && setFailedTry(tries),
+    );
+    return () => void (isLatest = false);
+  }, [services, province, seasonId, isInView, sent, tries]);
 
-  useFocusEffect(
-    useCallback(() => {
-      refresh();
-      return onForeground(refresh);
-    }, [refresh]),
-  );
+  function tryAgain() {
+    setTries(tries + 1);
+    void sendPendingShares(services).catch(() => {});
+  }
 
-  return { cached, isOffline, refresh };
+  return { cached, isOffline: failedTry === tries, tryAgain };
 }

@@ -1,25 +1,41 @@
 import type { MillingForm } from '@olive/core/diary';
 
+import { usePrompts } from '../../context/PromptContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { loadMilling } from '../../services/diaryService';
-import { dataOf, useLiveQueryOf } from '../useLiveQuery';
+import { dataOf, useLiveQuery } from '../useLiveQuery';
 import { useProvincePicker } from './useProvincePicker';
 
 export type ShareChoice = ReturnType<typeof useShareChoice>;
 
-export function useShareChoice(form: MillingForm, setShare: (share: boolean) => void) {
+export function useShareChoice(form: MillingForm, set: (change: Partial<MillingForm>) => void) {
   const { settings } = useSettings();
+  const { choose } = usePrompts();
   const picker = useProvincePicker();
   // Live, because a pending share may go out while its form is open.
-  const isSent = dataOf(useLiveQueryOf(loadMilling, form.id))?.milling.shareState === 'sent';
-  const province = form.shareProvince ?? settings.province;
+  const stored = dataOf(
+    useLiveQuery(form.origin === 'edit' ? loadMilling : null, form.id),
+  )?.milling;
+  const unconfirmed = stored?.unconfirmedShare;
+  const province = unconfirmed?.province ?? form.shareProvince ?? settings.province;
+
   return {
     isSetUp: useServices().pool !== null,
-    isSent,
+    isSent: stored?.shareState === 'sent',
+    mayHaveGone: Boolean(unconfirmed),
+    /** Only a restore leaves such a share switched off. */
+    isFixed: Boolean(unconfirmed) && stored?.shareState !== 'off',
     isOn: form.share,
-    setOn: setShare,
+    setOn: (share: boolean) => set({ share }),
     province,
+    /** For this milling alone, unless the grower has no province yet. */
+    async pickProvince() {
+      const picked = await (settings.province
+        ? choose({ ...picker.prompt, selected: province ?? undefined })
+        : picker.pick());
+      if (picked) set({ shareProvince: picked });
+    },
     /** The province to share under, null for no sharing, or undefined if the grower backs out. */
     settle: async () => (form.share ? (province ?? picker.pick()) : null),
   };

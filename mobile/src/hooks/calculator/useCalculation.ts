@@ -1,51 +1,92 @@
 import {
   calculate,
-  clearedDraft,
+  DRAFT_FIELDS,
   holdsCosts,
+  kindOfField,
   readDraft,
+  unusualFeeOf,
   type DraftField,
-  type FeeBasis,
   type MillingDraft,
-  type MixUp,
-  type OilUnit,
 } from '@olive/core/calculator';
-import { prefilled, type Currency, type TypedAmount } from '@olive/core/numbers';
-import { useMemo, useState } from 'react';
+import type { Currency, TypedAmount } from '@olive/core/numbers';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import type { UpdateDraft } from '../../context/CalculatorDraftContext';
 import { useSettings } from '../../context/SettingsContext';
+import { fieldLabel } from '../../i18n/calculatorText';
+import { unitSign } from '../../i18n/formats';
+import type { Amount } from '../useAmount';
 import { useSpokenResults } from './useSpokenResults';
+
+const SHORT_IDS: Partial<Record<DraftField, string>> = {
+  olivesKg: 'olives',
+  oilAmount: 'oil',
+  otherCosts: 'other',
+};
+
+export const idOfField = (field: DraftField) => SHORT_IDS[field] ?? field;
 
 export type Calculation = ReturnType<typeof useCalculation>;
 
-/** Reads a draft, works out its figures, and gives the ways to edit it. */
-export function useCalculation(draft: MillingDraft, update: UpdateDraft, currency: Currency) {
+interface DraftOwner {
+  change(change: Partial<MillingDraft>): void;
+  onLeaveField?(): void;
+}
+
+/** Reads a draft, works out its figures, and gives its fields. */
+export function useCalculation(
+  draft: MillingDraft,
+  currency: Currency,
+  { change, onLeaveField }: DraftOwner,
+) {
+  const { t } = useTranslation();
   const { language } = useSettings();
   const [costsOpen, setCostsOpen] = useState(false);
   // Once open, the costs stay open: emptying the last one must not close the field being edited.
   if (!costsOpen && holdsCosts(draft)) setCostsOpen(true);
 
-  const read = useMemo(() => {
-    const result = readDraft(draft, language, currency);
-    return { ...result, figures: calculate(result.partialEntry) };
-  }, [draft, language, currency]);
-  useSpokenResults(read.figures, currency.code);
+  const read = readDraft(draft, language, currency);
+  const figures = calculate(read.partialEntry);
+  useSpokenResults(figures, currency.code);
 
-  const edit = useMemo(() => {
-    const set = (change: Partial<MillingDraft>) => update((current) => ({ ...current, ...change }));
-    return {
-      amount: (field: DraftField, typed: TypedAmount) => set({ [field]: typed }),
-      unit: (unit: OilUnit) => set({ unit }),
-      feeBasis: (feeBasis: FeeBasis) => set({ feeBasis }),
-      fix: ({ olivesKg, oilAmount }: MixUp) =>
-        set({ olives: prefilled(olivesKg, language), oil: prefilled(oilAmount, language) }),
-      openCosts: () => setCostsOpen(true),
-      clear: () => {
-        update(clearedDraft);
-        setCostsOpen(false);
-      },
-    };
-  }, [update, language]);
+  function setTyped(typed: TypedAmount, id: string) {
+    const field = DRAFT_FIELDS.find((each) => idOfField(each) === id);
+    if (field) change({ [field]: typed });
+  }
 
-  return { ...read, draft, currency, costsOpen, edit };
+  function unitOf(field: DraftField) {
+    if (field === 'olivesKg') return 'kg';
+    if (field === 'oilAmount') return unitSign(draft.oilUnit);
+    if (field === 'millSharePercent') return '%';
+    return field === 'millFee'
+      ? t(`calculator.feeUnit.${draft.feeBasis}`, { sign: currency.sign })
+      : currency.sign;
+  }
+
+  const amountOf = (field: DraftField): Amount => ({
+    spec: {
+      id: idOfField(field),
+      label: fieldLabel(field, read.partialEntry, t),
+      unit: unitOf(field),
+      kind: kindOfField(field, draft),
+      required: field === 'olivesKg' || field === 'oilAmount',
+    },
+    typed: draft[field],
+    reading: read.readings[field],
+    setTyped,
+    onLeave: onLeaveField,
+  });
+
+  const unusualFee = unusualFeeOf(read.partialEntry, currency.code);
+  return {
+    ...read,
+    draft,
+    currency,
+    figures,
+    unusualFee,
+    amountOf,
+    change,
+    costsOpen,
+    setCostsOpen,
+  };
 }

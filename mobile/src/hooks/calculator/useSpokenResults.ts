@@ -1,9 +1,9 @@
 import type { MillingFigures } from '@olive/core/calculator';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
 import { translatorFor } from '../../i18n/translator';
-import { unusualYieldText } from '../../i18n/unusualYieldText';
+import { usualYieldText } from '../../i18n/calculatorText';
 import { announce } from '../../services/platform/screenReader';
 import { TYPING_PAUSE_MS } from '../useSettled';
 
@@ -14,29 +14,21 @@ export function useSpokenResults(figures: MillingFigures, currencyCode: string) 
   const results = [yieldPercent, litresPer100Kg, costPerLitre, unusualYield].join();
   const lastSpoken = useRef(results);
 
+  const speak = useEffectEvent(() => {
+    lastSpoken.current = results;
+    const { t } = translatorFor(language);
+    const sentences = [
+      yieldPercent && `${t('figures.yieldPercent')}: ${formats.percent(yieldPercent)}.`,
+      litresPer100Kg && `${t('figures.litresPer100Kg')}: ${formats.tenths(litresPer100Kg)}.`,
+      costPerLitre && `${t('figures.costPerLitre')}: ${formats.money(costPerLitre, currencyCode)}.`,
+      unusualYield && usualYieldText(t, formats),
+    ].filter(Boolean);
+    if (sentences.length > 0) announce(sentences.join(' '));
+  });
+
   useEffect(() => {
     if (results === lastSpoken.current) return;
-    const timer = setTimeout(() => {
-      lastSpoken.current = results;
-      const { t } = translatorFor(language);
-      const sentences = [
-        yieldPercent && `${t('figures.yieldPercent')}: ${formats.percent(yieldPercent)}.`,
-        litresPer100Kg && `${t('figures.litresPer100Kg')}: ${formats.tenths(litresPer100Kg)}.`,
-        costPerLitre &&
-          `${t('figures.costPerLitre')}: ${formats.money(costPerLitre, currencyCode)}.`,
-        unusualYield && unusualYieldText(t, formats),
-      ].filter(Boolean);
-      if (sentences.length > 0) announce(sentences.join(' '));
-    }, TYPING_PAUSE_MS);
+    const timer = setTimeout(() => speak(), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [
-    results,
-    yieldPercent,
-    litresPer100Kg,
-    costPerLitre,
-    unusualYield,
-    currencyCode,
-    formats,
-    language,
-  ]);
+  }, [results]);
 }

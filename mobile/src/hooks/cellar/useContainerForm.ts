@@ -1,5 +1,5 @@
 import {
-  DEFAULT_RACK_INTERVAL_DAYS,
+  defaultRackInterval,
   obstacleToArchiving,
   refuse,
   type StockedContainer,
@@ -11,16 +11,19 @@ import { useTranslation } from 'react-i18next';
 
 import { usePrompts } from '../../context/PromptContext';
 import { useServices } from '../../context/ServicesContext';
-import { deleteContainer, saveContainer } from '../../services/containerService';
+import { deleteContainer, isNameTaken, saveContainer } from '../../services/containerService';
+import type { RootRoutes } from '../routes';
 import { useAmount } from '../useAmount';
 import { useLitres } from './useLitres';
 import { useSubmission } from '../useSubmission';
 
-export function useContainerForm(existing: StockedContainer | undefined) {
+export function useContainerForm({ cellar, container: existing }: RootRoutes['ContainerForm']) {
   const { t } = useTranslation();
   const services = useServices();
   const { confirm } = usePrompts();
   const [name, setName] = useState(existing?.name ?? '');
+  const [id] = useState(() => existing?.id ?? services.newId());
+  const [markedRackedOn, setMarkedRackedOn] = useState(existing?.markedRackedOn ?? null);
   const [type, setType] = useState(existing?.type ?? 'drum');
   const capacity = useLitres({
     id: 'capacity',
@@ -33,18 +36,28 @@ export function useContainerForm(existing: StockedContainer | undefined) {
     kind: 'days',
     unit: t('cellar.days'),
     signs: UNIT_SIGNS.days,
-    initial: (existing ? existing.rackIntervalDays : DEFAULT_RACK_INTERVAL_DAYS)?.toString(),
+    initial: existing?.rackIntervalDays?.toString(),
+    startsFollowing: !existing,
+    followed: defaultRackInterval(type)?.toString(),
   });
 
   const hasName = tidied(name) !== '';
+  const isTaken = hasName && isNameTaken(tidied(name), id, cellar.containers);
   const submission = useSubmission({
-    values: [name, type, capacity.typed, interval.typed],
-    isValid: hasName && !isTooLong(name, TEXT_LIMITS.name) && capacity.isValid && interval.isValid,
+    values: [name, type, capacity.typed, interval.typed, markedRackedOn],
+    isValid:
+      hasName &&
+      !isTaken &&
+      !isTooLong(name, TEXT_LIMITS.name) &&
+      capacity.isValid &&
+      interval.isValid,
+    date: markedRackedOn,
   });
 
   const store = () =>
     saveContainer(services, {
-      id: existing?.id ?? services.newId(),
+      id,
+      markedRackedOn,
       name,
       type,
       capacityCl: capacity.cl,
@@ -65,7 +78,11 @@ export function useContainerForm(existing: StockedContainer | undefined) {
   return {
     name,
     setName,
-    isNameMissing: submission.wasTried && !hasName,
+    nameProblem:
+      submission.wasTried &&
+      (isTaken ? t('obstacles.nameTaken') : !hasName && t('cellar.nameMissing')),
+    markedRackedOn,
+    setMarkedRackedOn,
     type,
     setType,
     amounts: [capacity, interval],

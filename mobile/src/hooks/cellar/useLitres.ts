@@ -9,7 +9,8 @@ interface LitresOptions {
   mayBeZero?: boolean;
   required?: boolean;
   initialCl?: Centilitres;
-  /** What "All" stands for. */
+  startsFollowing?: boolean;
+  /** What the field shows while it follows, as it does after "All". */
   allCl?: Centilitres;
 }
 
@@ -18,7 +19,7 @@ export function useLitres({
   mayBeZero,
   required = true,
   initialCl,
-  allCl = 0,
+  allCl = -1,
   ...named
 }: LitresOptions) {
   const amount = useAmount({
@@ -28,7 +29,7 @@ export function useLitres({
     unit: 'L',
     signs: UNIT_SIGNS.L,
     initial: initialCl === undefined ? null : toLitres(initialCl),
-    followed: allCl > 0 ? toLitres(allCl) : null,
+    followed: allCl >= (mayBeZero ? 0 : 1) ? toLitres(allCl) : null,
   });
   return { ...amount, cl: toCentilitres(amount.value ?? '0') };
 }

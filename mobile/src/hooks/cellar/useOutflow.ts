@@ -1,49 +1,49 @@
-import { dayProblem } from '@olive/core/calendar';
 import { movementOf, type Centilitres, type Movement, type PlaceId } from '@olive/core/cellar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../context/ServicesContext';
-import type { Cellar } from '../../services/cellarService';
 import { recordMovement } from '../../services/movementService';
+import type { MovementFormParams } from '../routes';
 import { useLitres } from './useLitres';
-import { useToday } from '../useToday';
+import type { MovementBasics } from './useMovementForm';
 
-/** What a transfer, a gift and a sale share: litres leave a place on a day. */
+/** The place that oil leaves: the movement's own, the one that the form was opened from, or the first with oil. */
+export function useSource({ cellar, from, movement }: MovementFormParams) {
+  const firstWithOil = cellar.places.find(({ balanceCl }) => balanceCl > 0)?.id ?? null;
+  return useState(movement ? movement.fromContainerId : from === undefined ? firstWithOil : from);
+}
+
+interface OutflowOptions {
+  from: PlaceId;
+  lossCl?: Centilitres;
+  roomCl?: Centilitres;
+}
+
+/** What a transfer, a gift and a sale share: litres leave a place. */
 export function useOutflow(
-  cellar: Cellar,
-  openedFrom: PlaceId | undefined,
-  lossCl: Centilitres = 0,
+  { id, date, places, movement }: MovementBasics,
+  { from, lossCl = 0, roomCl = Infinity }: OutflowOptions,
 ) {
   const { t } = useTranslation();
   const services = useServices();
-  const today = useToday();
-  const [date, setDate] = useState(today);
-  const firstWithOil = cellar.places.find(({ balanceCl }) => balanceCl > 0)?.id ?? null;
-  const [from, setFrom] = useState(openedFrom === undefined ? firstWithOil : openedFrom);
-
-  const allCl = (cellar.places.find(({ id }) => id === from)?.balanceCl ?? 0) - lossCl;
-  const litres = useLitres({ id: 'litres', label: t('cellar.litres'), allCl });
+  const heldCl = (places.find((place) => place.id === from)?.balanceCl ?? 0) - lossCl;
+  const allCl = Math.min(heldCl, roomCl);
+  const litres = useLitres({
+    id: 'litres',
+    label: t('cellar.litres'),
+    initialCl: movement?.amountCl,
+    allCl,
+  });
 
   return {
-    from,
-    setFrom,
     litres,
-    allCl,
-    day: { value: date, today, onChange: setDate },
+    all: { allCl, isLimited: roomCl < heldCl, onPress: litres.follow },
     values: [from, date, litres.typed],
-    isValid: litres.isValid && dayProblem(date, today) === null,
     record: (details: Pick<Movement, 'kind'> & Partial<Movement>) =>
       recordMovement(
         services,
-        movementOf({
-          id: services.newId(),
-          date,
-          fromContainerId: from,
-          amountCl: litres.cl,
-          lossCl,
-          ...details,
-        }),
+        movementOf({ id, date, fromContainerId: from, amountCl: litres.cl, lossCl, ...details }),
       ),
   };
 }

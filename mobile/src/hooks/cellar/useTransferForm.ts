@@ -1,42 +1,76 @@
-import type { PlaceId } from '@olive/core/cellar';
+import { isContainer, roomIn, type PlaceId } from '@olive/core/cellar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { RootRoutes } from '../routes';
-import { useLitres } from './useLitres';
-import { useOutflow } from './useOutflow';
+import type { Cellar } from '../../services/cellarService';
+import type { MovementFormParams } from '../routes';
 import { useSubmission } from '../useSubmission';
+import { useLitres } from './useLitres';
+import { useMovementForm } from './useMovementForm';
+import { useOutflow, useSource } from './useOutflow';
 
-export function useTransferForm({ cellar, from }: RootRoutes['TransferForm']) {
+function firstDestination({ containers }: Cellar, from: PlaceId): PlaceId {
+  const others = containers.filter(({ id }) => id !== from);
+  return (
+    (others.find((container) => roomIn(container) > 0) ?? (from === null ? others[0] : undefined))
+      ?.id ?? null
+  );
+}
+
+export function useTransferForm(params: MovementFormParams) {
   const { t } = useTranslation();
+  const basics = useMovementForm(params);
+  const { movement } = params;
+  const [from, setFrom] = useSource(params);
+  const [to, setTo] = useState(
+    movement ? movement.toContainerId : firstDestination(params.cellar, from),
+  );
+  const [isRacking, setRacking] = useState(movement?.isRacking ?? false);
   const sediment = useLitres({
     id: 'sediment',
     label: t('cellar.sediment'),
     mayBeZero: true,
     required: false,
+    initialCl: movement?.lossCl || undefined,
   });
-  const outflow = useOutflow(cellar, from, sediment.cl);
-  const [to, setTo] = useState<PlaceId>(
-    cellar.containers.find(({ id }) => id !== outflow.from)?.id ?? null,
-  );
-  const [isRacking, setRacking] = useState(false);
+  const destination = basics.places.find(({ id }) => id === to);
+  const outflow = useOutflow(basics, {
+    from,
+    lossCl: sediment.cl,
+    roomCl: destination && roomIn(destination),
+  });
 
-  const isSamePlace = to === outflow.from;
+  // The switch only restarts the destination's reminder, so it needs one that has reminders.
+  const offersRacking =
+    destination !== undefined && isContainer(destination) && destination.rackIntervalDays !== null;
+  const keepsRacking = movement?.isRacking === true && movement.toContainerId === to;
+  const isSamePlace = to === from;
   const submission = useSubmission({
     values: [outflow.values, to, sediment.typed, isRacking],
-    isValid: outflow.isValid && sediment.isValid && !isSamePlace,
+    isValid: outflow.litres.isValid && sediment.isValid && !isSamePlace,
+    date: basics.date,
   });
 
   return {
+    basics,
     outflow,
     sediment,
+    from,
+    setFrom,
     to,
     setTo,
     isSamePlace,
+    offersRacking,
     isRacking,
     setRacking,
     submission,
     save: () =>
-      submission.save(() => outflow.record({ kind: 'transfer', toContainerId: to, isRacking })),
+      submission.save(() =>
+        outflow.record({
+          kind: 'transfer',
+          toContainerId: to,
+          isRacking: offersRacking ? isRacking : keepsRacking,
+        }),
+      ),
   };
 }

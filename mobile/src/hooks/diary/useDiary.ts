@@ -1,8 +1,13 @@
 import type { SeasonId } from '@olive/core/calendar';
 
-import { loadSeason, loadSeasons } from '../../services/diaryService';
-import { useLiveQuery, useLiveQueryOf } from '../useLiveQuery';
+import { loadDiary, loadSeason } from '../../services/diaryService';
+import { useLeaveIfGone } from '../useLeaveIfGone';
+import { dataOf, useLiveQuery } from '../useLiveQuery';
 
-export const useSeasons = () => useLiveQuery(loadSeasons);
+export const useDiary = () => useLiveQuery(loadDiary);
 
-export const useSeason = (seasonId: SeasonId) => useLiveQueryOf(loadSeason, seasonId);
+export function useSeason(seasonId: SeasonId) {
+  const query = useLiveQuery(loadSeason, seasonId);
+  useLeaveIfGone(dataOf(query)?.millings.length === 0);
+  return query;
+}

@@ -1,16 +1,19 @@
 import { formOfMilling, type Milling } from '@olive/core/diary';
-import { useEffect } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { usePrompts } from '../../context/PromptContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
-import { placeName } from '../../i18n/cellarText';
-import { useAppNavigation } from '../routes';
+import { newLevelsText, outflowText } from '../../i18n/cellarText';
 import { loadMilling } from '../../services/diaryService';
-import { deleteMilling, shortageAfterDeleting } from '../../services/millingService';
+import { deleteMilling } from '../../services/millingService';
+import { forecastDeletion } from '../../services/movementService';
+import { useOpenMovement } from '../cellar/useOpenMovement';
+import { useAppNavigation } from '../routes';
 import { useAction } from '../useAction';
-import { dataOf, useLiveQueryOf } from '../useLiveQuery';
+import { useLeaveIfGone } from '../useLeaveIfGone';
+import { dataOf, useLiveQuery } from '../useLiveQuery';
 
 export function useMilling(id: string) {
   const { t } = useTranslation();
@@ -19,30 +22,31 @@ export function useMilling(id: string) {
   const { language, formats } = useSettings();
   const { confirm } = usePrompts();
   const { run, error } = useAction();
-  const query = useLiveQueryOf(loadMilling, id);
+  const openMovement = useOpenMovement();
+  const query = useLiveQuery(loadMilling, id);
+  useLeaveIfGone(dataOf(query) === null);
 
-  // Deleted here, in another tab, or by a restore.
-  const isGone = dataOf(query) === null;
-  useEffect(() => {
-    if (isGone) navigation.pop();
-  }, [isGone, navigation]);
-
-  async function confirmAndDelete({ shareState }: Milling) {
-    const shortage = await shortageAfterDeleting(services, id);
-    const paragraphs: string[] = [t('diary.deleteMessage')];
-    if (shortage) {
-      const level = formats.litres(-shortage.byCl);
-      paragraphs.push(
-        t('diary.deleteLeavesNegative', { name: placeName(shortage.place, t), level }),
-      );
-    }
-    if (shareState === 'sent') paragraphs.push(t('sharing.poolKeeps'));
-    const prompt = {
+  async function confirmAndDelete({ shareState, unconfirmedShare }: Milling) {
+    const { cellar, levels, obstacle } = await forecastDeletion(services, 'millingId', id);
+    const takenBy = obstacle?.takenBy ?? [];
+    const isSure = await confirm({
       title: t('diary.deleteTitle'),
+      paragraphs: [
+        t('diary.deleteMessage'),
+        ...newLevelsText(levels, t, formats),
+        ...(shareState === 'sent' ? [t('sharing.poolKeeps')] : []),
+        ...(unconfirmedShare ? [t('sharing.mayHaveGone')] : []),
+        ...(takenBy.length > 0 ? [t('cellar.movedOn')] : []),
+      ],
+      detours: takenBy.map((entry) => ({
+        testID: 'open-outflow',
+        label: outflowText(entry, cellar.places, t, formats),
+        onPress: () => openMovement(entry, cellar),
+      })),
       confirmLabel: t('common.delete'),
       destructive: true,
-    };
-    if (await confirm({ ...prompt, paragraphs })) await deleteMilling(services, id);
+    });
+    if (isSure) await deleteMilling(services, id);
   }
 
   return {

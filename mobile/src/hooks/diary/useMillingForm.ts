@@ -1,26 +1,26 @@
-import { draftAfterSave } from '@olive/core/calculator';
-import { dayProblem, seasonOf } from '@olive/core/calendar';
-import { CellarRefusal } from '@olive/core/cellar';
-import type { MillingForm } from '@olive/core/diary';
+import { EMPTY_TALLIES } from '@olive/core/calculator';
+import { seasonOf } from '@olive/core/calendar';
 import { isTooLong, TEXT_LIMITS } from '@olive/core/text';
-import { useCallback } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useUpdateCalculatorDraft, type UpdateDraft } from '../../context/CalculatorDraftContext';
+import { useCounterActions } from '../../context/CalculatorDraftContext';
 import { usePrompts } from '../../context/PromptContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
-import { unusualYieldText } from '../../i18n/unusualYieldText';
-import { atSeason, useAppNavigation, type RootRoutes } from '../routes';
 import { loadCellar } from '../../services/cellarService';
-import { saveMilling } from '../../services/millingService';
-import { useCalculation } from '../calculator/useCalculation';
-import { dataOf, useLiveQuery } from '../useLiveQuery';
-import { useOpeningForm } from './useOpeningForm';
-import { useReceiptPicker } from './useReceiptPicker';
+import { deleteMilling, saveMilling, saveWaitingLoad } from '../../services/millingService';
 import { useShareChoice } from '../area/useShareChoice';
+import { useCalculation } from '../calculator/useCalculation';
+import { atDiary, useAppNavigation, type RootRoutes } from '../routes';
+import { dataOf, useLiveQuery } from '../useLiveQuery';
 import { useSubmission } from '../useSubmission';
-import { useToday } from '../useToday';
+import { useOpeningForm } from './useOpeningForm';
+import { useParking } from './useParking';
+import { useReceiptPicker } from './useReceiptPicker';
+import { useUnusualQuestions } from './useUnusualQuestions';
+
+export type MillingFormState = ReturnType<typeof useMillingForm>;
 
 export function useMillingForm(params: RootRoutes['MillingForm']) {
   const { t } = useTranslation();
@@ -28,60 +28,80 @@ export function useMillingForm(params: RootRoutes['MillingForm']) {
   const navigation = useAppNavigation();
   const { formats } = useSettings();
   const { confirm } = usePrompts();
-  const updateCalculator = useUpdateCalculatorDraft();
-  const today = useToday();
+  const counter = useCounterActions();
   const wasParked = 'form' in params && params.wasParked === true;
+  const { form, set, changeDraft } = useOpeningForm(params);
+  const parking = useParking();
 
-  const [form, setForm] = useOpeningForm(params);
-  const set = (change: Partial<MillingForm>) => setForm((current) => ({ ...current, ...change }));
-  const updateDraft = useCallback<UpdateDraft>(
-    (update) => setForm((current) => ({ ...current, draft: update(current.draft) })),
-    [setForm],
-  );
-  const calculation = useCalculation(form.draft, updateDraft, formats.currency(form.currency));
-  const receipt = useReceiptPicker(form, wasParked, (photo) => set({ photo }));
-  const sharing = useShareChoice(form, (share) => set({ share }));
-  const { entry, figures } = calculation;
+  const calculation = useCalculation(form.draft, formats.currency(form.currency), {
+    change: changeDraft,
+  });
+  const receipt = useReceiptPicker(form, wasParked, parking, (photo) => set({ photo }));
+  const sharing = useShareChoice(form, set);
+  const areFiguresAccepted = useUnusualQuestions(calculation);
+  const { entry } = calculation;
+  const loadEntry = form.origin === 'edit' ? null : calculation.loadEntry;
 
   const submission = useSubmission({
     values: form,
-    startsChanged: wasParked,
+    // iOS closes the app when a denied camera is allowed in its settings.
+    holdsMore: wasParked || receipt.status === 'working' || receipt.status === 'denied',
     isValid:
-      entry !== null &&
-      dayProblem(form.date, today) === null &&
+      (entry ?? loadEntry) !== null &&
       !isTooLong(form.millName, TEXT_LIMITS.name) &&
       !isTooLong(form.notes, TEXT_LIMITS.notes),
+    date: form.date,
+    onDiscard: parking.discard,
   });
 
-  const isYieldAccepted = async () =>
-    !figures.unusualYield ||
-    confirm({
-      title: t('diary.unusualTitle', { percent: formats.percent(figures.yieldPercent ?? '0') }),
-      paragraphs: [unusualYieldText(t, formats)],
-      confirmLabel: t('diary.saveAnyway'),
-      cancelLabel: t('forms.keepEditing'),
-    });
+  const toPark = submission.isChanged ? form : null;
+  const park = useEffectEvent(() => parking.park(toPark));
+  useEffect(() => park(), [toPark]);
 
-  async function store() {
-    if (!entry || !(await isYieldAccepted())) return false;
-    const shareProvince = await sharing.settle();
+  async function store(fillContainer: boolean) {
+    const photo = await receipt.settle();
+    if (photo === 'failed' || !(await areFiguresAccepted())) return false;
+    const shareProvince = entry ? await sharing.settle() : null;
     if (shareProvince === undefined) return false;
-    await saveMilling(services, { ...form, shareProvince }, entry);
-    if (form.origin === 'calculator') updateCalculator(() => draftAfterSave(form.draft));
+
+    const details = { ...form, photo, shareProvince };
+    if (entry)
+      await parking.closeBy(() => saveMilling(services, details, entry, { fillContainer }));
+    if (loadEntry) await parking.closeBy(() => saveWaitingLoad(services, details, loadEntry));
+    if (form.origin === 'calculator') counter.startNextLoad(form.draft);
+    else if (params.addedUp) counter.changeTallies(() => EMPTY_TALLIES);
   }
 
-  const { error } = submission;
+  async function confirmAndDeleteLoad() {
+    const question = {
+      title: t('diary.deleteLoadTitle'),
+      paragraphs: [t('diary.deleteLoadMessage')],
+    };
+    const isSure = await confirm({
+      ...question,
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    return isSure && parking.closeBy(() => deleteMilling(services, form.id));
+  }
+
+  const showSaved = () =>
+    navigation.popTo(
+      'Home',
+      atDiary(entry ? { seasonId: seasonOf(form.date), savedId: form.id } : undefined),
+    );
+
   return {
     form,
     set,
-    today,
     calculation,
     receipt,
     sharing,
     submission,
+    awaitsOil: loadEntry !== null,
     cellar: dataOf(useLiveQuery(loadCellar)),
-    doesNotFit: error instanceof CellarRefusal && error.obstacle.kind === 'overCapacity',
-    save: () =>
-      submission.save(store, () => navigation.popTo('Home', atSeason(seasonOf(form.date)))),
+    save: () => submission.save(() => store(false), showSaved),
+    saveFilling: () => submission.save(() => store(true), showSaved),
+    deleteLoad: () => submission.finish(confirmAndDeleteLoad),
   };
 }

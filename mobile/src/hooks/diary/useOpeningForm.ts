@@ -1,30 +1,29 @@
-import { EMPTY_DRAFT } from '@olive/core/calculator';
+import { changedDraft, clearedDraft } from '@olive/core/calculator';
 import type { MillingForm } from '@olive/core/diary';
 import { useState } from 'react';
 
-import { useCalculatorDraft } from '../../context/CalculatorDraftContext';
+import { useCounter } from '../../context/CalculatorDraftContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
+import { useToday } from '../../context/TodayContext';
 import type { RootRoutes } from '../routes';
-import { useToday } from '../useToday';
 
 /** The milling form's state: the form that it was handed, or else a new one. */
 export function useOpeningForm(params: RootRoutes['MillingForm']) {
   const { newId, pool } = useServices();
-  const { settings, currency } = useSettings();
-  const calculatorDraft = useCalculatorDraft();
+  const { settings, currency, language } = useSettings();
+  const { calculatorDraft } = useCounter();
   const today = useToday();
 
-  return useState((): MillingForm => {
+  const [form, setForm] = useState((): MillingForm => {
     if ('form' in params) return params.form;
-    const { origin } = params;
+    const { origin, date = today } = params;
     return {
       id: newId(),
       origin,
-      draft:
-        origin === 'calculator' ? calculatorDraft : { ...EMPTY_DRAFT, unit: calculatorDraft.unit },
+      draft: origin === 'calculator' ? calculatorDraft : clearedDraft(calculatorDraft),
       currency: currency.code,
-      date: today,
+      date,
       millName: '',
       notes: '',
       containerId: null,
@@ -33,4 +32,16 @@ export function useOpeningForm(params: RootRoutes['MillingForm']) {
       shareProvince: null,
     };
   });
+
+  const set = (change: Partial<MillingForm>) => setForm((current) => ({ ...current, ...change }));
+  const changeDraft = (change: Partial<MillingForm['draft']>) =>
+    setForm((current) => ({ ...current, draft: changedDraft(current.draft, change, language) }));
+
+  const [addedUp, setAddedUp] = useState(params.addedUp);
+  if (params.addedUp && params.addedUp !== addedUp) {
+    setAddedUp(params.addedUp);
+    changeDraft(params.addedUp);
+  }
+
+  return { form, set, changeDraft };
 }

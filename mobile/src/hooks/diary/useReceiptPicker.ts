@@ -1,63 +1,76 @@
-import type { MillingForm } from '@olive/core/diary';
-import { useEffect, useEffectEvent, useState } from 'react';
+import type { MillingForm, ReceiptPhoto } from '@olive/core/diary';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { useServices } from '../../context/ServicesContext';
-import { parkForm } from '../../services/parkedFormService';
+import { isStillCached } from '../../services/platform/pickedFiles';
 import {
   pickPhoto,
   recoverPhoto,
   type PhotoOutcome,
   type PhotoSource,
 } from '../../services/platform/receiptCamera';
-import { useAction } from '../useAction';
+import type { Parking } from './useParking';
 
 export type ReceiptPicker = ReturnType<typeof useReceiptPicker>;
+
+type Attempt = PhotoOutcome | 'failed';
 
 export function useReceiptPicker(
   form: MillingForm,
   wasParked: boolean,
-  setPhoto: (photo: MillingForm['photo']) => void,
+  parking: Parking,
+  setPhoto: (photo: ReceiptPhoto | null) => void,
 ) {
-  const services = useServices();
-  const { run, busy, error } = useAction();
-  const [isDenied, setDenied] = useState(false);
-  // Counts the pickers that have come back to this form, alive.
-  const [returns, setReturns] = useState(0);
+  const [status, setStatus] = useState<'idle' | 'working' | 'denied' | 'failed'>(
+    wasParked ? 'working' : 'idle',
+  );
+  const underWay = useRef<Promise<Attempt> | null>(null);
 
-  const receive = (getPhoto: () => Promise<PhotoOutcome>) =>
-    run(async () => {
-      const outcome = await getPhoto().finally(() => setReturns((count) => count + 1));
-      setDenied(outcome === 'denied');
-      if (typeof outcome === 'object') setPhoto(outcome);
-    });
+  function receive(getPhoto: () => Promise<Attempt>) {
+    underWay.current = getPhoto()
+      .catch(() => 'failed' as const)
+      .then((outcome) => {
+        underWay.current = null;
+        setStatus(outcome === 'denied' || outcome === 'failed' ? outcome : 'idle');
+        if (typeof outcome === 'object') setPhoto(outcome);
+        return outcome;
+      });
+  }
 
-  // In an effect, so that a form which Android has torn down stays parked for the next one.
+  const recover = useEffectEvent(() =>
+    receive(async () => {
+      const outcome = await recoverPhoto();
+      const { photo } = form;
+      if (
+        typeof outcome === 'object' ||
+        !photo ||
+        !('freshUri' in photo) ||
+        isStillCached(photo.freshUri)
+      )
+        return outcome;
+      setPhoto(null);
+      return 'failed';
+    }),
+  );
   useEffect(() => {
-    if (returns > 0) void parkForm(services, null);
-  }, [services, returns]);
-
-  // iOS closes the app when the camera is allowed in its settings.
-  useEffect(() => {
-    if (!isDenied) return;
-    void parkForm(services, form);
-    return () => void parkForm(services, null);
-  }, [services, isDenied, form, returns]);
-
-  const recover = useEffectEvent(() => receive(recoverPhoto));
-  useEffect(() => {
-    if (wasParked) void recover();
+    if (wasParked) recover();
   }, [wasParked]);
 
   return {
     photo: form.photo,
-    busy,
-    isDenied,
-    hasFailed: error !== null,
-    pick: (source: PhotoSource) =>
-      receive(async () => {
-        await parkForm(services, form);
-        return pickPhoto(source);
-      }),
+    status,
+    pick(source: PhotoSource) {
+      if (underWay.current) return;
+      setStatus('working');
+      // Android may close the app behind the camera before it has had time to hear of leaving.
+      receive(() => parking.parkNow(form).then(() => pickPhoto(source)));
+    },
     remove: () => setPhoto(null),
+    /** The form's photo once one under way has arrived, or 'failed' if that one could not be read. */
+    async settle() {
+      const outcome = await underWay.current;
+      return outcome === 'failed' || (outcome && typeof outcome === 'object')
+        ? outcome
+        : form.photo;
+    },
   };
 }

@@ -1,32 +1,48 @@
-import { EMPTY_DRAFT } from '@olive/core/calculator';
+import { BackupRefusal, isPastALimit } from '@olive/core/backup';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useUpdateCalculatorDraft } from '../../context/CalculatorDraftContext';
+import { useCounterActions } from '../../context/CalculatorDraftContext';
 import { usePrompts } from '../../context/PromptContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
-import { deletionPrompt, restorePrompt, type DataOutcome, type DataTask } from '../../i18n/dataText';
-import { createBackup, loadLastBackupDay, loadRecordCounts } from '../../services/backupService';
+import {
+  deletionPrompt,
+  faultText,
+  restorePrompt,
+  type DataOutcome,
+  type DataTask,
+} from '../../i18n/dataText';
+import {
+  createBackup,
+  loadBackupState,
+  loadRecordCounts,
+  putOffBackup,
+} from '../../services/backupService';
 import { deleteAllData } from '../../services/erasureService';
 import { exportSpreadsheet } from '../../services/exportService';
-import { pickBackup, restoreBackup } from '../../services/restoreService';
+import { ONLY_DESTINATION, openOutlet } from '../../services/platform/outgoingFiles';
+import { pickAndRestore } from '../../services/restoreService';
 import { useAction } from '../useAction';
 import { dataOf, useLiveQuery } from '../useLiveQuery';
 
-export interface DataProgress {
+const PHONE_DESTINATIONS = ['folder', 'send'] as const;
+
+interface DataProgress {
   step: 'writing' | 'checking' | 'restoring' | 'deleting';
   fraction: number;
 }
+
+export type DataTasks = ReturnType<typeof useDataTasks>;
 
 /** Export, backup, restore and deletion: one at a time, each with its progress and outcome. */
 export function useDataTasks() {
   const services = useServices();
   const { t } = useTranslation();
   const { formats } = useSettings();
-  const { confirm } = usePrompts();
-  const updateDraft = useUpdateCalculatorDraft();
-  const lastBackupOn = dataOf(useLiveQuery(loadLastBackupDay));
+  const { confirm, choose } = usePrompts();
+  const counter = useCounterActions();
+  const backups = dataOf(useLiveQuery(loadBackupState));
   const { run, busy, error } = useAction();
   const [task, setTask] = useState<DataTask>();
   const [progress, setProgress] = useState<DataProgress | null>(null);
@@ -34,36 +50,71 @@ export function useDataTasks() {
 
   const reporter = (step: DataProgress['step']) => (fraction: number) =>
     setProgress({ step, fraction });
-
   function begin(step: DataProgress['step']) {
     reporter(step)(0);
     return reporter(step);
   }
 
+  async function chooseOutlet(title: string) {
+    const choices = PHONE_DESTINATIONS.map((value) => ({
+      value,
+      label: t(`data.destinations.${value}`),
+    }));
+    const destination = ONLY_DESTINATION ?? (await choose({ title, choices }));
+    const outlet = destination && (await openOutlet(destination));
+    return destination && outlet ? { destination, outlet } : null;
+  }
+
+  function mayLeavePhotosOut(refusal: BackupRefusal) {
+    setProgress(null);
+    return confirm({
+      title: t('data.backup.withoutPhotosQuestion'),
+      paragraphs: [faultText(t, formats, refusal), t('data.backup.withoutPhotosMessage')],
+      confirmLabel: t('data.backup.withoutPhotos'),
+    });
+  }
+
   /** Each gives null where the user backed out. */
   const work: Record<DataTask, () => Promise<DataOutcome | null>> = {
-    export: async () => ({
-      done: 'export',
-      ...(await exportSpreadsheet(services, begin('writing'))),
-    }),
-    backup: async () => ({ done: 'backup', ...(await createBackup(services, begin('writing'))) }),
-
-    async restore() {
-      const backup = await pickBackup(services, reporter('checking'));
-      if (!backup) return null;
-      const onPhone = await loadRecordCounts(services);
-      setProgress(null);
-      if (!(await confirm(restorePrompt(t, formats, backup.summary, onPhone)))) return null;
-      await restoreBackup(services, backup, begin('restoring'));
-      return { done: 'restore', ...backup.summary };
+    export: async () => {
+      const to = await chooseOutlet(t('data.export.title'));
+      if (!to) return null;
+      const { fileName } = await exportSpreadsheet(services, to.outlet, begin('writing'));
+      return { done: 'export', destination: to.destination, fileName };
     },
 
-    async deleteAll() {
-      const onPhone = await loadRecordCounts(services);
-      if (!(await confirm(deletionPrompt(t, formats, onPhone, lastBackupOn ?? null)))) return null;
+    backup: async () => {
+      const to = await chooseOutlet(t('data.backup.title'));
+      if (!to) return null;
+      const create = (includePhotos: boolean) =>
+        createBackup(services, { ...to, includePhotos }, begin('writing'));
+      const made = await create(true).catch(async (failure: unknown) => {
+        if (!(failure instanceof BackupRefusal) || !isPastALimit(failure))
+          return Promise.reject(failure);
+        return (await mayLeavePhotosOut(failure)) ? create(false) : null;
+      });
+      return made && { done: 'backup', destination: to.destination, ...made };
+    },
+
+    restore: async () => {
+      const restored = await pickAndRestore(services, {
+        onChecking: reporter('checking'),
+        mayRestore: async (summary) => {
+          const onPhone = await loadRecordCounts(services);
+          setProgress(null);
+          return confirm(restorePrompt(t, formats, summary, onPhone));
+        },
+        onRestoring: reporter('restoring'),
+      });
+      return restored && { done: 'restore', ...restored };
+    },
+
+    deleteAll: async () => {
+      if (!(await confirm(deletionPrompt(t, formats, await loadRecordCounts(services), backups))))
+        return null;
       begin('deleting');
       await deleteAllData(services);
-      updateDraft(() => EMPTY_DRAFT);
+      counter.forget();
       return { done: 'deleteAll' };
     },
   };
@@ -75,5 +126,15 @@ export function useDataTasks() {
       setOutcome(await work[chosen]().finally(() => setProgress(null)));
     });
 
-  return { start, task, busy, progress, outcome, error, lastBackupOn };
+  // If this fails the reminder simply stays.
+  return {
+    start,
+    task,
+    busy,
+    progress,
+    outcome,
+    error,
+    backups,
+    putOffBackup: () => void putOffBackup(services).catch(() => {}),
+  };
 }

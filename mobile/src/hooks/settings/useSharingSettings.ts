@@ -1,6 +1,8 @@
+import { useState } from 'react';
+
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
-import { loadUnsentCounts, retryShares } from '../../services/shareService';
+import { loadShareCounts, retryShares, type ShareDelay } from '../../services/shareService';
 import { useAction } from '../useAction';
 import { dataOf, useLiveQuery } from '../useLiveQuery';
 import { useSettingsChange } from '../useSettingsChange';
@@ -10,12 +12,15 @@ export function useSharingSettings() {
   const { shareDefault } = useSettings().settings;
   const { change, error } = useSettingsChange();
   const retrying = useAction();
+  const [delay, setDelay] = useState<ShareDelay | null>(null);
+  const unsent = dataOf(useLiveQuery(loadShareCounts));
   return {
     isSetUp: services.pool !== null,
     shareDefault,
     setShareDefault: (isOn: boolean) => change({ shareDefault: isOn }),
-    unsent: dataOf(useLiveQuery(loadUnsentCounts)),
-    retry: () => retrying.run(() => retryShares(services)),
+    unsent,
+    delay: unsent?.pending && !retrying.busy ? delay : null,
+    retry: () => retrying.run(async () => setDelay(await retryShares(services))),
     isRetrying: retrying.busy,
     error: error ?? retrying.error,
   };

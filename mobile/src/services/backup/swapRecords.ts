@@ -1,13 +1,16 @@
-import type { BackupContents } from '@olive/core/backup';
+import { summaryOf, type BackupContents } from '@olive/core/backup';
+import { sharingAfterRestore, type MillVisit } from '@olive/core/diary';
 
 import { insertContainers } from '../database/containerRows';
-import { insertMillings } from '../database/millingRows';
+import { insertLoosePhotos } from '../database/loosePhotoRows';
+import { insertMillings, selectMillings } from '../database/millingRows';
 import { insertMovements } from '../database/movementRows';
 import { putPreferences, selectPreferences } from '../database/preferenceRows';
-import { deleteRecords, selectSentShares } from '../database/recordRows';
+import { deleteRecords } from '../database/recordRows';
 import type { Database } from '../database/tables';
+import { insertWaitingLoads } from '../database/waitingLoadRows';
+import { listPhotos } from '../platform/photoFiles';
 import type { Advance } from '../progress';
-import { summaryOf } from './summary';
 
 /** `storedNames` maps a photo's name in the backup to that of its new file. */
 export async function swapRecords(
@@ -16,24 +19,38 @@ export async function swapRecords(
   storedNames: Map<string | null, string>,
   advance: Advance,
 ) {
-  // A share that was sent after the backup was made must not reach the pool a second time.
-  const sent = new Map((await selectSentShares(tx)).map((share) => [share.id, share]));
+  const withStoredPhoto = <Visit extends MillVisit>(visit: Visit) => ({
+    ...visit,
+    photoName: storedNames.get(visit.photoName) ?? null,
+  });
+  const onPhone = new Map((await selectMillings(tx)).map((milling) => [milling.id, milling]));
   const millings = contents.millings.map((milling) => ({
-    ...milling,
-    ...sent.get(milling.id),
-    photoName: storedNames.get(milling.photoName) ?? null,
+    ...withStoredPhoto(milling),
+    ...sharingAfterRestore(milling, onPhone.get(milling.id)),
   }));
 
   await deleteRecords(tx);
+  // From the folder, because a damaged database cannot say which photos were its own.
+  await insertLoosePhotos(tx, await listPhotos());
   await advance(0.2);
   await insertContainers(tx, contents.containers);
   await insertMillings(tx, millings);
+  await insertWaitingLoads(tx, contents.waitingLoads.map(withStoredPhoto));
   await advance(0.5);
   await insertMovements(tx, contents.movements);
   await advance(1);
-  await putPreferences(tx, { ...contents.settings, parkedForm: null });
 
   const { madeOn } = summaryOf(contents);
-  const { lastBackupOn } = await selectPreferences(tx);
-  if (madeOn > (lastBackupOn ?? '')) await putPreferences(tx, { lastBackupOn: madeOn });
+  const { backupSavedOn } = await selectPreferences(tx);
+  await putPreferences(tx, {
+    ...contents.settings,
+    parkedForm: null,
+    unsavedSince: null,
+    backupSavedOn: backupSavedOn !== null && backupSavedOn > madeOn ? backupSavedOn : madeOn,
+  });
+  const switchedOff = millings.filter(
+    ({ shareState }, index) =>
+      shareState === 'off' && contents.millings[index]?.shareState !== 'off',
+  );
+  return { sharesSwitchedOff: switchedOff.length };
 }

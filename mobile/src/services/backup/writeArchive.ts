@@ -1,27 +1,34 @@
 import {
   entryTally,
   MANIFEST_PATH,
+  photoNamesIn,
   photoPath,
   writeManifest,
   type BackupContents,
   type PhotoRecord,
 } from '@olive/core/backup';
-import { dayOf } from '@olive/core/calendar';
 
 import { sha256OfBytes, sha256OfText } from '../platform/checksum';
 import type { FillFile } from '../platform/fileTypes';
-import { writeOutgoingFile } from '../platform/outgoingFiles';
 import { photoSize, readPhoto } from '../platform/photoFiles';
 import type { Advance } from '../progress';
 import { startZip } from './zipWriter';
 
 type Snapshot = Omit<BackupContents, 'createdAt' | 'photos'>;
 
-/** Refuses photos past the limits before it writes anything. A photo that is gone is left out. */
-export async function writeArchive(snapshot: Snapshot, madeAt: Date, advance: Advance) {
+/**
+ * Refuses photos past the limits before anything is written. A photo that is gone is left out.
+ * `contents` lists the photos once `fill` has run.
+ */
+export async function planArchive(
+  snapshot: Snapshot,
+  madeAt: Date,
+  withPhotos: boolean,
+  advance: Advance,
+) {
   const tally = entryTally();
   const photoNames: string[] = [];
-  for (const name of snapshot.millings.flatMap(({ photoName }) => photoName ?? [])) {
+  for (const name of withPhotos ? photoNamesIn(snapshot) : []) {
     const size = await photoSize(name);
     if (size === null) continue;
     tally(size);
@@ -44,8 +51,5 @@ export async function writeArchive(snapshot: Snapshot, madeAt: Date, advance: Ad
     await zip.add(MANIFEST_PATH, manifest);
     await zip.end();
   };
-
-  const name = `olive-yield-backup-${dayOf(madeAt)}.zip`;
-  const handOver = await writeOutgoingFile({ name, mimeType: 'application/zip', fill });
-  return { name, contents, handOver };
+  return { contents, fill };
 }

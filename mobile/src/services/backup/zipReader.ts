@@ -1,58 +1,72 @@
-import { BackupRefusal, entryTally, locateEntries, type BackupFault } from '@olive/core/backup';
-import type { UnzipFileFilter } from 'fflate';
+import { BackupRefusal, checkEntrySize, entryTally, locateEntries } from '@olive/core/backup';
+import type { ZipEntry } from 'unzipit';
 
-import type { Bytes } from '../platform/fileTypes';
+import type { Bytes, ReadableFile } from '../platform/fileTypes';
 
 export interface BackupZip {
-  /** By path inside the backup, as the archive declares it. Undefined if there is no such entry. */
-  sizeOf(path: string): number | undefined;
-  /** Unpacks only these entries. Nothing checks their bytes: fflate ignores a zip's own CRCs. */
-  unpack(paths: string[], ifCorrupt: BackupFault): (path: string) => Bytes;
+  /** By path inside the backup. Null if the entry is absent or broken. Nothing checks the bytes themselves. */
+  read(path: string): Promise<Bytes | null>;
 }
 
-const startsLikeAZip = (archive: Bytes) => archive[0] === 0x50 && archive[1] === 0x4b;
+// Present in the pinned release, though its types leave them out.
+type Entry = ZipEntry & { compressionMethod: number; _rawEntry: { compressionMethod: number } };
 
-/** Reads the archive's index, and refuses it if it is past a limit or holds no backup. */
-export async function openZip(archive: Bytes): Promise<BackupZip> {
-  // Not the streaming reader, which cuts a stored photo short at bytes that look like a marker.
-  const { unzipSync } = await import('fflate');
+const STORED = 0;
+const DEFLATED = 8;
 
-  function unzip(filter: UnzipFileFilter, ifCorrupt: BackupFault) {
-    try {
-      return unzipSync(archive, { filter });
-    } catch (error) {
-      // Running out of memory is not the file's fault.
-      if (error instanceof BackupRefusal || error instanceof RangeError) throw error;
-      throw new BackupRefusal(ifCorrupt);
-    }
-  }
+/** A failure of the phone, not of the file. */
+class ReadFailure extends Error {}
 
-  const sizes = new Map<string, number>();
+function unlessBroken(error: unknown) {
+  if (error instanceof ReadFailure) throw error.cause;
+  return null;
+}
+
+const piecesOf = (file: ReadableFile) => ({
+  getLength: async () => file.size,
+  async read(offset: number, length: number) {
+    if (offset < 0 || offset + length > file.size) throw new RangeError('Past the end of the file');
+    checkEntrySize(length);
+    return file
+      .read(offset, length)
+      .catch((cause: unknown) => Promise.reject(new ReadFailure('', { cause })));
+  },
+});
+
+/** unzipit's own inflater can spin for ever on damaged data, so it is only asked for the packed bytes. */
+async function unpack(entry: Entry): Promise<Bytes> {
+  entry._rawEntry.compressionMethod = STORED;
+  const packed = new Uint8Array(await entry.arrayBuffer());
+  if (entry.compressionMethod === STORED) return packed;
+  const { inflateSync } = await import('fflate');
+  return inflateSync(packed, { out: new Uint8Array(entry.size) });
+}
+
+async function refusalOfUnlisted(file: ReadableFile, error: unknown) {
+  if (/encryption/.test(String(error))) return new BackupRefusal('password');
+  const [first, second] = await file.read(0, 2);
+  return new BackupRefusal(first === 0x50 && second === 0x4b ? 'incomplete' : 'notAZip');
+}
+
+/** Reads only the archive's index, and refuses it if it is past a limit or holds no backup. */
+export async function openZip(file: ReadableFile): Promise<BackupZip> {
+  const { unzipRaw } = await import('unzipit');
+  const { entries } = await unzipRaw(piecesOf(file)).catch(async (error: unknown) =>
+    Promise.reject(unlessBroken(error) ?? (await refusalOfUnlisted(file, error))),
+  );
   const tally = entryTally();
-  const list: UnzipFileFilter = ({ name, compression, size, originalSize }) => {
-    const unpackedSize = compression === 0 ? size : originalSize;
-    tally(unpackedSize);
-    sizes.set(name, unpackedSize);
-    return false;
-  };
-  unzip(list, startsLikeAZip(archive) ? 'incomplete' : 'notAZip');
-  const names = locateEntries([...sizes.keys()]);
+  for (const { size } of entries) tally(size);
 
-  function lookUp<Value>(path: string, valueOf: (entryName: string) => Value | undefined) {
-    const name = names.get(path);
-    return name === undefined ? undefined : valueOf(name);
-  }
-
+  const byName = new Map(entries.map((entry) => [entry.name, entry as Entry]));
+  const names = locateEntries([...byName.keys()]);
   return {
-    sizeOf: (path) => lookUp(path, (name) => sizes.get(name)),
-    unpack(paths, ifCorrupt) {
-      const wanted = new Set(paths.map((path) => names.get(path)));
-      const unpacked = unzip(({ name }) => wanted.has(name), ifCorrupt);
-      return (path) => {
-        const bytes = lookUp(path, (name) => unpacked[name]);
-        if (!bytes) throw new BackupRefusal(ifCorrupt, path);
-        return bytes;
-      };
+    async read(path) {
+      const entry = byName.get(names.get(path) ?? '');
+      if (!entry) return null;
+      if (entry.encrypted) throw new BackupRefusal('password');
+      if (![STORED, DEFLATED].includes(entry.compressionMethod))
+        throw new BackupRefusal('compression');
+      return unpack(entry).catch(unlessBroken);
     },
   };
 }

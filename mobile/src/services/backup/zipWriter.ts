@@ -6,6 +6,9 @@ import type { Bytes } from '../platform/fileTypes';
 const END_RECORD = { length: 22, entriesHere: 8, entries: 10, indexSize: 12, indexStart: 16 };
 const INDEX_RECORD = { entryStart: 42 };
 
+// A zip cannot hold a date outside 1980–2099, which a phone with a wrong clock can have.
+const [FIRST_MOMENT, LAST_MOMENT] = [Date.UTC(1980, 0, 2), Date.UTC(2099, 0, 1)];
+
 const fieldsOf = (record: Bytes) => new DataView(record.buffer, record.byteOffset);
 
 /**
@@ -13,7 +16,8 @@ const fieldsOf = (record: Bytes) => new DataView(record.buffer, record.byteOffse
  * fflate's own streaming puts an entry's size after its data, which some unzip tools reject for a
  * stored entry. So each entry is zipped alone, and the one-line indexes are joined at the end.
  */
-export async function startZip(append: (bytes: Bytes) => Promise<void>, mtime: Date) {
+export async function startZip(append: (bytes: Bytes) => Promise<void>, madeAt: Date) {
+  const mtime = Math.min(Math.max(madeAt.getTime(), FIRST_MOMENT), LAST_MOMENT);
   const { zipSync } = await import('fflate');
   const index: Bytes[] = [];
   let writtenBytes = 0;

@@ -9,8 +9,16 @@ export type Borrow = <Result>(work: (file: SqliteFile) => Promise<Result>) => Pr
  * One borrower at a time: without the queue, a query made during a transaction would join it.
  * The file opens for the first borrower. If that fails, the next one tries again.
  */
-export function queuedConnection(): Borrow {
+export function queuedConnection() {
   const inTurn = takingTurns();
   let file: SqliteFile | undefined;
-  return (work) => inTurn(async () => work((file ??= await openMigrated())));
+  const borrow: Borrow = (work) =>
+    inTurn(async () => work((file ??= await openMigrated('current'))));
+  const whileClosed = (work: () => Promise<void>) =>
+    inTurn(async () => {
+      await file?.closeAsync();
+      file = undefined;
+      await work();
+    });
+  return { borrow, whileClosed };
 }

@@ -6,7 +6,7 @@ import { inBatches } from './inBatches';
 import { placeKey } from './postingRows';
 import type { Database } from './tables';
 
-type ContainerChange = Partial<Omit<Container, 'id' | 'archived'>>;
+type ContainerChange = Partial<Omit<Container, 'id'>>;
 
 export const insertContainers = (tx: Database, containers: Container[]) =>
   inBatches(containers, (batch) =>
@@ -16,14 +16,15 @@ export const insertContainers = (tx: Database, containers: Container[]) =>
       .execute(),
   );
 
-export const updateContainer = (tx: Database, id: string, change: ContainerChange) =>
-  tx.updateTable('containers').set(change).where('id', '=', id).execute();
-
-export const setArchived = (tx: Database, ids: string[], archived: boolean) =>
+export const updateContainer = (
+  tx: Database,
+  id: string,
+  { archived, ...change }: ContainerChange,
+) =>
   tx
     .updateTable('containers')
-    .set({ archived: Number(archived) })
-    .where('id', 'in', ids)
+    .set({ ...change, archived: archived === undefined ? undefined : Number(archived) })
+    .where('id', '=', id)
     .execute();
 
 /** In the order they were added, archived ones included. */

@@ -3,10 +3,10 @@ import { sql } from 'kysely';
 import { deleteRecords } from './recordRows';
 import type { Database } from './tables';
 
-export async function deleteAllRows(tx: Database, keptPreferences: string[]) {
+export async function deleteAllRows(tx: Database) {
   await deleteRecords(tx);
   await tx.deleteFrom('areaStats').execute();
-  await tx.deleteFrom('preferences').where('key', 'not in', keptPreferences).execute();
+  await tx.deleteFrom('preferences').execute();
 }
 
 /** Deleted rows stay readable in the file's free pages and its log until both are rewritten. */

@@ -4,7 +4,7 @@ import type { Database } from './tables';
 export const insertLoosePhotos = (db: Database, names: string[]) =>
   inBatches(names, (batch) =>
     db
-      .insertInto('loosePhotos')
+      .replaceInto('loosePhotos')
       .values(batch.map((name) => ({ name })))
       .execute(),
   );

@@ -1,6 +1,6 @@
-import { litresOf } from '@olive/core/calculator';
-import { seasonOf, type SeasonId } from '@olive/core/calendar';
-import { oilKgOf, type Milling, type SeasonTotals } from '@olive/core/diary';
+import { ENTRY_CHOICES, litresOf, oilKgOf, OPTIONAL_AMOUNTS } from '@olive/core/calculator';
+import { seasonOf } from '@olive/core/calendar';
+import type { Milling, MillTerms, SeasonTotals } from '@olive/core/diary';
 import { MAX_DECIMALS, shifted } from '@olive/core/numbers';
 import { sql } from 'kysely';
 
@@ -16,13 +16,8 @@ const MILLING_COLUMNS = [
   'millName',
   'olivesKg',
   'oilAmount',
-  'oilUnit',
-  'feeBasis',
-  'millFee',
-  'minimumFee',
-  'transport',
-  'otherCosts',
-  'millSharePercent',
+  ...ENTRY_CHOICES,
+  ...OPTIONAL_AMOUNTS,
   'currency',
   'notes',
   'photoName',
@@ -30,6 +25,8 @@ const MILLING_COLUMNS = [
   'shareState',
   'shareProvince',
   'shareRemoteId',
+  'unconfirmedShare',
+  'shareRefusal',
   'createdAt',
   'updatedAt',
 ] as const;
@@ -38,6 +35,7 @@ function rowOf(milling: Milling): Tables['millings'] {
   const oilKg = oilKgOf(milling);
   return {
     ...milling,
+    unconfirmedShare: milling.unconfirmedShare && JSON.stringify(milling.unconfirmedShare),
     seasonId: seasonOf(milling.date),
     oilKg,
     oilL: litresOf(oilKg, MAX_DECIMALS),
@@ -46,19 +44,25 @@ function rowOf(milling: Milling): Tables['millings'] {
   };
 }
 
-/** Oldest first. */
-export const millingsQuery = (db: Database) =>
-  db
+/** Oldest first: all of them, or those with this value. */
+export async function selectMillings(
+  db: Database,
+  only?: [key: 'id' | 'seasonId', value: string],
+): Promise<Milling[]> {
+  const all = db
     .selectFrom('millings')
     .select(MILLING_COLUMNS)
     .orderBy('date')
     .orderBy(sql`rowid`);
+  const rows = await (only ? all.where(only[0], '=', only[1]) : all).execute();
+  return rows.map((row) => ({
+    ...row,
+    unconfirmedShare: JSON.parse(row.unconfirmedShare ?? 'null'),
+  }));
+}
 
-export const selectMilling = async (db: Database, id: string): Promise<Milling | null> =>
-  (await millingsQuery(db).where('id', '=', id).executeTakeFirst()) ?? null;
-
-export const selectSeasonMillings = (db: Database, seasonId: SeasonId): Promise<Milling[]> =>
-  millingsQuery(db).where('seasonId', '=', seasonId).execute();
+export const selectMilling = async (db: Database, id: string) =>
+  (await selectMillings(db, ['id', id]))[0] ?? null;
 
 export const insertMillings = (tx: Database, millings: Milling[]) =>
   inBatches(millings, (batch) => tx.insertInto('millings').values(batch.map(rowOf)).execute());
@@ -90,14 +94,34 @@ export async function selectSeasonTotals(db: Database): Promise<SeasonTotals[]> 
   }));
 }
 
-/** Most recently used first. */
-export async function selectMillNames(db: Database): Promise<string[]> {
-  const rows = await db
-    .selectFrom('millings')
-    .select('millName')
-    .where('millName', '!=', '')
+const TERM_COLUMNS = [
+  'millName',
+  'date',
+  'createdAt',
+  'feeBasis',
+  'millFee',
+  'minimumFee',
+  'millSharePercent',
+  'currency',
+] as const;
+
+/** Each mill with the terms of its latest visit but one, most recently used first. */
+export async function selectMills(
+  db: Database,
+  exceptId: string,
+): Promise<(MillTerms & { millName: string })[]> {
+  const visitsIn = (table: 'millings' | 'waitingLoads') =>
+    db
+      .selectFrom(table)
+      .select(TERM_COLUMNS)
+      .where('millName', '!=', '')
+      .where('id', '!=', exceptId);
+  // Beside max(), SQLite takes the other columns from the row that holds the maximum.
+  return db
+    .selectFrom(visitsIn('millings').unionAll(visitsIn('waitingLoads')).as('visits'))
+    .selectAll()
+    .select(sql`max(date || createdAt)`.as('latest'))
     .groupBy('millName')
-    .orderBy(sql`max(date)`, 'desc')
+    .orderBy('latest', 'desc')
     .execute();
-  return rows.map(({ millName }) => millName);
 }

@@ -1,7 +1,9 @@
+import type { Day } from '@olive/core/calendar';
 import { postingsOf, type Movement, type PlaceId } from '@olive/core/cellar';
 import { sql } from 'kysely';
 
 import { inBatches } from './inBatches';
+import { SET_FILL_START_V2 } from './migrations';
 import type { Database } from './tables';
 
 export type StoredMovement = Movement & { seq: number };
@@ -20,21 +22,22 @@ export function insertPostings(tx: Database, movements: StoredMovement[]) {
   return inBatches(rows, (batch) => tx.insertInto('postings').values(batch).execute());
 }
 
-/**
- * A container's fill is all that was entered since it last stood empty, and starts on the earliest
- * of those inflows. Order of entry, not of date, so that a milling saved a day late is a new fill.
- */
 export async function refreshFillStarts(tx: Database, movements: Movement[]) {
   const places = new Set(movements.flatMap(postingsOf).flatMap(({ place }) => place ?? []));
-  for (const place of places) {
-    await sql`
-      update balances set filledSince = (
-        select min(date) from postings
-        where place = ${place} and changeCl > 0 and seq > coalesce((
-          select seq from (
-            select seq, sum(changeCl) over (order by seq) as level from postings where place = ${place}
-          ) where level <= 0 order by seq desc limit 1
-        ), 0)
-      ) where place = ${place}`.execute(tx);
-  }
+  for (const place of places)
+    await sql`${sql.raw(SET_FILL_START_V2)} where place = ${place}`.execute(tx);
+}
+
+/** What a place held at the end of a day or, given a turn of entry, just before it on that day. */
+export async function selectLevelOn(db: Database, place: PlaceId, day: Day, seq: number | null) {
+  const { levelCl } = await db
+    .selectFrom('postings')
+    .select(sql<number>`coalesce(sum(changeCl), 0)`.as('levelCl'))
+    .where('place', '=', placeKey(place))
+    .where('date', '<=', day)
+    .$if(seq !== null, (query) =>
+      query.where(sql<boolean>`seq != ${seq} and (date < ${day} or seq < ${seq})`),
+    )
+    .executeTakeFirstOrThrow();
+  return levelCl;
 }

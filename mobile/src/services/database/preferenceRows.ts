@@ -1,42 +1,53 @@
-import { EMPTY_DRAFT, type MillingDraft } from '@olive/core/calculator';
-import type { Day } from '@olive/core/calendar';
-import type { MillingForm } from '@olive/core/diary';
-import { DEFAULT_SETTINGS, type Settings } from '@olive/core/settings';
+import {
+  readStoredDraft,
+  readStoredTallies,
+  type MillingDraft,
+  type Tallies,
+} from '@olive/core/calculator';
+import { readStoredDay, type Day } from '@olive/core/calendar';
+import { readStoredForm, type BackupState, type MillingForm } from '@olive/core/diary';
+import { readStoredSettings, type Settings } from '@olive/core/settings';
+import { flag, shape } from '@olive/core/stored';
+import { sql } from 'kysely';
 
 import type { Database, Tables } from './tables';
 
 /** What the app remembers besides the grower's settings. */
-interface Remembered {
+interface Remembered extends BackupState {
   calculatorDraft: MillingDraft;
-  /** A milling form that was open when Android closed the app behind the camera. */
+  tallies: Tallies;
+  /** A milling form with changes, which the next launch reopens. */
   parkedForm: MillingForm | null;
   notificationsAsked: boolean;
-  lastBackupOn: Day | null;
 }
 
 export interface Preferences extends Remembered {
   settings: Settings;
 }
 
-/** Each setting and each remembered value is a row; one that is missing has its default. */
+const readRemembered = shape<Remembered>({
+  calculatorDraft: readStoredDraft,
+  tallies: readStoredTallies,
+  parkedForm: (stored) => (stored ? readStoredForm(stored) : null),
+  notificationsAsked: flag(false),
+  backupSavedOn: readStoredDay,
+  backupHandedOverOn: readStoredDay,
+  unsavedSince: readStoredDay,
+  backupPutOffOn: readStoredDay,
+});
+
+function parsed(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return undefined;
+  }
+}
+
+/** Each setting and each remembered value is a row; one that is missing or odd has its default. */
 export function preferencesOf(rows: Tables['preferences'][]): Preferences {
-  const stored: Partial<Settings & Remembered> = Object.fromEntries(
-    rows.map(({ key, json }) => [key, JSON.parse(json)]),
-  );
-  const {
-    calculatorDraft = EMPTY_DRAFT,
-    parkedForm = null,
-    notificationsAsked = false,
-    lastBackupOn = null,
-    ...settings
-  } = stored;
-  return {
-    calculatorDraft,
-    parkedForm,
-    notificationsAsked,
-    lastBackupOn,
-    settings: { ...DEFAULT_SETTINGS, ...settings },
-  };
+  const stored = Object.fromEntries(rows.map(({ key, json }) => [key, parsed(json)]));
+  return { ...readRemembered(stored), settings: readStoredSettings(stored) };
 }
 
 export const selectPreferences = async (db: Database) =>
@@ -48,3 +59,15 @@ export async function putPreferences(db: Database, values: Partial<Settings & Re
     .values(Object.entries(values).map(([key, value]) => ({ key, json: JSON.stringify(value) })))
     .execute();
 }
+
+/** Keeps an earlier day, if there is one. */
+export const noteUnsavedChange = (tx: Database, day: Day) =>
+  sql`insert into preferences values ('unsavedSince', ${JSON.stringify(day)})
+    on conflict do update set json = excluded.json where json = 'null'`.execute(tx);
+
+export const dropParkedForm = (tx: Database, id: string) =>
+  tx
+    .deleteFrom('preferences')
+    .where('key', '=', 'parkedForm')
+    .where(sql<boolean>`instr(json, ${JSON.stringify(id)})`)
+    .execute();

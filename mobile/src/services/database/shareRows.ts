@@ -1,37 +1,59 @@
-import type { Milling } from '@olive/core/diary';
+import type { Milling, RefusalCause } from '@olive/core/diary';
+import type { SharedRecord } from '@olive/core/pool';
 import { sql } from 'kysely';
 
-import { millingsQuery } from './millingRows';
 import type { Database } from './tables';
 
-export const selectNextPending = (db: Database): Promise<Milling | undefined> =>
-  millingsQuery(db).where('shareState', '=', 'pending').limit(1).executeTakeFirst();
+const millingWith = (tx: Database, id: string) => tx.updateTable('millings').where('id', '=', id);
 
-export async function countUnsent(db: Database) {
-  return db
+/** Oldest first. */
+export const selectPendingIds = async (db: Database) =>
+  (
+    await db
+      .selectFrom('millings')
+      .select('id')
+      .where('shareState', '=', 'pending')
+      .orderBy('date')
+      .orderBy(sql`rowid`)
+      .execute()
+  ).map(({ id }) => id);
+
+export const countShares = (db: Database) =>
+  db
     .selectFrom('millings')
     .select([
       sql<number>`count(*) filter (where shareState = 'pending')`.as('pending'),
       sql<number>`count(*) filter (where shareState = 'failed')`.as('failed'),
+      sql<number>`count(*) filter (where shareState = 'sent')`.as('sent'),
     ])
-    .where('shareState', 'in', ['pending', 'failed'])
+    .where('shareState', 'in', ['pending', 'failed', 'sent'])
     .executeTakeFirstOrThrow();
-}
 
-/** Even if sharing was switched off while the request was under way: the pool has it now. */
-export const markSent = (tx: Database, { id, shareProvince }: Milling, shareRemoteId: string) =>
-  tx
-    .updateTable('millings')
-    .set({ shareState: 'sent', shareProvince, shareRemoteId })
-    .where('id', '=', id)
+export const selectRefusalCauses = async (db: Database) =>
+  (
+    await db
+      .selectFrom('millings')
+      .select('shareRefusal')
+      .distinct()
+      .where('shareState', '=', 'failed')
+      .execute()
+  ).flatMap(({ shareRefusal }) => shareRefusal ?? []);
+
+export const setUnconfirmed = (tx: Database, id: string, record: SharedRecord | null) =>
+  millingWith(tx, id)
+    .set({ unconfirmedShare: record && JSON.stringify(record) })
+    .execute();
+
+/** Whatever happened to the milling while the request was under way: the pool has it now. */
+export const markSent = (tx: Database, id: string, shareProvince: string, shareRemoteId: string) =>
+  millingWith(tx, id)
+    .set({ shareState: 'sent', shareProvince, shareRemoteId, unconfirmedShare: null })
     .execute();
 
 /** Not if it was edited meanwhile: the refusal was of the old figures. */
-export const markFailed = (tx: Database, { id, updatedAt }: Milling) =>
-  tx
-    .updateTable('millings')
-    .set({ shareState: 'failed' })
-    .where('id', '=', id)
+export const markFailed = (tx: Database, { id, updatedAt }: Milling, shareRefusal: RefusalCause) =>
+  millingWith(tx, id)
+    .set({ shareState: 'failed', shareRefusal })
     .where('shareState', '=', 'pending')
     .where('updatedAt', '=', updatedAt)
     .execute();
@@ -39,6 +61,20 @@ export const markFailed = (tx: Database, { id, updatedAt }: Milling) =>
 export const requeueFailed = (tx: Database) =>
   tx
     .updateTable('millings')
-    .set({ shareState: 'pending' })
+    .set({ shareState: 'pending', shareRefusal: null })
     .where('shareState', '=', 'failed')
+    .execute();
+
+const canMoveTo = (province: string) =>
+  sql<boolean>`shareState in ('pending', 'failed') and unconfirmedShare is null and shareProvince != ${province}`;
+
+/** Shares that certainly never left, and are meant for another province. */
+export const countMovable = async (db: Database, province: string) =>
+  (await db.selectFrom('millings').select('id').where(canMoveTo(province)).execute()).length;
+
+export const moveUnsent = (tx: Database, shareProvince: string) =>
+  tx
+    .updateTable('millings')
+    .set({ shareProvince, shareState: 'pending', shareRefusal: null })
+    .where(canMoveTo(shareProvince))
     .execute();

@@ -1,6 +1,6 @@
 import type { Day, SeasonId } from '@olive/core/calendar';
 import type { Centilitres, Container, Movement } from '@olive/core/cellar';
-import type { Milling } from '@olive/core/diary';
+import type { Milling, WaitingLoad } from '@olive/core/diary';
 import type { Decimal } from '@olive/core/numbers';
 import type { Generated, Kysely } from 'kysely';
 
@@ -10,7 +10,10 @@ type Stored<Row> = { [Key in keyof Row]: Row[Key] extends boolean ? number : Row
 export interface Tables {
   preferences: { key: string; json: string };
   containers: Stored<Container>;
-  millings: Milling & {
+  waitingLoads: Stored<WaitingLoad>;
+  millings: Omit<Milling, 'unconfirmedShare'> & {
+    /** JSON. */
+    unconfirmedShare: string | null;
     seasonId: SeasonId;
     oilKg: Decimal;
     oilL: Decimal;
@@ -24,7 +27,7 @@ export interface Tables {
   postings: { place: string; seq: number; date: Day; changeCl: Centilitres };
   /** Triggers keep each balance equal to the sum of its postings. */
   balances: { place: string; balanceCl: Centilitres; filledSince: Day | null };
-  /** Photo files that no milling refers to. Triggers keep this in step with `millings`. */
+  /** Photo files that no record refers to. Triggers keep this in step with the records. */
   loosePhotos: { name: string };
   areaStats: {
     province: string;

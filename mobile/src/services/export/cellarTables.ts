@@ -1,9 +1,10 @@
+import type { Day } from '@olive/core/calendar';
 import {
-  entersAPlace,
   isContainer,
   lastRackedOn,
-  leavesAPlace,
+  MOVEMENT_KINDS,
   nextRackingOn,
+  saleTotal,
   toLitres,
   type Centilitres,
   type Movement,
@@ -19,7 +20,7 @@ import { inUnit, type Wording } from './wording';
 const litres = (amount: Centilitres | null) => (amount === null ? null : figure(toLitres(amount)));
 
 /** Unassigned has a row too, so that the column of litres adds up to the cellar's total. */
-export function containersTable(places: Place[], wording: Wording) {
+export function containersTable(places: Place[], today: Day, wording: Wording) {
   const { t, place, yesOrNo } = wording;
   const ifContainer = (cellOf: (container: StockedContainer) => Cell) => (row: Place) =>
     isContainer(row) ? cellOf(row) : null;
@@ -32,8 +33,8 @@ export function containersTable(places: Place[], wording: Wording) {
       inUnit(t('cellar.rackEvery'), t('cellar.days')),
       ifContainer((each) => figure(each.rackIntervalDays)),
     ],
-    [t('cellar.lastRacked'), ifContainer((each) => day(lastRackedOn(each)))],
-    [t('cellar.nextRacking'), ifContainer((each) => day(nextRackingOn(each)))],
+    [t('cellar.lastRacked'), ifContainer((each) => day(lastRackedOn(each, today)))],
+    [t('cellar.nextRacking'), ifContainer((each) => day(nextRackingOn(each, today)))],
     [t('sheets.addedOn'), ifContainer(({ addedOn }) => day(addedOn))],
     [t('sheets.archived'), ifContainer(({ archived }) => yesOrNo(archived))],
   ]);
@@ -52,8 +53,14 @@ export function movementsTable(movements: StoredMovement[], millings: Milling[],
   return tableOf(t('sheets.movements'), byDate, (row) => row, [
     [t('forms.date'), ({ date }) => day(date)],
     [t('cellar.type'), ({ kind }) => text(t(`movementKinds.${kind}`))],
-    [t('cellar.from'), (row) => (leavesAPlace(row) ? place(row.fromContainerId) : null)],
-    [t('cellar.to'), (row) => (entersAPlace(row) ? place(row.toContainerId) : null)],
+    [
+      t('cellar.from'),
+      (row) => (MOVEMENT_KINDS[row.kind].leavesAPlace ? place(row.fromContainerId) : null),
+    ],
+    [
+      t('cellar.to'),
+      (row) => (MOVEMENT_KINDS[row.kind].entersAPlace ? place(row.toContainerId) : null),
+    ],
     [inUnit(t('figures.oil'), 'L'), ({ amountCl }) => litres(amountCl)],
     [inUnit(t('cellar.sediment'), 'L'), (row) => (isTransfer(row) ? litres(row.lossCl) : null)],
     [t('cellar.racking'), (row) => (isTransfer(row) ? yesOrNo(row.isRacking) : null)],
@@ -61,5 +68,6 @@ export function movementsTable(movements: StoredMovement[], millings: Milling[],
     [t('cellar.recipient'), ({ recipient }) => text(recipient)],
     [t('cellar.pricePerLitre'), ({ pricePerL }) => figure(pricePerL)],
     [t('settings.currency'), ({ currency }) => text(currency)],
+    [t('cellar.saleTotal'), (row) => figure(saleTotal(row), 'hundredths')],
   ]);
 }

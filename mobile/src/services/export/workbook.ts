@@ -37,7 +37,7 @@ function widthOf(rows: Cell[][], column: number) {
 }
 
 export async function workbookBytes(tables: Table[], advance: Advance) {
-  const { utils, write } = await import('xlsx');
+  const { utils, write } = await import('xlsx/dist/xlsx.mini.min.js');
   const workbook: WorkBook = utils.book_new();
   // Writing the file is one call that cannot report, and takes about as long as all the rows.
   const steps = 2 * tables.reduce((sum, { rowCount }) => sum + rowCount, 0);

@@ -1,4 +1,5 @@
 import { Directory, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 export const OUTGOING_FOLDER = 'outgoing';
 
@@ -9,8 +10,18 @@ function removeFolders(...names: string[]) {
   }
 }
 
+/** Where iOS puts its own copy of a picked document: tmp/<app id>-Inbox. */
+function removeInboxes() {
+  const temporary = new Directory(Paths.document.parentDirectory, 'tmp');
+  if (!temporary.exists) return;
+  for (const entry of temporary.list()) if (entry.name.endsWith('-Inbox')) entry.delete();
+}
+
 /** Exports, backups, and the picker's copy of a backup whose restore was cut off. */
-export const removeLeftoverFiles = async () => removeFolders(OUTGOING_FOLDER, 'DocumentPicker');
+export async function removeLeftoverFiles() {
+  removeFolders(OUTGOING_FOLDER, 'DocumentPicker');
+  if (Platform.OS === 'ios') removeInboxes();
+}
 
 /** Photos taken for a milling that was never saved. A parked form still needs its own. */
 export const removeUnsavedPhotos = async () => removeFolders('ImagePicker', 'ImageManipulator');

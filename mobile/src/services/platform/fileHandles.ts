@@ -1,6 +1,6 @@
 import { FileMode, type File, type FileHandle } from 'expo-file-system';
 
-import type { FillFile } from './fileTypes';
+import type { FillFile, ReadableFile } from './fileTypes';
 
 async function withHandle<Result>(
   file: File,
@@ -15,16 +15,20 @@ async function withHandle<Result>(
   }
 }
 
-export const readPart = (file: File, offset: number, length: number) =>
-  withHandle(file, FileMode.ReadOnly, (handle) => {
-    handle.offset = offset;
-    return handle.readBytes(length);
-  });
+export const readable = (file: File): ReadableFile => ({
+  size: file.size,
+  read: (offset, length) =>
+    withHandle(file, FileMode.ReadOnly, (handle) => {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    }),
+});
 
 /** Through a handle, because Android's File.write can stop short on a full disk with no error. */
+export const fillExisting = (file: File, fill: FillFile) =>
+  withHandle(file, FileMode.WriteOnly, (handle) => fill(async (bytes) => handle.writeBytes(bytes)));
+
 export async function writeWhole(file: File, fill: FillFile) {
   file.create({ intermediates: true, overwrite: true });
-  await withHandle(file, FileMode.WriteOnly, (handle) =>
-    fill(async (bytes) => handle.writeBytes(bytes)),
-  );
+  await fillExisting(file, fill);
 }

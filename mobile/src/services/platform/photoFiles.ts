@@ -37,3 +37,10 @@ export const readPhoto = (name: string): Promise<Bytes> => fileNamed(name).bytes
 
 export const writePhoto = (name: string, bytes: Bytes) =>
   writeWhole(fileNamed(name), (append) => append(bytes));
+
+export const listPhotos = async () =>
+  folder().exists
+    ? folder()
+        .list()
+        .map(({ name }) => name)
+    : [];

@@ -39,3 +39,9 @@ export async function readPhoto(name: string): Promise<Bytes> {
   const handle = await (await folder()).getFileHandle(name);
   return new Uint8Array(await (await handle.getFile()).arrayBuffer());
 }
+
+export async function listPhotos() {
+  const names: string[] = [];
+  for await (const name of (await folder()).keys()) names.push(name);
+  return names;
+}

@@ -1,5 +1,5 @@
 import { reloadAppAsync } from 'expo';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -9,10 +9,11 @@ import {
 } from 'expo-image-picker';
 
 import { discardCachedCopy } from './pickedFiles';
+import { encodeReceipt } from './receiptEncoding';
 
 export type PhotoSource = 'camera' | 'gallery';
 
-/** The URI is that of a JPEG in the cache. */
+/** The URI is that of a picture not yet in the app's storage. */
 export type PhotoOutcome = { freshUri: string } | 'cancelled' | 'denied';
 
 // Small print stays legible, at about a tenth of the camera's file size.
@@ -67,7 +68,7 @@ async function asReceipt({ assets }: ImagePickerResult): Promise<PhotoOutcome> {
       .renderAsync();
     fullSize.release();
   }
-  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const uri = await encodeReceipt(image, JPEG_QUALITY, original.mimeType);
   image.release();
   context.release();
   discardCachedCopy(original.uri);

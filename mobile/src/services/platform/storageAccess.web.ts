@@ -1,4 +1,4 @@
-import { StorageError } from '../storageError';
+import { StorageError } from '@olive/core/stored';
 
 // After a reload, the page being replaced may hold the lock for a moment longer.
 const LOCK_WAIT_MS = 1500;
@@ -16,4 +16,13 @@ export async function claimStorage(): Promise<void> {
       .catch((cause: unknown) => refused(new StorageError('openElsewhere', { cause })));
   });
   isClaimed = true;
+}
+
+let hasAsked = false;
+
+/** Without it, a browser that runs short of space may clear the diary. */
+export function askToKeepStorage() {
+  if (hasAsked || !isSecureContext) return;
+  hasAsked = true;
+  navigator.storage.persist().catch(() => {});
 }

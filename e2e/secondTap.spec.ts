@@ -1,0 +1,127 @@
+import { readFileSync } from 'node:fs';
+
+import {
+  addContainer,
+  addMilling,
+  download,
+  openTab,
+  pickProvince,
+  save,
+  upload,
+} from './support/journeys';
+import { expect, test, type App } from './support/test';
+
+const ANSWERS = '[data-testid="prompt"] :is(button, [role="radio"], [role="switch"])';
+
+/** The middle of each answer that is on screen. */
+const answersOn = ({ page }: App) =>
+  page.locator(ANSWERS).evaluateAll((answers) =>
+    answers.flatMap((answer) => {
+      const { x, y, width, height } = answer.getBoundingClientRect();
+      const middle = { x: x + width / 2, y: y + height / 2 };
+      return answer.contains(document.elementFromPoint(middle.x, middle.y)) ? [middle] : [];
+    }),
+  );
+
+/** Opens a dialog again and again, with a second tap on each of its answers, which must not take it. */
+async function expectNoAnswerTaken(app: App, open: string | (() => Promise<void>)) {
+  const { page } = app;
+  const prompt = app.get('prompt');
+  const first = typeof open === 'string' ? () => app.tap(open) : open;
+  const pageText = () => page.locator('#root').innerText();
+  const state = () =>
+    prompt.evaluate(
+      (dialog) => dialog.innerText + dialog.querySelectorAll('[aria-checked="true"]').length,
+    );
+
+  await first();
+  await app.get('cancel').click({ trial: true });
+  const [answers, asked] = [await answersOn(app), await state()];
+  expect(answers.length).toBeGreaterThan(1);
+  await app.tap('cancel');
+  await prompt.waitFor({ state: 'hidden' });
+  const before = await pageText();
+
+  for (const [index, { x, y }] of answers.entries()) {
+    await page.clock.resume();
+    await app.get('tap-shield').waitFor({ state: 'hidden' });
+    // The app's clock stands still from here, so that a slow machine cannot stretch the gap.
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+    await first();
+    await expect(async () => {
+      await page.clock.runFor(1);
+      expect(await prompt.count()).toBe(1);
+    }).toPass({ intervals: [20] });
+    await page.clock.runFor([50, 200, 350][index % 3]!);
+    await page.touchscreen.tap(x, y);
+    await page.clock.runFor(600);
+    expect(await state()).toBe(asked);
+
+    // Closing it with a double tap must not reach the page under it either.
+    await app.tap('cancel');
+    await page.clock.runFor(150);
+    await prompt.waitFor({ state: 'hidden' });
+    await page.touchscreen.tap(x, y);
+    await page.clock.runFor(600);
+    expect([await prompt.count(), await pageText()]).toEqual([0, before]);
+  }
+  await page.clock.resume();
+}
+
+test.beforeEach(async ({ app, page }) => {
+  await page.clock.install({ time: '2025-01-15T10:00' });
+  await app.open();
+  await addContainer(app, { name: 'Drum', capacity: '100' });
+  await addMilling(app, { olives: '500', oil: '80' });
+});
+
+test('a second tap answers nothing in Settings or Area', async ({ app }) => {
+  test.slow();
+  const backup = readFileSync((await download(app, 'backup')).path);
+  await app.tap('setting-province');
+  await pickProvince(app, 'siena', 'IT-SI');
+  for (const id of ['setting-language', 'setting-currency', 'setting-province', 'delete-all'])
+    await expectNoAnswerTaken(app, id);
+  await expectNoAnswerTaken(app, () => upload(app, backup));
+  await app.tap('tab-Area');
+  await app.get('not-enough').waitFor();
+  for (const id of ['province', 'area-season']) await expectNoAnswerTaken(app, id);
+});
+
+test('a second tap answers nothing in the diary', async ({ app }) => {
+  test.slow();
+  await app.tap('milling-row');
+  await expectNoAnswerTaken(app, 'delete');
+  await app.tap('edit', 'share');
+  for (const id of ['destination', 'share-province', 'back']) await expectNoAnswerTaken(app, id);
+  await app.fill({ oil: '8' });
+  await app.get('result-unusualYield').waitFor();
+  await expectNoAnswerTaken(app, 'save');
+  await app.tap('back', 'confirm');
+  await addMilling(app, { olives: '288' });
+  await app.tap('waiting-load');
+  await expectNoAnswerTaken(app, 'delete');
+});
+
+test('a second tap answers nothing in the cellar', async ({ app }) => {
+  test.slow();
+  await openTab(app, 'Cellar');
+  await app.tap('place-Drum', 'edit');
+  await expectNoAnswerTaken(app, 'delete');
+  await app.tap('back', 'back', 'transfer', 'all');
+  for (const id of ['from', 'to']) await expectNoAnswerTaken(app, id);
+  await save(app);
+  await app.tap('place-Drum', 'history-transfer');
+  await expectNoAnswerTaken(app, 'delete');
+});
+
+test('a double tap on Save as milling does not also save', async ({ app, page }) => {
+  await app.tap('tab-Calculator');
+  await app.fill({ olives: '500', oil: '80' });
+  await page.clock.pauseAt('2025-01-15T11:00');
+  await app.tap('save-as-milling');
+  const { x, y } = (await app.get('save').boundingBox())!;
+  await page.touchscreen.tap(x + 20, y + 20);
+  await page.clock.runFor(2000);
+  await expect(app.get('save')).toBeEnabled();
+});

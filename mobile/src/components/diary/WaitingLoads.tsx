@@ -1,0 +1,38 @@
+import { formOfWaitingLoad, type WaitingLoad } from '@olive/core/diary';
+import { useTranslation } from 'react-i18next';
+
+import { useSettings } from '../../context/SettingsContext';
+import { useAppNavigation } from '../../hooks/routes';
+import { SectionTitle } from '../layout/SectionTitle';
+import { TapRow } from '../lists/TapRow';
+import { Panel } from '../ui/Panel';
+
+interface WaitingLoadsProps {
+  loads: WaitingLoad[];
+}
+
+export function WaitingLoads({ loads }: WaitingLoadsProps) {
+  const { t } = useTranslation();
+  const { language, formats } = useSettings();
+  const navigation = useAppNavigation();
+  if (loads.length === 0) return null;
+  return (
+    <>
+      <SectionTitle title={t('diary.waiting')} />
+      <Panel flush>
+        {loads.map((load) => (
+          <TapRow
+            key={load.id}
+            testID="waiting-load"
+            title={formats.kilograms(load.olivesKg)}
+            value={t('diary.addOil')}
+            detail={[formats.day(load.date), load.millName].filter(Boolean).join(' · ')}
+            onPress={() =>
+              navigation.navigate('MillingForm', { form: formOfWaitingLoad(load, language) })
+            }
+          />
+        ))}
+      </Panel>
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import { AppText } from '../ui/AppText';
+
+interface GroupTitleProps {
+  title: string;
+}
+
+/** A heading inside a section. */
+export function GroupTitle({ title }: GroupTitleProps) {
+  return (
+    <AppText role="heading" aria-level={3} variant="strong" tone="olive">
+      {title}
+    </AppText>
+  );
+}

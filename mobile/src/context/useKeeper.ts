@@ -1,0 +1,41 @@
+import { useEffect, useState } from 'react';
+
+import { onBackground } from '../services/platform/foreground';
+import { keepDrafts, type Drafts } from '../services/draftService';
+import type { Services } from '../services/services';
+import { useServices } from './ServicesContext';
+
+const TYPING_PAUSE_MS = 300;
+
+function createKeeper(services: Services) {
+  let unsaved: Partial<Drafts> | null = null;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function flush() {
+    const drafts = unsaved;
+    cancel();
+    if (drafts) await keepDrafts(services, drafts);
+  }
+
+  function cancel() {
+    clearTimeout(timer);
+    unsaved = null;
+  }
+
+  function keepSoon(drafts: Partial<Drafts>) {
+    clearTimeout(timer);
+    unsaved = { ...unsaved, ...drafts };
+    timer = setTimeout(flush, TYPING_PAUSE_MS);
+  }
+
+  return { keepSoon, flush, cancel };
+}
+
+/** Stores drafts once typing pauses, and at once when the app leaves the foreground or on `flush`. */
+export function useKeeper() {
+  const services = useServices();
+  const [keeper] = useState(() => createKeeper(services));
+  useEffect(() => onBackground(keeper.flush), [keeper]);
+  useEffect(() => () => void keeper.flush(), [keeper]);
+  return keeper;
+}

@@ -1,0 +1,58 @@
+import {
+  oilKgOf,
+  unusualYieldPercent,
+  USUAL_YIELD_PERCENT,
+  type DraftField,
+  type EntryChoices,
+  type PartialEntry,
+  type UnusualFee,
+} from '@olive/core/calculator';
+import type { MillTerms } from '@olive/core/diary';
+import type { TFunction } from 'i18next';
+
+import type { Formats } from './formats';
+
+export function fieldLabel(field: DraftField, { oilUnit, oilIs }: EntryChoices, t: TFunction) {
+  if (field === 'olivesKg') return t('calculator.olives');
+  if (field !== 'oilAmount') return t(`calculator.${field}`);
+  if (oilUnit === 'percent') return t('calculator.statedYield');
+  return t(oilIs === 'takenHome' ? 'calculator.oilTakenHome' : 'calculator.oil');
+}
+
+export const usualYieldText = (t: TFunction, formats: Formats) =>
+  t('calculator.unusualYield', {
+    min: formats.exactPercent(USUAL_YIELD_PERCENT.min),
+    max: formats.exactPercent(USUAL_YIELD_PERCENT.max),
+  });
+
+/** The yield as a warning shows it; undefined while there is none. */
+export function warnedYield(entry: PartialEntry, formats: Formats) {
+  const oilKg = oilKgOf(entry);
+  return (
+    entry.olivesKg && oilKg && formats.exactPercent(unusualYieldPercent(entry.olivesKg, oilKg))
+  );
+}
+
+export const unusualFeeText = (
+  { side, perKg }: UnusualFee,
+  currencyCode: string,
+  t: TFunction,
+  formats: Formats,
+) => t(`calculator.unusualFee.${side}`, { rate: formats.money(perKg, currencyCode) });
+
+export const feeText = (
+  { millFee, feeBasis, currency }: Omit<MillTerms, 'minimumFee' | 'millSharePercent'>,
+  t: TFunction,
+  formats: Formats,
+) => millFee && t(`calculator.feeUnit.${feeBasis}`, { sign: formats.money(millFee, currency) });
+
+export function termsText(terms: MillTerms, t: TFunction, formats: Formats) {
+  const { minimumFee, millSharePercent, currency } = terms;
+  const parts = [
+    terms.millFee && `${t('calculator.millFee')} ${feeText(terms, t, formats)}`,
+    minimumFee && `${t('calculator.minimumFee')} ${formats.money(minimumFee, currency)}`,
+    millSharePercent &&
+      `${t('calculator.millSharePercent')} ${formats.exactPercent(millSharePercent)}`,
+  ];
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,61 @@
+import { PoolDeferral, PoolRefusal } from '@olive/core/pool';
+
+import { createInMemoryPool } from '../../../core/test/inMemoryPool';
+import { enterMilling, everythingIn, servicesOn } from '../../test/household';
+import { sendPendingShares } from './shareService';
+
+let pool, services, offline;
+const SHARED = { shareProvince: 'IT-BA' };
+const sharing = async () =>
+  (await everythingIn(services)).millings.map(
+    ({ shareState, shareRefusal }) => shareRefusal ?? shareState,
+  );
+
+beforeEach(() => {
+  pool = createInMemoryPool(() => new Date('2025-01-15'));
+  offline = servicesOn();
+  services = { ...offline, pool };
+});
+
+test('a share that is put off holds back its own season only, and stays free to change', async () => {
+  for (const [id, date] of [
+    ['a', '2023-11-01'],
+    ['b', '2023-11-02'],
+    ['c', '2024-11-01'],
+  ]) {
+    await enterMilling(offline, id, { ...SHARED, date });
+  }
+  const share = jest.spyOn(pool, 'share').mockRejectedValueOnce(new PoolDeferral('Later', 60));
+  expect(await sendPendingShares(services)).toBe('putOff');
+  expect([await sharing(), share.mock.calls.length]).toEqual([['pending', 'pending', 'sent'], 2]);
+  await enterMilling(offline, 'a', { date: '2023-11-01' });
+  expect((await sharing())[0]).toBe('off');
+});
+
+test('a refusal keeps its cause', async () => {
+  await enterMilling(offline, 'a', { ...SHARED, date: '2025-03-01' });
+  await sendPendingShares(services);
+  expect(await sharing()).toEqual(['date']);
+});
+
+test('a refusal of figures that have been edited since does not fail the new ones', async () => {
+  await enterMilling(offline, 'a', SHARED);
+  jest.spyOn(pool, 'share').mockImplementationOnce(async () => {
+    await enterMilling({ ...offline, now: () => new Date('2025-01-16') }, 'a', {
+      ...SHARED,
+      oilAmount: '78',
+    });
+    throw new PoolRefusal('oilKg must be kilograms');
+  });
+  await sendPendingShares(services);
+  expect(await sharing()).toEqual(['pending']);
+  await sendPendingShares(services);
+  expect(pool.records).toMatchObject([{ oilKg: 78 }]);
+});
+
+test('a share withdrawn while the pool is being tried never leaves', async () => {
+  await enterMilling(offline, 'a', SHARED);
+  jest.spyOn(pool, 'stats').mockImplementationOnce(() => enterMilling(offline, 'a'));
+  await sendPendingShares(services);
+  expect([await sharing(), pool.records]).toEqual([['off'], []]);
+});
