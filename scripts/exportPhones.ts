@@ -5,7 +5,7 @@ import path from 'node:path';
 import { runExpo } from './expo';
 
 const PLATFORMS = ['ios', 'android'] as const;
-const MAX_BYTECODE_MB = 7;
+const MAX_BYTECODE_MB = 5;
 const MAX_ASSETS_MB = 1;
 
 type ExportMetadata = {

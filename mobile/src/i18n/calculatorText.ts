@@ -46,13 +46,13 @@ export const feeText = (
   formats: Formats,
 ) => millFee && t(`calculator.feeUnit.${feeBasis}`, { sign: formats.money(millFee, currency) });
 
-export function termsText(terms: MillTerms, t: TFunction, formats: Formats) {
+export function termsText(terms: MillTerms, t: TFunction, formats: Formats, separator = ' · ') {
   const { minimumFee, millSharePercent, currency } = terms;
   const parts = [
-    terms.millFee && `${t('calculator.millFee')} ${feeText(terms, t, formats)}`,
-    minimumFee && `${t('calculator.minimumFee')} ${formats.money(minimumFee, currency)}`,
+    terms.millFee && `${t('calculator.millFee')}: ${feeText(terms, t, formats)}`,
+    minimumFee && `${t('calculator.minimumFee')}: ${formats.money(minimumFee, currency)}`,
     millSharePercent &&
-      `${t('calculator.millSharePercent')} ${formats.exactPercent(millSharePercent)}`,
+      `${t('calculator.millSharePercent')}: ${formats.exactPercent(millSharePercent)}`,
   ];
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(separator);
 }

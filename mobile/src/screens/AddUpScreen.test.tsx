@@ -73,6 +73,14 @@ test('a tare that is not below a weight gets a message, and no total', async () 
   ]);
 });
 
+test('going back keeps a weighing that was typed', async () => {
+  await launch();
+  await tap('add-up');
+  await fill({ weighing: '23' });
+  await tapAll('back', 'add-up');
+  expect(textsOf('weighing-row')).toEqual(['Weighing 1 23 kg']);
+});
+
 test('the 501st weighing is refused', async () => {
   const weighings = Array(500).fill({ count: '1', weight: '20' });
   await keepDrafts(servicesOn(), { tallies: { olives: { weighings } } });

@@ -239,7 +239,7 @@ test('a known mill’s last terms are one tap, and show in the calculator’s su
   }
   await millAt('hill  MILL', '22');
   expect(isShown('olives')).toBe(false);
-  expect(textOf('mill-terms')).toBe('Use its last terms: Mill fee €18.00/q');
+  expect(textOf('mill-terms')).toBe('Use its last terms · Mill fee: €18.00/q');
   await tap('mill-terms');
   expect(textOf('calculation-summary')).toMatch(/500 kg.*80 kg.*16\.0%.*€18\.00\/q.*€1\.03/);
   expect(isShown('mill-terms')).toBe(false);

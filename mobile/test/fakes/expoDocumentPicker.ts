@@ -32,7 +32,7 @@ export async function getDocumentAsync({ type = '*/*', copyToCacheDirectory = tr
   function copyTo(copyPath) {
     mkdirSync(path.dirname(copyPath), { recursive: true });
     if (typeof file === 'function') file(copyPath);
-    else writeFileSync(copyPath, file);
+    else writeFileSync(copyPath, file!);
     return pathToFileURL(copyPath).href;
   }
   // iOS imports a copy first, and leaves that one behind if it is asked for another in the cache.

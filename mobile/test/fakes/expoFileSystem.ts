@@ -9,7 +9,7 @@ import { closeSheet, nativeDelay, phone, whenAppIsKilled, whenPhoneIsWiped } fro
 // expo-file-system on real files, refusing what its native side refuses.
 
 abstract class Entry {
-  protected readonly path: string;
+  readonly path: string;
 
   constructor(base: string | Entry, ...names: string[]) {
     this.path = path.join(typeof base === 'string' ? fileURLToPath(base) : base.path, ...names);

@@ -33,14 +33,26 @@ export async function openDatabaseAsync(name: string, { useNewConnection = false
 
   return {
     execAsync: (sql) => run(sql, () => void connection.exec(sql)),
-    getAllAsync: (sql, parameters = []) =>
-      run(sql, () => {
+    async prepareAsync(sql) {
+      let hasFailed = false;
+      function execute(values) {
         const statement = connection.prepare(sql);
-        const values = parameters.map(bindable);
         if (statement.reader) return statement.all(values);
         statement.run(values);
         return [];
-      }),
+      }
+      return {
+        async executeAsync(parameters) {
+          hasFailed = true;
+          const rows = await run(sql, () => execute(parameters.map(bindable)));
+          hasFailed = false;
+          return { getAllAsync: async () => rows };
+        },
+        async finalizeAsync() {
+          if (hasFailed) throw new Error('Error finalizing statement');
+        },
+      };
+    },
     isInTransactionAsync: async () => connection.inTransaction,
     closeAsync: async () => void connection.close(),
   };

@@ -38,6 +38,7 @@ export function CalculationSummary({
       { feeBasis, millFee, minimumFee, millSharePercent, currency: currency.code },
       t,
       formats,
+      '\n',
     ),
     costPerLitre && `${t('figures.costPerLitre')}: ${formats.money(costPerLitre, currency.code)}`,
   ];

@@ -15,7 +15,7 @@ import {
   UNIT_SIGNS,
   valueOf,
 } from '@olive/core/numbers';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCounter, useCounterActions } from '../../context/CalculatorDraftContext';
@@ -115,8 +115,13 @@ export function useAddUp({ weighed: openedAt, oilUnit, forForm }: RootRoutes['Ad
     return true;
   }
 
+  const wasUsed = useRef(false);
+  const keepTyped = useEffectEvent(() => wasUsed.current || addTyped());
+  useEffect(() => navigation.addListener('beforeRemove', () => keepTyped()), [navigation]);
+
   function putInField() {
-    if (!addTyped() || !total || !isWithinLimits(total, weighed)) return;
+    if (wasUsed.current || !addTyped() || !total || !isWithinLimits(total, weighed)) return;
+    wasUsed.current = true;
     const amount = prefilled(total, language);
     const addedUp =
       weighed === 'olives' ? { olivesKg: amount } : { oilAmount: amount, oilUnit: unit };
@@ -150,9 +155,6 @@ export function useAddUp({ weighed: openedAt, oilUnit, forForm }: RootRoutes['Ad
       setRemovals(removals + 1);
     },
     putInField,
-    leave() {
-      addTyped();
-      navigation.goBack();
-    },
+    leave: navigation.goBack,
   };
 }

@@ -34,11 +34,9 @@ export function useTransferForm(params: MovementFormParams) {
     initialCl: movement?.lossCl || undefined,
   });
   const destination = basics.places.find(({ id }) => id === to);
-  const outflow = useOutflow(basics, {
-    from,
-    lossCl: sediment.cl,
-    roomCl: destination && roomIn(destination),
-  });
+  // Without the transfer being edited, its destination may be below zero.
+  const roomCl = destination && Math.min(roomIn(destination), destination.capacityCl ?? Infinity);
+  const outflow = useOutflow(basics, { from, lossCl: sediment.cl, roomCl });
 
   // The switch only restarts the destination's reminder, so it needs one that has reminders.
   const offersRacking =
