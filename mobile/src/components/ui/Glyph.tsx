@@ -1,10 +1,12 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { useDeferredValue, type ComponentProps } from 'react';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { palette } from '../../theme';
 
-export type GlyphName = ComponentProps<typeof Ionicons>['name'];
+import type { GLYPH_CODES } from './glyphCodes';
+import { Ionicons } from './Ionicons';
+
+export type GlyphName = keyof typeof GLYPH_CODES;
 
 interface GlyphProps {
   name: GlyphName;
