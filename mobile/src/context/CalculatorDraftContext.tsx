@@ -22,8 +22,9 @@ interface Input {
 interface Counter extends Input {
   /** What Clear removed, until something else is entered. */
   cleared?: Input;
-  /** How many loads have been saved since the launch. */
+  /** How many times a load has been saved, or cleared, since the launch. */
   saves: number;
+  clears: number;
   /** Only typing may wait to be stored. */
   isTyping?: boolean;
 }
@@ -69,6 +70,7 @@ export function CalculatorDraftProvider({
     calculatorDraft: stored.calculatorDraft,
     tallies: stored.tallies,
     saves: 0,
+    clears: 0,
   };
   const counter = changed ?? atLaunch;
 
@@ -97,7 +99,8 @@ export function CalculatorDraftProvider({
     changeTallies: (change) => update(({ tallies }) => ({ tallies: change(tallies) })),
     storeNow: keeper.flush,
     clear: () =>
-      update(({ calculatorDraft, tallies, cleared }) => ({
+      update(({ calculatorDraft, tallies, cleared, clears }) => ({
+        clears: clears + 1,
         calculatorDraft: clearedDraft(calculatorDraft),
         tallies: EMPTY_TALLIES,
         cleared: holdsInput({ calculatorDraft, tallies }) ? { calculatorDraft, tallies } : cleared,

@@ -12,7 +12,11 @@ import type { TFunction } from 'i18next';
 
 import type { Formats } from './formats';
 
-export function fieldLabel(field: DraftField, { oilUnit, oilIs }: EntryChoices, t: TFunction) {
+export function fieldLabel(
+  field: DraftField,
+  { oilUnit, oilIs }: Pick<EntryChoices, 'oilUnit' | 'oilIs'>,
+  t: TFunction,
+) {
   if (field === 'olivesKg') return t('calculator.olives');
   if (field !== 'oilAmount') return t(`calculator.${field}`);
   if (oilUnit === 'percent') return t('calculator.statedYield');

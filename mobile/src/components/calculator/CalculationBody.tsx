@@ -1,5 +1,5 @@
 import type { SeasonTotals } from '@olive/core/diary';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Calculation } from '../../hooks/calculator/useCalculation';
@@ -37,6 +37,8 @@ export function CalculationBody({
 }: CalculationBodyProps) {
   const isPinned = useTextScale() <= LARGEST_PINNED_SCALE;
   const { figures, partialEntry, readings, costsOpen } = calculation;
+  // The cost fields start below the fold, so opening the page need not wait for them.
+  const isOpened = useDeferredValue(true, false);
   return (
     <PageScroller
       stickyChildren={isPinned ? COST_HEADLINE_POSITION : undefined}
@@ -60,7 +62,7 @@ export function CalculationBody({
         {children}
       </Stack>
       <CostAnswer calculation={calculation} />
-      {costsOpen && <CostFields calculation={calculation} />}
+      {costsOpen && isOpened && <CostFields calculation={calculation} />}
       {closing}
     </PageScroller>
   );

@@ -28,9 +28,11 @@ export function CostHeadline({
   const { t } = useTranslation();
   const { formats } = useSettings();
   const flexBasis = 96 * useTextScale();
+  const paidInOilL = costPerLitre ? undefined : keptL;
   const words =
     obstacle ??
-    (keptL && t('calculator.paidInOil', { litres: withUnit(formats.tenths(keptL), 'L') }));
+    (paidInOilL &&
+      t('calculator.paidInOil', { litres: withUnit(formats.tenths(paidInOilL), 'L') }));
   return (
     <SectionTitle title={t('figures.costPerLitre')}>
       {onOpen && (

@@ -14,12 +14,10 @@ interface MoneyRowProps {
 export function MoneyRow({ name, value, currencyCode }: MoneyRowProps) {
   const { t } = useTranslation();
   const { formats } = useSettings();
+  const label = t(`figures.${name}`);
   if (!value) return null;
   return (
-    <FigureRow
-      testID={name === 'billedFee' ? 'billed-fee' : `result-${name}`}
-      label={t(`figures.${name}`)}
-    >
+    <FigureRow testID={name === 'billedFee' ? 'billed-fee' : `result-${name}`} label={label}>
       {formats.money(value, currencyCode)}
     </FigureRow>
   );

@@ -24,7 +24,7 @@ interface YieldReadoutProps {
 export function YieldReadout({ figures, isStated, note, children }: YieldReadoutProps) {
   const { t } = useTranslation();
   const { formats } = useSettings();
-  const { yieldPercent, litresPer100Kg, olivesKgPerLitre, olivesKgPerOilKg } = figures;
+  const { yieldPercent, litresPer100Kg } = figures;
   return (
     <Panel snug>
       <Columns>
@@ -47,17 +47,22 @@ export function YieldReadout({ figures, isStated, note, children }: YieldReadout
         </AppText>
       )}
       <OilRow name="oil" label={t('figures.oil')} kg={figures.oilKg} litres={figures.oilL} />
-      {olivesKgPerLitre && (
-        <FigureRow testID="result-olivesKgPerLitre" label={t('figures.olivesKgPerLitre')}>
-          {withUnit(formats.tenths(olivesKgPerLitre), 'kg')}
-        </FigureRow>
-      )}
-      {olivesKgPerOilKg && (
-        <FigureRow testID="result-olivesKgPerOilKg" label={t('figures.olivesKgPerOilKg')}>
-          {withUnit(formats.tenths(olivesKgPerOilKg), 'kg')}
-        </FigureRow>
-      )}
+      <RatioRow
+        testID="result-olivesKgPerLitre"
+        label={t('figures.olivesKgPerLitre')}
+        kg={figures.olivesKgPerLitre}
+      />
+      <RatioRow
+        testID="result-olivesKgPerOilKg"
+        label={t('figures.olivesKgPerOilKg')}
+        kg={figures.olivesKgPerOilKg}
+      />
       {children}
     </Panel>
   );
+}
+
+function RatioRow({ kg, ...row }: { kg: string | undefined; label: string; testID: string }) {
+  const { formats } = useSettings();
+  return kg && <FigureRow {...row}>{withUnit(formats.tenths(kg), 'kg')}</FigureRow>;
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useScreenState } from '../../context/LiveScreen';
 import type { Query } from '../../hooks/useLiveQuery';
 import { FailureNotice } from '../ui/FailureNotice';
 import { ActionButton } from '../ui/ActionButton';
@@ -14,6 +15,8 @@ interface WaitingPageProps extends TopBarProps {
 /** A page whose data is still loading, or failed to. */
 export function WaitingPage({ query, ...topBar }: WaitingPageProps) {
   const { t } = useTranslation();
+  // Under another screen it has not started to load, and no one sees it wait.
+  if (!useScreenState().isInView) return null;
   return (
     <ScrollPage {...topBar}>
       {query.status === 'failed' ? (
