@@ -97,6 +97,10 @@ test('a second tap answers nothing in the diary', async ({ app }) => {
   await app.fill({ oil: '8' });
   await app.get('result-unusualYield').waitFor();
   await expectNoAnswerTaken(app, 'save');
+  await app.tap('add-costs');
+  await app.fill({ oil: '80', millFee: '1' });
+  await app.get('result-unusualFee').waitFor();
+  await expectNoAnswerTaken(app, 'save');
   await app.tap('back', 'confirm');
   await addMilling(app, { olives: '288' });
   await app.tap('waiting-load');
@@ -113,6 +117,27 @@ test('a second tap answers nothing in the cellar', async ({ app }) => {
   await save(app);
   await app.tap('place-Drum', 'history-transfer');
   await expectNoAnswerTaken(app, 'delete');
+});
+
+test.describe('offline', () => {
+  test.use({ expectedErrors: /ERR_INTERNET_DISCONNECTED/ });
+
+  test('a second tap on a province does not answer the question that follows it', async ({
+    app,
+    page,
+  }) => {
+    await page.route('**/stats?*', (route) => route.abort('internetdisconnected'));
+    await app.tap('milling-row', 'edit', 'share', 'save');
+    await pickProvince(app, 'lecco', 'IT-LC');
+    await app.tap('tab-Settings');
+    await expectNoAnswerTaken(app, async () => {
+      await app.tap('setting-province');
+      await app.fill({ search: 'lecce' });
+      await page.clock.runFor(600);
+      await app.tap('choice-IT-LE');
+      await app.get('confirm').waitFor();
+    });
+  });
 });
 
 test('a double tap on Save as milling does not also save', async ({ app, page }) => {

@@ -21,6 +21,8 @@ const LEFT_OUT = [
   /zod.v4.locales.index\.c?js$/,
   /zod.v4.core.(compile|serialize|visit|memoizer|to-json-schema|json-schema[\w-]*)\.c?js$/,
   /zod.v4.mini.(deserialize|deep-partial|in-out|coerce)\.c?js$/,
+  // Texts with markup in them, which the app has none of.
+  /react-i18next.dist.\w+.(Icu)?Trans(WithoutContext)?\.js$/,
 ];
 // expo-sqlite's inspector, which it requires behind a __DEV__ check that Metro does not follow.
 const DEVELOPMENT_ONLY = /node_modules.expo.devtools\.js$/;

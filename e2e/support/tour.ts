@@ -102,6 +102,8 @@ async function diary(app: App, look: Look) {
   await look('waiting-form', 'mill-suggestion');
   await save(app);
   await look('diary', 'waiting-load');
+  await app.page.clock.fastForward(15 * 86_400_000);
+  await look('diary-backup-due', 'backup-nudge');
   await app.tap('waiting-load', 'mill-suggestion');
   await look('waiting-load', 'delete');
   await app.tap('back', 'confirm');

@@ -21,7 +21,7 @@ export const momentOn = (day: Day, time: TimeOfDay = '12:00') => parseISO(`${day
 
 export const dayAfter = (day: Day, days: number): Day => dayOf(addDays(momentOn(day), days));
 
-const DAY_SHAPE = /^\d{4}-\d{2}-\d{2}$/;
+const DAY_SHAPE = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
 export const isRealDay = (text: string) =>
   DAY_SHAPE.test(text) && text >= EARLIEST_DAY && isValid(momentOn(text));
@@ -31,5 +31,6 @@ export function dayProblem(text: string, today: Day) {
   return text > today ? 'future' : null;
 }
 
+/** Only its shape is checked, which spares the launch from loading date-fns. */
 export const readStoredDay = (stored: unknown) =>
   typeof stored === 'string' && DAY_SHAPE.test(stored) ? stored : null;

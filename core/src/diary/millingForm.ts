@@ -1,8 +1,8 @@
 import { draftOfEntry, readStoredDraft, type MillingDraft } from '../calculator';
+import { isRealDay } from '../calendar';
 import type { Language } from '../locale';
 import { CURRENCY_CODE, DEFAULT_CURRENCY } from '../settings';
 import { flag, oneOf, shape, textOr } from '../stored';
-import { readStoredDay } from '../calendar';
 import type { Milling, MillVisit, WaitingLoad } from './milling';
 
 /** A photo already in the app's storage, or one just taken and still in the cache. */
@@ -34,7 +34,7 @@ const readFields = shape<MillingForm>({
   origin: oneOf(ORIGINS, 'diary'),
   draft: readStoredDraft,
   currency: textOr(DEFAULT_CURRENCY, CURRENCY_CODE),
-  date: (stored) => readStoredDay(stored) ?? '',
+  date: (stored) => (typeof stored === 'string' && isRealDay(stored) ? stored : ''),
   millName: textOr(''),
   notes: textOr(''),
   containerId: textOr(null),

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { onBackground } from '../services/platform/foreground';
 import { keepDrafts, type Drafts } from '../services/draftService';
+import { onBackground } from '../services/platform/foreground';
 import type { Services } from '../services/services';
 import { useServices } from './ServicesContext';
 

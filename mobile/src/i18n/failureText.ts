@@ -1,6 +1,7 @@
 import { CellarRefusal } from '@olive/core/cellar';
 import { StorageError } from '@olive/core/stored';
 import type { TFunction } from 'i18next';
+
 import { placeName } from './cellarText';
 import type { Formats } from './formats';
 

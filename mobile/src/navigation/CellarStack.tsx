@@ -1,10 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import type { CellarRoutes } from '../hooks/routes';
 import { CellarScreen } from '../screens/CellarScreen';
+import { HistoryScreen } from '../screens/HistoryScreen';
 import { MillingScreen } from '../screens/MillingScreen';
 import { PlaceScreen } from '../screens/PlaceScreen';
-import type { CellarRoutes } from '../hooks/routes';
-import { HistoryScreen } from '../screens/HistoryScreen';
 import { SCREEN_SETUP } from './screenSetup';
 
 const Stack = createNativeStackNavigator<CellarRoutes>();

@@ -1,9 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import type { DiaryRoutes } from '../hooks/routes';
 import { DiaryScreen } from '../screens/DiaryScreen';
 import { MillingScreen } from '../screens/MillingScreen';
 import { SeasonScreen } from '../screens/SeasonScreen';
-import type { DiaryRoutes } from '../hooks/routes';
 import { SCREEN_SETUP } from './screenSetup';
 
 const Stack = createNativeStackNavigator<DiaryRoutes>();

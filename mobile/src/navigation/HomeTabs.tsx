@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import type { TabRoutes } from '../hooks/routes';
 import { AreaScreen } from '../screens/AreaScreen';
 import { CalculatorScreen } from '../screens/CalculatorScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { CellarStack } from './CellarStack';
 import { DiaryStack } from './DiaryStack';
-import type { TabRoutes } from '../hooks/routes';
 import { SCREEN_SETUP } from './screenSetup';
 import { TabBar } from './TabBar';
 

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { useLaunch } from '../context/LaunchGate';
+import type { MovementFormParams, RootRoutes } from '../hooks/routes';
 import { useUpkeep } from '../hooks/useUpkeep';
 import { AddUpScreen } from '../screens/AddUpScreen';
 import { ContainerFormScreen } from '../screens/ContainerFormScreen';
@@ -15,7 +16,6 @@ import { ReceiptScreen } from '../screens/ReceiptScreen';
 import { TransferFormScreen } from '../screens/TransferFormScreen';
 import { palette } from '../theme';
 import { HomeTabs } from './HomeTabs';
-import type { MovementFormParams, RootRoutes } from '../hooks/routes';
 import { SCREEN_SETUP } from './screenSetup';
 
 // Phones have this on already. It keeps a browser's Tab key out of screens that are not showing.

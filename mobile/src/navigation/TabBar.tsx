@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { Glyph } from '../components/ui/Glyph';
-import { extent, palette } from '../theme';
 import type { TabRoutes } from '../hooks/routes';
+import { extent, palette } from '../theme';
 import { useTabReset } from './useTabReset';
 
 const GLYPHS = {

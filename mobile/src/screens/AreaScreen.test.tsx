@@ -12,8 +12,8 @@ import {
   wait,
 } from '../../test/app';
 import { documentPicker } from '../../test/fakes/expoDocumentPicker';
-import { lastSharedBytes } from '../../test/household';
 import { network } from '../../test/fakes/network';
+import { lastSharedBytes } from '../../test/household';
 import {
   addMilling,
   choose,

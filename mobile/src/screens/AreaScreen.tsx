@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FailureNotice } from '../components/ui/FailureNotice';
 import { OwnYieldTile } from '../components/area/OwnYieldTile';
 import { ProvinceComparison } from '../components/area/ProvinceComparison';
 import { PickerField } from '../components/forms/PickerField';
@@ -11,6 +10,7 @@ import { ScrollPage } from '../components/layout/ScrollPage';
 import { TapShield } from '../components/layout/TapShield';
 import { WaitingPage } from '../components/layout/WaitingPage';
 import { ChoiceList } from '../components/lists/ChoiceList';
+import { FailureNotice } from '../components/ui/FailureNotice';
 import { Notice } from '../components/ui/Notice';
 import { Panel } from '../components/ui/Panel';
 import { useArea } from '../hooks/area/useArea';

@@ -15,8 +15,6 @@ import {
   wait,
 } from '../../test/app';
 import { servicesOn } from '../../test/household';
-import { killApp, phone } from '../../test/phone';
-import { insertMovements } from '../services/database/movementRows';
 import {
   cellarTotal,
   tapAll,
@@ -28,6 +26,8 @@ import {
   openTab,
   setLevel,
 } from '../../test/journeys';
+import { killApp, phone } from '../../test/phone';
+import { insertMovements } from '../services/database/movementRows';
 
 beforeEach(() => launch('2025-01-15T10:00'));
 

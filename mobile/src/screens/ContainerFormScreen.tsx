@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountRow } from '../components/forms/AmountRow';
 import { DayField } from '../components/forms/DayField';
+import { DeleteButton } from '../components/forms/DeleteButton';
 import { FormPage } from '../components/forms/FormPage';
 import { SegmentedChoice } from '../components/forms/SegmentedChoice';
 import { TextField } from '../components/forms/TextField';
-import { Stack } from '../components/layout/Stack';
 import { ActionButton } from '../components/ui/ActionButton';
 import { AppText } from '../components/ui/AppText';
 import { useContainerForm } from '../hooks/cellar/useContainerForm';
@@ -58,16 +58,7 @@ export function ContainerFormScreen({ route }: ScreenProps<'ContainerForm'>) {
           />
         </>
       )}
-      {form.remove && (
-        <Stack atFoot>
-          <ActionButton
-            look="danger"
-            testID="delete"
-            label={t('cellar.deleteContainer')}
-            onPress={form.remove}
-          />
-        </Stack>
-      )}
+      {form.remove && <DeleteButton label={t('cellar.deleteContainer')} onPress={form.remove} />}
     </FormPage>
   );
 }

@@ -7,11 +7,10 @@ import { UnusualYieldNote } from '../components/calculator/UnusualYieldNote';
 import { CalculationSummary } from '../components/diary/CalculationSummary';
 import { MillingDetailFields } from '../components/diary/MillingDetailFields';
 import { MillingRemedies } from '../components/diary/MillingRemedies';
+import { DeleteButton } from '../components/forms/DeleteButton';
 import { FormFooter } from '../components/forms/FormFooter';
 import { PageFrame } from '../components/layout/PageFrame';
 import { PageScroller } from '../components/layout/ScrollPage';
-import { Stack } from '../components/layout/Stack';
-import { ActionButton } from '../components/ui/ActionButton';
 import { useMillingForm } from '../hooks/diary/useMillingForm';
 import { useAppNavigation, type ScreenProps } from '../hooks/routes';
 
@@ -39,14 +38,7 @@ export function MillingFormScreen({ route }: ScreenProps<'MillingForm'>) {
 
   const details = <MillingDetailFields state={state} />;
   const deleteLoad = origin === 'waiting' && (
-    <Stack atFoot>
-      <ActionButton
-        look="danger"
-        testID="delete"
-        label={t('diary.deleteLoad')}
-        onPress={state.deleteLoad}
-      />
-    </Stack>
+    <DeleteButton label={t('diary.deleteLoad')} onPress={state.deleteLoad} />
   );
 
   return (

@@ -1,17 +1,16 @@
 import { calculate } from '@olive/core/calculator';
 import { useTranslation } from 'react-i18next';
 
-import { FailureNotice } from '../components/ui/FailureNotice';
+import { YieldReadout } from '../components/calculator/YieldReadout';
 import { MillingCosts } from '../components/diary/MillingCosts';
 import { MillingFacts } from '../components/diary/MillingFacts';
 import { ReceiptPreview } from '../components/diary/ReceiptPreview';
-import { YieldReadout } from '../components/calculator/YieldReadout';
+import { DeleteButton } from '../components/forms/DeleteButton';
 import { ScrollPage } from '../components/layout/ScrollPage';
 import { SectionTitle } from '../components/layout/SectionTitle';
-import { Stack } from '../components/layout/Stack';
 import { WaitingPage } from '../components/layout/WaitingPage';
-import { ActionButton } from '../components/ui/ActionButton';
 import { AppText } from '../components/ui/AppText';
+import { FailureNotice } from '../components/ui/FailureNotice';
 import { useMilling } from '../hooks/diary/useMilling';
 import { useAppNavigation, type ScreenProps } from '../hooks/routes';
 
@@ -45,15 +44,8 @@ export function MillingScreen({ route }: ScreenProps<'Milling'>) {
           <ReceiptPreview photo={{ storedName: milling.photoName }} />
         </>
       )}
-      <Stack atFoot>
-        <FailureNotice error={error} during="save" />
-        <ActionButton
-          look="danger"
-          testID="delete"
-          label={t('diary.deleteMilling')}
-          onPress={() => remove(milling)}
-        />
-      </Stack>
+      <FailureNotice error={error} during="save" />
+      <DeleteButton label={t('diary.deleteMilling')} onPress={() => remove(milling)} />
     </ScrollPage>
   );
 }

@@ -3,7 +3,6 @@ import path from 'node:path';
 
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
-
 import { Platform } from 'react-native';
 
 import { isShown, launch, remount, restart, tap, textOf, typedIn, wait } from '../../test/app';

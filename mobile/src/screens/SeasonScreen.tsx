@@ -3,16 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { AddMillingButton } from '../components/diary/AddMillingButton';
 import { SeasonCosts } from '../components/diary/SeasonCosts';
-import { SeasonTableRow, type SeasonTableEntry } from '../components/diary/SeasonTableRow';
+import { SeasonTable } from '../components/diary/SeasonTable';
 import { YearOverYear } from '../components/diary/YearOverYear';
-import { ListPage } from '../components/layout/ListPage';
+import { PageFrame } from '../components/layout/PageFrame';
 import { WaitingPage } from '../components/layout/WaitingPage';
 import { useToday } from '../context/TodayContext';
 import { useSeason } from '../hooks/diary/useDiary';
 import { useAppNavigation, type ScreenProps } from '../hooks/routes';
-
-const keyOf = (entry: SeasonTableEntry) =>
-  entry === 'head' ? entry : 'id' in entry ? entry.id : 'total';
 
 export function SeasonScreen({ route }: ScreenProps<'Season'>) {
   const { t } = useTranslation();
@@ -27,22 +24,19 @@ export function SeasonScreen({ route }: ScreenProps<'Season'>) {
 
   const { millings, seasons } = query.data;
   return (
-    <ListPage<SeasonTableEntry>
-      {...topBar}
-      testID="season"
-      rows={['head', ...millings, totals]}
-      keyOf={keyOf}
-      revealedKey={savedId}
-      renderRow={(entry) => (
-        <SeasonTableRow entry={entry} totals={totals} isNew={keyOf(entry) === savedId} />
-      )}
-      below={
-        <>
-          <SeasonCosts millings={millings} />
-          <YearOverYear seasons={seasons} />
-          <AddMillingButton date={isCurrent ? undefined : millings.at(-1)?.date} />
-        </>
-      }
-    />
+    <PageFrame {...topBar} testID="season">
+      <SeasonTable
+        millings={millings}
+        totals={totals}
+        savedId={savedId}
+        below={
+          <>
+            <SeasonCosts millings={millings} />
+            <YearOverYear seasons={seasons} />
+            <AddMillingButton date={isCurrent ? undefined : millings.at(-1)?.date} />
+          </>
+        }
+      />
+    </PageFrame>
   );
 }

@@ -1,7 +1,7 @@
 import { dayOf } from '@olive/core/calendar';
 
-import type { Services } from './services';
 import { putAreaStats, selectAreaStats, type AreaSelection } from './database/areaRows';
+import type { Services } from './services';
 
 export const loadCachedStats = ({ store }: Services, selection: AreaSelection) =>
   selectAreaStats(store.db, selection);

@@ -1,6 +1,5 @@
 import { dayOf } from '@olive/core/calendar';
 
-import type { Services } from './services';
 import { selectPlaces } from './database/containerRows';
 import { selectMillings, selectSeasonTotals } from './database/millingRows';
 import { selectAllMovements } from './database/movementRows';
@@ -12,6 +11,7 @@ import { workbookBytes } from './export/workbook';
 import { sha256OfBytes } from './platform/checksum';
 import type { Outlet } from './platform/fileTypes';
 import { pacing, type OnProgress } from './progress';
+import type { Services } from './services';
 import { loadSettings, localeOf } from './settingsService';
 
 const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';

@@ -3,7 +3,6 @@ import { movementOf, type Centilitres, type Movement, type PlaceId } from '@oliv
 
 import { loadCellar } from './cellarService';
 import { changeRecords } from './changeRecords';
-
 import { selectMovement } from './database/movementRows';
 import { selectLevelOn } from './database/postingRows';
 import type { Database } from './database/tables';

@@ -1,6 +1,6 @@
-import type { Services } from './services';
 import { deleteLoosePhotos, insertLoosePhotos, selectLoosePhotos } from './database/loosePhotoRows';
 import { removePhoto } from './platform/photoFiles';
+import type { Services } from './services';
 
 export const freshPhotoNames = ({ newId }: Services, count: number) =>
   Array.from({ length: count }, () => `${newId()}.jpg`);

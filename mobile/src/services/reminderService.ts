@@ -1,10 +1,10 @@
 import { plannedReminders } from '@olive/core/cellar';
 
 import { translatorFor } from '../i18n/translator';
-import type { Services } from './services';
 import { selectContainers } from './database/containerRows';
 import { putPreferences } from './database/preferenceRows';
 import { loadNotifier } from './platform/notifier';
+import type { Services } from './services';
 import { loadSettings, localeOf } from './settingsService';
 
 type NotificationAccess = 'allowed' | 'notAsked' | 'denied' | 'unavailable';

@@ -1,9 +1,9 @@
 import { changedDraft } from '@olive/core/calculator';
 import type { Settings } from '@olive/core/settings';
 
-import type { Services } from './services';
 import { putPreferences } from './database/preferenceRows';
 import { deviceLocale } from './platform/deviceLocale';
+import type { Services } from './services';
 
 export type { Preferences } from './database/preferenceRows';
 

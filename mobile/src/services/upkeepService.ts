@@ -1,8 +1,8 @@
-import type { Services } from './services';
 import { sweepPhotos } from './photoService';
 import { removeLeftoverFiles, removeUnsavedPhotos } from './platform/cacheFolders';
 import { onForeground } from './platform/foreground';
 import { syncReminders } from './reminderService';
+import type { Services } from './services';
 import { sendPendingShares } from './shareService';
 
 /** Each job derives its work from the data, so one that fails is made good by its next run. */

@@ -8,8 +8,8 @@ import {
 } from '@olive/core/calculator';
 import { useTranslation } from 'react-i18next';
 
-import { idOfField } from '../../hooks/calculator/useFieldSpecs';
 import type { Calculation } from '../../hooks/calculator/useCalculation';
+import { idOfField } from '../../hooks/calculator/useFieldSpecs';
 import { AmountRow } from '../forms/AmountRow';
 import { SegmentedChoice } from '../forms/SegmentedChoice';
 import { GroupTitle } from '../layout/GroupTitle';

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { MovementBasics } from '../../hooks/cellar/useMovementForm';
 import type { Submission } from '../../hooks/useSubmission';
+import { DeleteButton } from '../forms/DeleteButton';
 import { FormPage } from '../forms/FormPage';
-import { Stack } from '../layout/Stack';
-import { ActionButton } from '../ui/ActionButton';
 import { OutflowLeads } from './OutflowLeads';
 
 interface MovementPageProps {
@@ -23,14 +22,10 @@ export function MovementPage({ children, ...page }: MovementPageProps) {
     <FormPage {...page} remedy={<OutflowLeads error={submission.error} cellar={basics.cellar} />}>
       {children}
       {basics.movement && (
-        <Stack atFoot>
-          <ActionButton
-            look="danger"
-            testID="delete"
-            label={t('cellar.deleteMovement')}
-            onPress={() => submission.finish(basics.confirmAndDelete)}
-          />
-        </Stack>
+        <DeleteButton
+          label={t('cellar.deleteMovement')}
+          onPress={() => submission.finish(basics.confirmAndDelete)}
+        />
       )}
     </FormPage>
   );

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '../../context/SettingsContext';
 import { useToday } from '../../context/TodayContext';
-import { placeName } from '../../i18n/cellarText';
 import { useAppNavigation } from '../../hooks/routes';
+import { placeName } from '../../i18n/cellarText';
 import { TapRow } from '../lists/TapRow';
 import { AppText } from '../ui/AppText';
 import { FillBar } from '../ui/FillBar';

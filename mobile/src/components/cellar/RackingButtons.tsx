@@ -1,5 +1,6 @@
 import type { StockedContainer } from '@olive/core/cellar';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useRacking } from '../../hooks/cellar/useRacking';
 import type { Cellar } from '../../services/cellarService';
@@ -7,7 +8,6 @@ import { ButtonGrid } from '../layout/ButtonGrid';
 import { TapShield } from '../layout/TapShield';
 import { ActionButton } from '../ui/ActionButton';
 import { FailureNotice } from '../ui/FailureNotice';
-import { View } from 'react-native';
 
 interface RackingButtonsProps {
   container: StockedContainer;

@@ -2,8 +2,8 @@ import { shownShareState, type Milling } from '@olive/core/diary';
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '../../context/SettingsContext';
-import { placeName } from '../../i18n/cellarText';
 import { fieldLabel } from '../../i18n/calculatorText';
+import { placeName } from '../../i18n/cellarText';
 import { unitSign } from '../../i18n/formats';
 import { provinceName } from '../../i18n/provinceName';
 import { FigureRow } from '../ui/FigureRow';

@@ -2,8 +2,8 @@ import { seasonFigures, type SeasonTotals } from '@olive/core/diary';
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '../../context/SettingsContext';
-import { withUnit } from '../../i18n/formats';
 import { useAppNavigation } from '../../hooks/routes';
+import { withUnit } from '../../i18n/formats';
 import { TapRow } from '../lists/TapRow';
 import { FigureRow } from '../ui/FigureRow';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import type { Submission } from '../../hooks/useSubmission';
 import { useAppNavigation } from '../../hooks/routes';
+import type { Submission } from '../../hooks/useSubmission';
 import { ScrollPage } from '../layout/ScrollPage';
 import { FormFooter } from './FormFooter';
 

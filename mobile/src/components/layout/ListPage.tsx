@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type ScrollView } from 'react-native';
 
 import { usePage } from '../../context/PageContext';
-
 import { corner, gap, palette } from '../../theme';
 import { PageFrame, pageStyles, usePageScrolling, type PageFrameProps } from './PageFrame';
 import { Revealed } from './Revealed';
@@ -29,7 +28,7 @@ export function ListPage<Row>(props: RowListProps<Row> & Omit<PageFrameProps, 'c
   );
 }
 
-function RowList<Row>({
+export function RowList<Row>({
   rows,
   keyOf,
   renderRow,
@@ -45,9 +44,10 @@ function RowList<Row>({
       {...usePageScrolling()}
       ref={(list) => page.attachScroller((list?.getNativeScrollRef() ?? null) as ScrollView | null)}
       contentContainerStyle={[pageStyles.content, styles.joined]}
-      initialNumToRender={Math.max(FIRST_ROWS, revealedIndex + 2)}
+      initialNumToRender={Math.max(FIRST_ROWS, revealedIndex + 1)}
       data={rows}
       keyExtractor={keyOf}
+
       renderItem={({ item, index }) => (
         <View
           style={[

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useScreenState } from '../../context/LiveScreen';
 import type { Query } from '../../hooks/useLiveQuery';
-import { FailureNotice } from '../ui/FailureNotice';
 import { ActionButton } from '../ui/ActionButton';
+import { FailureNotice } from '../ui/FailureNotice';
 import { Spinner } from '../ui/Spinner';
 import { ScrollPage } from './ScrollPage';
 import type { TopBarProps } from './TopBar';

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 
-import type { ChoicePrompt } from '../../context/PromptContext';
 import { useScreenState } from '../../context/LiveScreen';
+import type { ChoicePrompt } from '../../context/PromptContext';
 import { gap } from '../../theme';
 import { TextField } from '../forms/TextField';
 import { ActionButton } from '../ui/ActionButton';

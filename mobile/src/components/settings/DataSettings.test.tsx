@@ -2,7 +2,6 @@ import { readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import { screen } from '@testing-library/react-native';
-
 import { Platform } from 'react-native';
 
 import {

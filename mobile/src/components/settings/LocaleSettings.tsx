@@ -7,8 +7,8 @@ import { useSettings } from '../../context/SettingsContext';
 import { useSettingsChange } from '../../hooks/useSettingsChange';
 import { LANGUAGE_NAMES } from '../../i18n/catalogues';
 import { TapRow } from '../lists/TapRow';
-import { Panel } from '../ui/Panel';
 import { FailureNotice } from '../ui/FailureNotice';
+import { Panel } from '../ui/Panel';
 
 export function LocaleSettings() {
   const { t } = useTranslation();

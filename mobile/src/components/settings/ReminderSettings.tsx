@@ -4,10 +4,10 @@ import { useReminderSettings } from '../../hooks/settings/useReminderSettings';
 import { MomentField } from '../forms/MomentField';
 import { SectionTitle } from '../layout/SectionTitle';
 import { SwitchRow } from '../lists/SwitchRow';
-import { Notice } from '../ui/Notice';
-import { Panel } from '../ui/Panel';
 import { FailureNotice } from '../ui/FailureNotice';
+import { Notice } from '../ui/Notice';
 import { OpenSettingsButton } from '../ui/OpenSettingsButton';
+import { Panel } from '../ui/Panel';
 
 export function ReminderSettings() {
   const { t } = useTranslation();

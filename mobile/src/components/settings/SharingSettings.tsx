@@ -6,10 +6,10 @@ import { SectionTitle } from '../layout/SectionTitle';
 import { SwitchRow } from '../lists/SwitchRow';
 import { TapRow } from '../lists/TapRow';
 import { ActionButton } from '../ui/ActionButton';
+import { FailureNotice } from '../ui/FailureNotice';
 import { FigureRow } from '../ui/FigureRow';
 import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
-import { FailureNotice } from '../ui/FailureNotice';
 
 export function SharingSettings() {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { palette } from '../../theme';
-
 import type { GLYPH_CODES } from './glyphCodes';
 import { Ionicons } from './Ionicons';
 

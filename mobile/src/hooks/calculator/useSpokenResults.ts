@@ -2,8 +2,8 @@ import type { MillingFigures } from '@olive/core/calculator';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useSettings } from '../../context/SettingsContext';
-import { translatorFor } from '../../i18n/translator';
 import { usualYieldText } from '../../i18n/calculatorText';
+import { translatorFor } from '../../i18n/translator';
 import { announce } from '../../services/platform/screenReader';
 import { TYPING_PAUSE_MS } from '../useSettled';
 

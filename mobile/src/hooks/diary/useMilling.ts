@@ -1,5 +1,4 @@
 import { formOfMilling, type Milling } from '@olive/core/diary';
-
 import { useTranslation } from 'react-i18next';
 
 import { usePrompts } from '../../context/PromptContext';

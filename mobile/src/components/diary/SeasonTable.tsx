@@ -1,0 +1,84 @@
+import { oilKgOf } from '@olive/core/calculator';
+import { seasonFigures, type Milling, type SeasonTotals } from '@olive/core/diary';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSettings } from '../../context/SettingsContext';
+import { useAppNavigation } from '../../hooks/routes';
+import type { Formats } from '../../i18n/formats';
+import { RowList } from '../layout/ListPage';
+import { TableRow, useColumnsFit } from '../lists/TableRow';
+
+interface SeasonTableProps {
+  millings: Milling[];
+  totals: SeasonTotals;
+  /** The milling that has just been saved, which is marked and scrolled to. */
+  savedId: string | undefined;
+  below: ReactNode;
+}
+
+type Row = 'head' | Milling | 'total';
+
+function cellsOf(weights: Pick<SeasonTotals, 'olivesKg' | 'oilKg'>, formats: Formats) {
+  const { olivesKg, oilL, yieldPercent, litresPer100Kg } = seasonFigures(weights);
+  return [
+    formats.exact(olivesKg),
+    formats.tenths(oilL),
+    formats.percent(yieldPercent),
+    formats.tenths(litresPer100Kg),
+  ];
+}
+
+export function SeasonTable({ millings, totals, savedId, below }: SeasonTableProps) {
+  const { t } = useTranslation();
+  const { formats } = useSettings();
+  const navigation = useAppNavigation();
+  const columns = [
+    t('diary.columns.olives'),
+    t('diary.columns.oil'),
+    t('diary.columns.yield'),
+    t('figures.litresPer100KgUnit'),
+  ];
+  // The totals are the widest figures, so every row takes its layout from them.
+  const totalCells = cellsOf(totals, formats);
+  const table = {
+    columns,
+    isStacked: !useColumnsFit(columns.length, Math.max(...totalCells.map(({ length }) => length))),
+  };
+
+  function renderRow(row: Row) {
+    if (row === 'head')
+      return <TableRow {...table} look="head" lead={`${t('forms.date')} · ${t('diary.mill')}`} />;
+    if (row === 'total')
+      return (
+        <TableRow
+          {...table}
+          testID="season-total"
+          look="total"
+          lead={t('diary.seasonTotal')}
+          cells={totalCells}
+        />
+      );
+    return (
+      <TableRow
+        {...table}
+        testID="milling-row"
+        look="body"
+        isNew={row.id === savedId}
+        lead={[formats.day(row.date), row.millName].filter(Boolean).join(' · ')}
+        cells={cellsOf({ olivesKg: row.olivesKg, oilKg: oilKgOf(row) }, formats)}
+        onPress={() => navigation.navigate('Milling', { id: row.id })}
+      />
+    );
+  }
+
+  return (
+    <RowList<Row>
+      rows={['head', ...millings, 'total']}
+      keyOf={(row) => (typeof row === 'string' ? row : row.id)}
+      revealedKey={savedId}
+      renderRow={renderRow}
+      below={below}
+    />
+  );
+}
