@@ -47,7 +47,8 @@ async function receipts(app: App, look: Look) {
   await look('calculator-paid-in-oil', 'paid-in-oil');
   await app.tap('feeBasis-perKg');
   await app.fill({ millFee: '46' });
-  await look('calculator-unusual-fee', 'result-unusualFee');
+  // Not the note itself, since a fee in lira is never judged.
+  await look('calculator-unusual-fee', 'result-costPerLitre');
   await app.tap('clear');
   await look('calculator-cleared', 'undo-clear');
 }

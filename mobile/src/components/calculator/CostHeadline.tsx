@@ -28,6 +28,7 @@ export function CostHeadline({
   const { t } = useTranslation();
   const { formats } = useSettings();
   const flexBasis = 96 * useTextScale();
+  const cost = costPerLitre && formats.money(costPerLitre, currencyCode);
   const paidInOilL = costPerLitre ? undefined : keptL;
   const words =
     obstacle ??
@@ -43,9 +44,14 @@ export function CostHeadline({
           onPress={onOpen}
         />
       )}
-      {costPerLitre ? (
-        <AppText testID="result-costPerLitre" variant="figure" tone="olive">
-          {formats.money(costPerLitre, currencyCode)}
+      {cost ? (
+        <AppText
+          testID="result-costPerLitre"
+          variant={cost.length > 10 ? 'title' : 'figure'}
+          tone="olive"
+          style={styles.cost}
+        >
+          {cost}
         </AppText>
       ) : (
         words && (
@@ -63,4 +69,7 @@ export function CostHeadline({
   );
 }
 
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, textAlign: 'right' } });
+const styles = StyleSheet.create({
+  cost: { flexShrink: 1 },
+  words: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+});
