@@ -47,8 +47,10 @@ async function receipts(app: App, look: Look) {
   await look('calculator-paid-in-oil', 'paid-in-oil');
   await app.tap('feeBasis-perKg');
   await app.fill({ millFee: '46' });
-  // Not the note itself, since a fee in lira is never judged.
-  await look('calculator-unusual-fee', 'result-costPerLitre');
+  // A fee in lira is never judged.
+  if (!(await app.get('result-costPerLitre').innerText()).includes('₺')) {
+    await look('calculator-unusual-fee', 'result-unusualFee');
+  }
   await app.tap('clear');
   await look('calculator-cleared', 'undo-clear');
 }

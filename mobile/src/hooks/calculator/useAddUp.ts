@@ -39,6 +39,13 @@ export function useAddUp({ weighed: openedAt, oilUnit, forForm }: RootRoutes['Ad
       [weighed]: { ...all[weighed], ...change(all[weighed]) },
     }));
 
+  function remove(number: number) {
+    changeTally(({ weighings }) => ({
+      weighings: weighings.filter((_, index) => index !== number - 1),
+    }));
+    setRemovals((before) => before + 1);
+  }
+
   const count = useAmount({
     id: 'weighingCount',
     label: t('addUp.count'),
@@ -148,12 +155,7 @@ export function useAddUp({ weighed: openedAt, oilUnit, forForm }: RootRoutes['Ad
     rows: tally.weighings.map((weighing, index) => ({ ...weighing, number: index + 1 })).reverse(),
     removals,
     add: () => void addTyped(),
-    remove(number: number) {
-      changeTally(({ weighings }) => ({
-        weighings: weighings.filter((_, index) => index !== number - 1),
-      }));
-      setRemovals(removals + 1);
-    },
+    remove,
     putInField,
     leave: navigation.goBack,
   };
