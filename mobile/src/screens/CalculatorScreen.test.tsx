@@ -267,6 +267,21 @@ test('bad text gets its cause and leaves no stale figure; unfinished text waits'
   expect(textOf('problem-oil')).toBe('Oil: must be from 0.1 to 50,000 kg.');
 });
 
+test('a field follows a reading that changes while its text does not', async () => {
+  await launch();
+  const isMarked = (id) => screen.getByTestId(id).props['aria-invalid'];
+  await fill({ olives: '500', oil: '80' });
+  await tap('unit-percent');
+  expect([isMarked('oil'), isShown('problem-oil')]).toEqual([true, true]);
+  await tap('unit-kg');
+  expect([isMarked('oil'), isShown('problem-oil')]).toEqual([false, false]);
+
+  await fill({ olives: '0' });
+  expect(isMarked('olives')).toBe(false);
+  await leave('olives');
+  expect([isMarked('olives'), isShown('problem-olives')]).toEqual([true, true]);
+});
+
 test('the unusual-yield note waits for a pause, each time', async () => {
   await launch();
   await fill({ olives: '500', oil: '8' });
