@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Calculation } from '../../hooks/calculator/useCalculation';
 import { AmountRow } from '../forms/AmountRow';
 import { SegmentedChoice } from '../forms/SegmentedChoice';
-import { OilRow } from './OilRow';
+import { ShareOfOilRows } from './ShareOfOilRows';
 
 interface MillShareFieldsProps {
   calculation: Calculation;
@@ -28,13 +28,7 @@ export function MillShareFields({ calculation, nextId }: MillShareFieldsProps) {
           onSelect={setOilIs}
         />
       )}
-      <OilRow name="kept" label={t('figures.kept')} kg={figures.keptKg} litres={figures.keptL} />
-      <OilRow
-        name="takeHome"
-        label={t('figures.takeHomeL')}
-        kg={figures.takeHomeKg}
-        litres={figures.takeHomeL}
-      />
+      <ShareOfOilRows figures={figures} />
     </>
   );
 }

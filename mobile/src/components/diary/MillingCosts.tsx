@@ -6,7 +6,7 @@ import { useSettings } from '../../context/SettingsContext';
 import { feeText } from '../../i18n/calculatorText';
 import { CostHeadline } from '../calculator/CostHeadline';
 import { MoneyRow } from '../calculator/MoneyRow';
-import { OilRow } from '../calculator/OilRow';
+import { ShareOfOilRows } from '../calculator/ShareOfOilRows';
 import { FigureRow } from '../ui/FigureRow';
 import { Panel } from '../ui/Panel';
 
@@ -53,13 +53,7 @@ export function MillingCosts({ milling, figures }: MillingCostsProps) {
             {textOf(field)}
           </FigureRow>
         ))}
-        <OilRow name="kept" label={t('figures.kept')} kg={figures.keptKg} litres={figures.keptL} />
-        <OilRow
-          name="takeHome"
-          label={t('figures.takeHomeL')}
-          kg={figures.takeHomeKg}
-          litres={figures.takeHomeL}
-        />
+        <ShareOfOilRows figures={figures} />
         {WORKED_OUT.map((name) => (
           <MoneyRow key={name} name={name} value={figures[name]} currencyCode={currency} />
         ))}
