@@ -26,7 +26,7 @@ import { withPhotos, type ReserveNames } from './photoService';
 import { copyPhotoIn } from './platform/photoFiles';
 import { discardCachedCopy } from './platform/pickedFiles';
 import type { Services } from './services';
-import { sendPendingShares } from './shareService';
+import { startSendingShares } from './shareService';
 
 /** A null `shareProvince` means that the milling is not to be shared. */
 type VisitDetails = Omit<MillingForm, 'draft' | 'origin'>;
@@ -96,8 +96,7 @@ export async function saveMilling(
       transferId: fillContainer ? services.newId() : null,
     });
   });
-  // Saving never waits for the network, and a share that does not go out stays pending.
-  if (details.shareProvince) void sendPendingShares(services).catch(() => {});
+  if (details.shareProvince) startSendingShares(services);
 }
 
 export const saveWaitingLoad = (services: Services, details: VisitDetails, entry: LoadEntry) =>

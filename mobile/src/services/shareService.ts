@@ -87,6 +87,10 @@ export const sendPendingShares = (services: Services) =>
     return putOff.size > 0 ? 'putOff' : null;
   });
 
+/** For callers that never wait for the network. A share that does not go out stays pending. */
+export const startSendingShares = (services: Services) =>
+  void sendPendingShares(services).catch(() => {});
+
 export async function retryShares(services: Services) {
   await services.store.write(requeueFailed);
   return sendPendingShares(services);
@@ -97,5 +101,5 @@ export const countMovableShares = ({ store }: Services, province: string) =>
 
 export async function moveUnsentShares(services: Services, province: string) {
   await services.store.write((tx) => moveUnsent(tx, province));
-  void sendPendingShares(services).catch(() => {});
+  startSendingShares(services);
 }

@@ -3,7 +3,7 @@ import { removeLeftoverFiles, removeUnsavedPhotos } from './platform/cacheFolder
 import { onForeground } from './platform/foreground';
 import { syncReminders } from './reminderService';
 import type { Services } from './services';
-import { sendPendingShares } from './shareService';
+import { startSendingShares } from './shareService';
 
 /** Each job derives its work from the data, so one that fails is made good by its next run. */
 const quietly = (job: Promise<unknown>) => void job.catch(() => {});
@@ -12,7 +12,7 @@ const quietly = (job: Promise<unknown>) => void job.catch(() => {});
 export function startUpkeep(services: Services, { hasParkedForm }: { hasParkedForm: boolean }) {
   const onOpening = () => {
     quietly(syncReminders(services, { mayAsk: false }));
-    quietly(sendPendingShares(services));
+    startSendingShares(services);
   };
   const stops = [
     onForeground(onOpening),

@@ -5,7 +5,7 @@ import { useScreenState } from '../../context/LiveScreen';
 import { useServices } from '../../context/ServicesContext';
 import { loadCachedStats, refreshStats } from '../../services/areaService';
 import { onForeground } from '../../services/platform/foreground';
-import { loadShareCounts, sendPendingShares } from '../../services/shareService';
+import { loadShareCounts, startSendingShares } from '../../services/shareService';
 import { dataOf, useLiveQuery } from '../useLiveQuery';
 
 /** Asks the pool while the screen is being looked at, again after each share, and shows the cache meanwhile. */
@@ -30,7 +30,7 @@ export function useProvinceStats(province: string, seasonId: SeasonId) {
 
   function tryAgain() {
     setTries(tries + 1);
-    void sendPendingShares(services).catch(() => {});
+    startSendingShares(services);
   }
 
   return { cached, isOffline: failedTry === tries, tryAgain };
