@@ -26,7 +26,7 @@ interface Counter extends Input {
   saves: number;
   clears: number;
   /** Only typing may wait to be stored. */
-  isTyping?: boolean;
+  storing: 'now' | 'afterPause' | 'no';
 }
 
 interface CounterActions {
@@ -36,6 +36,7 @@ interface CounterActions {
   clear(): void;
   undoClear(): void;
   startNextLoad(saved: MillingDraft): void;
+  /** Follows a deletion of the stored draft, so it stores nothing. */
   forget(): void;
 }
 
@@ -52,6 +53,11 @@ export const useCounterActions = () => useRequired(ActionsContext);
 const holdsInput = ({ calculatorDraft, tallies }: Input) =>
   DRAFT_FIELDS.some((field) => calculatorDraft[field].text !== '') ||
   Object.values(tallies).some(({ weighings }) => weighings.length > 0);
+
+function isTyping(change: Partial<MillingDraft>) {
+  const values = Object.values(change);
+  return values.length === 1 && typeof values[0] === 'object';
+}
 
 interface CalculatorDraftProviderProps {
   stored: Input | undefined;
@@ -71,30 +77,29 @@ export function CalculatorDraftProvider({
     tallies: stored.tallies,
     saves: 0,
     clears: 0,
+    // A draft from release 1.0 learns its language at launch, and has to be stored before that is lost.
+    storing: language !== languageAtLaunch && stored !== NO_INPUT ? 'now' : 'no',
   };
   const counter = changed ?? atLaunch;
 
-  // A draft from release 1.0 learns its language at launch, and has to be stored before that is lost.
-  const isUnstored =
-    changed !== undefined || (language !== languageAtLaunch && stored !== NO_INPUT);
   useEffect(() => {
-    if (!isUnstored) return;
-    keeper.keepSoon({ calculatorDraft: counter.calculatorDraft, tallies: counter.tallies });
-    if (!counter.isTyping) void keeper.flush();
-  }, [keeper, counter, isUnstored]);
+    const { calculatorDraft, tallies, storing } = counter;
+    if (storing === 'no') return keeper.cancel();
+    keeper.keepSoon({ calculatorDraft, tallies });
+    if (storing === 'now') void keeper.flush();
+  }, [keeper, counter]);
 
   const update = (change: (current: Counter) => Partial<Counter>) =>
     setChanged((latest) => {
       const current = latest ?? atLaunch;
-      return { ...current, cleared: undefined, isTyping: false, ...change(current) };
+      return { ...current, cleared: undefined, storing: 'now', ...change(current) };
     });
 
   const actions: CounterActions = {
     change: (change) =>
       update(({ calculatorDraft }) => ({
         calculatorDraft: changedDraft(calculatorDraft, change, language),
-        isTyping:
-          Object.values(change).length === 1 && typeof Object.values(change)[0] === 'object',
+        storing: isTyping(change) ? 'afterPause' : 'now',
       })),
     changeTallies: (change) => update(({ tallies }) => ({ tallies: change(tallies) })),
     storeNow: keeper.flush,
@@ -112,7 +117,7 @@ export function CalculatorDraftProvider({
         tallies: EMPTY_TALLIES,
         saves: saves + 1,
       })),
-    forget: () => update(() => NO_INPUT),
+    forget: () => update(() => ({ ...NO_INPUT, storing: 'no' })),
   };
 
   return (

@@ -8,8 +8,11 @@ import { removeOtherDatabases } from './platform/databaseFiles';
 import { listPhotos } from './platform/photoFiles';
 import type { Services } from './services';
 
-/** The rows go together or not at all. If a later step fails, calling this again finishes it. */
-export async function deleteAllData(services: Services) {
+/**
+ * The rows go together or not at all, and `onErased` hears of it at once. If a later step fails,
+ * calling this again finishes it.
+ */
+export async function deleteAllData(services: Services, onErased?: () => void) {
   const { store } = services;
   const inNewFile = await store.isDamaged();
   const stored = await store
@@ -25,7 +28,7 @@ export async function deleteAllData(services: Services) {
     await putPreferences(tx, { language, currency, notificationsAsked: stored.notificationsAsked });
   }
 
-  await withPhotos(services, () => store.replace(erase, { inNewFile }));
+  await withPhotos(services, () => store.replace(erase, { inNewFile }).then(onErased));
   await removeOtherDatabases('all');
   await removeLeftoverFiles();
   await removeUnsavedPhotos();

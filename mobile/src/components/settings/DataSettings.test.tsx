@@ -299,6 +299,32 @@ test('deleting all data also clears the calculator, now and after a restart', as
   expect(typedIn('olives')).toBe('');
 });
 
+test('the deletion is the last write: nothing is stored after its scrub', async () => {
+  await launch();
+  await fill({ olives: '500' });
+  const writes = [];
+  phone.beforeSql = (sql) => /^(insert|replace|update|delete|vacuum)/.test(sql) && writes.push(sql);
+
+  await run('delete-all', 'safeguard', 'confirm');
+  await wait(1000);
+
+  expect([textOf('data-outcome'), writes.at(-1)]).toEqual(['All data was deleted.', 'vacuum']);
+});
+
+test('a deletion that fails after its commit has still cleared the calculator', async () => {
+  await launch();
+  await fill({ olives: '500' });
+  phone.beforeSql = (sql) => {
+    if (sql === 'vacuum') throw new Error('database or disk is full');
+  };
+
+  await run('delete-all', 'safeguard', 'confirm');
+  expect(textOf('data-outcome')).not.toContain('All data was deleted.');
+
+  await openTab('Calculator');
+  expect(typedIn('olives')).toBe('');
+});
+
 test('an export runs once however often it is tapped, and its file goes at the next launch', async () => {
   await launch();
   await enterHarvest();

@@ -113,8 +113,7 @@ export function useDataTasks() {
       if (!(await confirm(deletionPrompt(t, formats, await loadRecordCounts(services), backups))))
         return null;
       begin('deleting');
-      await deleteAllData(services);
-      counter.forget();
+      await deleteAllData(services, counter.forget);
       return { done: 'deleteAll' };
     },
   };
