@@ -2,6 +2,7 @@ import cases from '../core/test/calculator-cases.json' with { type: 'json' };
 import receipts from '../core/test/receipt-cases.json' with { type: 'json' };
 import { expectNothingClipped, setTextSize } from './support/inspect';
 import { choose, save } from './support/journeys';
+import { expectStored } from './support/storage';
 import { appOn, expect, test } from './support/test';
 
 // What a keypad and the bars around it leave of a 360×640 phone.
@@ -118,6 +119,7 @@ test('what was typed survives a reload, and Enter goes to the next field', async
   await app.tap('olives');
   await page.keyboard.type('500\n87,3', { delay: 50 });
   await expect(page.getByRole('status')).toContainText('Yield by weight: 17.5%');
+  await expectStored(app, '"87,3"');
   await page.reload();
   await expect(app.get('oil')).toHaveValue('87,3');
   await expect(app.get('failure')).toHaveCount(0);

@@ -7,6 +7,7 @@ import {
   save,
   shownPhoto,
 } from './support/journeys';
+import { expectStored } from './support/storage';
 import { expect, test } from './support/test';
 
 test.beforeEach(async ({ app, page }) => {
@@ -121,7 +122,7 @@ test('a changed form and its photo are there after a reload', async ({ app, page
   await app.tap('save-as-milling');
   await app.fill({ olives: '500', oil: '80' });
   await attachReceipt(app);
-  await page.waitForTimeout(1000);
+  await expectStored(app, 'data:image/jpeg');
   await page.reload();
   await save(app);
   await app.tap('milling-row');
