@@ -8,6 +8,7 @@ import {
   type UnusualFee,
 } from '@olive/core/calculator';
 import type { MillTerms } from '@olive/core/diary';
+import type { Decimal } from '@olive/core/numbers';
 import type { TFunction } from 'i18next';
 
 import type { Formats } from './formats';
@@ -45,18 +46,19 @@ export const unusualFeeText = (
 ) => t(`calculator.unusualFee.${side}`, { rate: formats.money(perKg, currencyCode) });
 
 export const feeText = (
-  { millFee, feeBasis, currency }: Omit<MillTerms, 'minimumFee' | 'millSharePercent'>,
+  millFee: Decimal,
+  { feeBasis, currency }: Pick<MillTerms, 'feeBasis' | 'currency'>,
   t: TFunction,
   formats: Formats,
-) => millFee && t(`calculator.feeUnit.${feeBasis}`, { sign: formats.money(millFee, currency) });
+) => t(`calculator.feeUnit.${feeBasis}`, { sign: formats.money(millFee, currency) });
 
 export function termsText(terms: MillTerms, t: TFunction, formats: Formats, separator = ' · ') {
-  const { minimumFee, millSharePercent, currency } = terms;
+  const { millFee, minimumFee, millSharePercent, currency } = terms;
   const parts = [
-    terms.millFee && `${t('calculator.millFee')}: ${feeText(terms, t, formats)}`,
-    minimumFee && `${t('calculator.minimumFee')}: ${formats.money(minimumFee, currency)}`,
+    millFee && formats.labelled(t('calculator.millFee'), feeText(millFee, terms, t, formats)),
+    minimumFee && formats.labelled(t('calculator.minimumFee'), formats.money(minimumFee, currency)),
     millSharePercent &&
-      `${t('calculator.millSharePercent')}: ${formats.exactPercent(millSharePercent)}`,
+      formats.labelled(t('calculator.millSharePercent'), formats.exactPercent(millSharePercent)),
   ];
   return parts.filter(Boolean).join(separator);
 }

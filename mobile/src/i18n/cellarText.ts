@@ -62,5 +62,5 @@ export function historyText(entry: HistoryEntry, places: Place[], t: TFunction, 
 /** Where oil went, for a button that opens the movement. */
 export function outflowText(entry: HistoryEntry, places: Place[], t: TFunction, formats: Formats) {
   const { title, detail } = historyText(entry, places, t, formats);
-  return `${title}: ${formats.litres(Math.abs(entry.amountCl))} · ${detail}`;
+  return `${formats.labelled(title, formats.litres(Math.abs(entry.amountCl)))} · ${detail}`;
 }

@@ -61,7 +61,10 @@ export const formatsFor = remembered((language: Language) => {
   const exactPercent = (value: Decimal | number) =>
     number('exactPercent').format(Number(`${value}e-2`));
 
+  const colon = language === 'fr' ? '\u00a0:' : ':';
+
   return {
+    labelled: (label: string, value: string) => `${label}${colon} ${value}`,
     day: (day: Day) => dayFormat(locale).format(new Date(`${day}T12:00:00Z`)),
     litres: (amount: Centilitres) => withUnit(exact(toLitres(amount)), 'L'),
     kilograms: (value: Decimal) => withUnit(exact(value), 'kg'),

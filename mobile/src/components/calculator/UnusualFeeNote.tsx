@@ -17,9 +17,9 @@ export function UnusualFeeNote({
 }: UnusualFeeNoteProps) {
   const { t } = useTranslation();
   const { language, formats } = useSettings();
-  const { millFee = null } = partialEntry;
+  const { millFee } = partialEntry;
   const isSettled = useSettled(unusualFee !== null && `${millFee}|${unusualFee.perKg}`);
-  if (!isSettled || !unusualFee) return null;
+  if (!isSettled || !unusualFee || !millFee) return null;
 
   return (
     <Notice
@@ -32,7 +32,10 @@ export function UnusualFeeNote({
           key={feeBasis}
           testID={`fix-${feeBasis}`}
           look="outlined"
-          label={`${t(`calculator.feeBasis.${feeBasis}`)}: ${feeText({ millFee, feeBasis, currency: currency.code }, t, formats)}`}
+          label={formats.labelled(
+            t(`calculator.feeBasis.${feeBasis}`),
+            feeText(millFee, { feeBasis, currency: currency.code }, t, formats),
+          )}
           onPress={() => change({ feeBasis, millFee: prefilled(millFee, language) })}
         />
       ))}

@@ -32,21 +32,28 @@ export function CalculationSummary({
   const { yieldPercent, costPerLitre } = figures;
   const lines = [
     oilAmount &&
-      `${fieldLabel('oilAmount', partialEntry, t)}: ${formats.amount(oilAmount, unitSign(oilUnit))}`,
-    yieldPercent && `${t('figures.yieldPercent')}: ${formats.percent(yieldPercent)}`,
+      formats.labelled(
+        fieldLabel('oilAmount', partialEntry, t),
+        formats.amount(oilAmount, unitSign(oilUnit)),
+      ),
+    yieldPercent && formats.labelled(t('figures.yieldPercent'), formats.percent(yieldPercent)),
     termsText(
       { feeBasis, millFee, minimumFee, millSharePercent, currency: currency.code },
       t,
       formats,
       '\n',
     ),
-    costPerLitre && `${t('figures.costPerLitre')}: ${formats.money(costPerLitre, currency.code)}`,
+    costPerLitre &&
+      formats.labelled(t('figures.costPerLitre'), formats.money(costPerLitre, currency.code)),
   ];
   return (
     <Panel flush>
       <TapRow
         testID="calculation-summary"
-        title={`${t('calculator.olives')}: ${olivesKg && formats.kilograms(olivesKg)}`}
+        title={formats.labelled(
+          t('calculator.olives'),
+          olivesKg ? formats.kilograms(olivesKg) : '–',
+        )}
         value={t('common.edit')}
         onPress={onOpen}
       >

@@ -31,7 +31,8 @@ export function MillingCosts({ milling, figures }: MillingCostsProps) {
 
   function textOf(field: OptionalAmount) {
     const amount = milling[field];
-    if (amount === null || field === 'millFee') return amount && feeText(milling, t, formats);
+    if (amount === null) return null;
+    if (field === 'millFee') return feeText(amount, milling, t, formats);
     if (field === 'millSharePercent') return formats.exactPercent(amount);
     return (
       formats.money(amount, currency) + (field === 'oilPrice' ? `/${milling.oilPriceUnit}` : '')
