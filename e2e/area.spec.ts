@@ -1,4 +1,4 @@
-import { addMilling, pickProvince, seedPool } from './support/journeys';
+import { addMilling, goOffline, pickProvince, seedPool } from './support/journeys';
 import { expect, test } from './support/test';
 
 test.use({ expectedErrors: /ERR_INTERNET_DISCONNECTED/ });
@@ -15,9 +15,8 @@ test('acceptance 10: a share made offline is sent on reopening, with only five v
   baseURL,
 }) => {
   await context.addCookies([{ name: 'visitor', value: 'known', url: baseURL }]);
-  await page.waitForLoadState('networkidle');
-  await context.setOffline(true);
-  await app.tap('save-as-milling');
+  await app.tap('tab-Diary', 'add-milling');
+  await goOffline(app);
   await app.fill({ olives: '500', oil: '80', date: '2024-11-10', millName: 'Village mill' });
   await app.tap('share', 'save');
   await pickProvince(app, 'bari', 'IT-BA');
@@ -50,16 +49,13 @@ test('acceptance 11: a province with 3 records has not enough data yet', async (
   await expect(app.get('province-count')).toHaveText('3');
 });
 
-test('the comparison stays on screen, with its date, when the network goes', async ({
-  app,
-  context,
-}) => {
+test('the comparison stays on screen, with its date, when the network goes', async ({ app }) => {
   await seedPool(app, 'ES-J', [12, 14, 16, 18, 20]);
   await addMilling(app, { olives: '400', oil: '57' });
   await app.tap('tab-Area');
   await pickProvince(app, 'jaen', 'ES-J');
   await expect(app.get('province-median')).toHaveText('16.0%');
-  await context.setOffline(true);
+  await goOffline(app);
   await app.tap('tab-Cellar', 'tab-Area');
   await expect(app.get('offline')).toBeVisible();
   await expect(app.get('area')).toContainText(/14\.3%.*16\.0%.*14\.0% – 18\.0%.*15 Jan 2025/);

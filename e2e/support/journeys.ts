@@ -34,6 +34,12 @@ export async function pickProvince(app: App, search: string, key: string) {
   await app.tap(`choice-${key}`);
 }
 
+/** Not before the icons' font has arrived, which a phone has built in. */
+export async function goOffline({ page }: App) {
+  await page.waitForFunction(() => [...document.fonts].some(({ status }) => status === 'loaded'));
+  await page.context().setOffline(true);
+}
+
 /** Other growers' shares, through the real API. */
 export async function seedPool({ page }: App, province: string, yields: number[]) {
   for (const oilKg of yields) {
