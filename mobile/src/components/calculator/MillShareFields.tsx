@@ -14,17 +14,19 @@ interface MillShareFieldsProps {
 export function MillShareFields({ calculation, nextId }: MillShareFieldsProps) {
   const { t } = useTranslation();
   const { amountOf, change, draft, figures } = calculation;
-  const setOilIs = (oilIs: EntryChoices['oilIs']) => change({ oilIs });
+  const { oilIs } = draft;
+  const isAsked = asksWhatOilIs(draft);
+  const setOilIs = (meaning: EntryChoices['oilIs']) => change({ oilIs: meaning });
   return (
     <>
       <AmountRow amounts={[amountOf('millSharePercent')]} nextId={nextId} />
-      {asksWhatOilIs(draft) && (
+      {isAsked && (
         <SegmentedChoice
           id="oilIs"
           label={t('calculator.oilIsLabel')}
           values={OIL_MEANINGS}
           labelOf={(value) => t(`calculator.oilIs.${value}`)}
-          selected={draft.oilIs}
+          selected={oilIs}
           onSelect={setOilIs}
         />
       )}

@@ -47,23 +47,37 @@ export function RowList<Row>({
       initialNumToRender={Math.max(FIRST_ROWS, revealedIndex + 1)}
       data={rows}
       keyExtractor={keyOf}
-
       renderItem={({ item, index }) => (
-        <View
-          style={[
-            styles.row,
-            index === 0 && styles.first,
-            index === rows.length - 1 && styles.last,
-          ]}
-        >
-          {index === revealedIndex ? <Revealed>{renderRow(item)}</Revealed> : renderRow(item)}
-        </View>
+        <CardRow
+          row={item}
+          renderRow={renderRow}
+          isFirst={index === 0}
+          isLast={index === rows.length - 1}
+          isRevealed={index === revealedIndex}
+        />
       )}
       ListHeaderComponent={above ? <View style={styles.above}>{above}</View> : null}
       ListFooterComponent={below ? <View style={styles.below}>{below}</View> : null}
       onEndReached={onEndReached}
       windowSize={5}
     />
+  );
+}
+
+interface CardRowProps<Row> extends Pick<RowListProps<Row>, 'renderRow'> {
+  row: Row;
+  isFirst: boolean;
+  isLast: boolean;
+  isRevealed: boolean;
+}
+
+/** A component, so that the compiler spares it: FlatList asks for every row again as it grows. */
+function CardRow<Row>({ row, renderRow, isFirst, isLast, isRevealed }: CardRowProps<Row>) {
+  const content = renderRow(row);
+  return (
+    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+      {isRevealed ? <Revealed>{content}</Revealed> : content}
+    </View>
   );
 }
 
