@@ -164,6 +164,18 @@ for (const locale of ['it', 'en', 'es', 'el', 'pt', 'fr', 'hr', 'tr']) {
   });
 }
 
+test('a refused cost has its message right under it', async ({ app }) => {
+  await app.open();
+  await app.tap('add-costs');
+  await app.fill({ transport: '-2', other: '5' });
+  const [field, message, next] = await Promise.all(
+    ['transport', 'problem-transport', 'other'].map(
+      async (id) => (await app.get(id).boundingBox())!.y,
+    ),
+  );
+  expect([field < message, message < next]).toEqual([true, true]);
+});
+
 test('a second tab says that it cannot save, and still calculates', async ({ app, context }) => {
   await app.open();
   const second = appOn(await context.newPage());

@@ -18,6 +18,8 @@ import { MoneyRow } from './MoneyRow';
 import { UnusualFeeNote } from './UnusualFeeNote';
 
 const FEE_FIELDS = ['millFee', 'minimumFee'] as const;
+// Two to a row, so that a field's message is not pushed behind the keypad by the fields after it.
+const [FIRST_LINES, OTHER_LINES] = [COST_LINES.slice(0, 2), COST_LINES.slice(2)];
 const PRICE_UNITS = [...MEASURES].reverse();
 
 interface CostFieldsProps {
@@ -53,7 +55,8 @@ export function CostFields({ calculation }: CostFieldsProps) {
       <MillShareFields calculation={calculation} nextId={idOfField(COST_LINES[0])} />
 
       <GroupTitle title={t('calculator.ownCosts')} />
-      <AmountRow amounts={COST_LINES.map(amountOf)} nextId="oilPrice" />
+      <AmountRow amounts={FIRST_LINES.map(amountOf)} nextId={idOfField(COST_LINES[2])} />
+      <AmountRow amounts={OTHER_LINES.map(amountOf)} nextId="oilPrice" />
       <MoneyRow name="totalCost" value={figures.totalCost} currencyCode={currencyCode} />
       <MoneyRow
         name="millCostPerLitre"
