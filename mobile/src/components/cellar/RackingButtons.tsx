@@ -31,7 +31,7 @@ export function RackingButtons({ container, cellar }: RackingButtonsProps) {
             <ActionButton
               look="outlined"
               testID="undo-racked"
-              label={t('common.undo')}
+              label={t('cellar.undoRacked')}
               onPress={undoMark}
             />
           )}

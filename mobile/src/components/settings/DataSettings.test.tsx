@@ -105,7 +105,7 @@ test('a backup that was only sent is never called saved', async () => {
   expect(textOf('data-outcome')).toContain('was handed over');
   await run('delete-all');
   for (const text of [textOf('prompt'), textOf('backup')]) {
-    expect(text).toContain('Handed over, but not known to be kept: 15 Jan 2025');
+    expect(text).toContain('Last backup handed over, but not known to be kept: 15 Jan 2025');
     expect(text).not.toContain('saved');
   }
 });
