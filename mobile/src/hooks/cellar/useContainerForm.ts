@@ -14,8 +14,8 @@ import { useServices } from '../../context/ServicesContext';
 import { deleteContainer, isNameTaken, saveContainer } from '../../services/containerService';
 import type { RootRoutes } from '../routes';
 import { useAmount } from '../useAmount';
-import { useLitres } from './useLitres';
 import { useSubmission } from '../useSubmission';
+import { useLitres } from './useLitres';
 
 export function useContainerForm({ cellar, container: existing }: RootRoutes['ContainerForm']) {
   const { t } = useTranslation();
