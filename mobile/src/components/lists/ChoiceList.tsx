@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 
-import { useScreenState } from '../../context/LiveScreen';
 import type { ChoicePrompt } from '../../context/PromptContext';
 import { gap } from '../../theme';
 import { TextField } from '../forms/TextField';
+import { usePageScrolling } from '../layout/PageFrame';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { TapRow } from './TapRow';
@@ -28,7 +28,6 @@ export function ChoiceList<Value>({
 }: ChoiceListProps<Value>) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const { isInView } = useScreenState();
   const isSearchable = typeof choices === 'function';
   return (
     <>
@@ -44,15 +43,14 @@ export function ChoiceList<Value>({
         </View>
       )}
       <FlatList
+        {...usePageScrolling()}
         role="radiogroup"
         aria-label={title}
         data={isSearchable ? choices(query) : choices}
         style={isSearchable && styles.steady}
         initialNumToRender={20}
         windowSize={5}
-        automaticallyAdjustKeyboardInsets={isInView}
         keyboardDismissMode={KEYBOARD_DISMISSAL}
-        keyboardShouldPersistTaps="handled"
         keyExtractor={({ value }) => String(value)}
         renderItem={({ item }) => (
           <TapRow
