@@ -128,7 +128,7 @@ test.each([
   ['[]', 'foreign'],
   ['{"format":"olive-oil-yield-tracker-backup"}', 'invalidValue'],
   ['{"format":"olive-oil-yield-tracker-backup","schemaVersion":1}', 'invalidValue'],
-  ['{"format":"olive-oil-yield-tracker-backup","schemaVersion":3,"other":[]}', 'newerVersion'],
+  ['{"format":"olive-oil-yield-tracker-backup","schemaVersion":4,"other":[]}', 'newerVersion'],
 ])('%s is %s', (text, fault) => expect(readManifest(text, hash)).rejects.toMatchObject({ fault }));
 
 function withValue(path, value) {

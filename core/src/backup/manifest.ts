@@ -3,11 +3,9 @@ import * as z from 'zod/mini';
 import { checkConsistency } from './consistency';
 import type { BackupContents } from './contents';
 import { BackupRefusal } from './refusal';
-import { contentsSchemaV1 } from './schemaV1';
-import { contentsSchemaV2, upgradeToV2 } from './schemaV2';
+import { SCHEMA_VERSION, upgradedContents } from './versions';
 
 const FORMAT = 'olive-oil-yield-tracker-backup';
-const SCHEMA_VERSION = 2;
 
 /** The SHA-256 of the text's UTF-8, in hex. */
 type HashText = (text: string) => Promise<string>;
@@ -15,19 +13,8 @@ type HashText = (text: string) => Promise<string>;
 // Every version keeps `format` and `schemaVersion`, so that an older app can say it is too old.
 const envelopeSchema = z.looseObject({ format: z.literal(FORMAT) });
 
-function parseOrRefuse<Contents>(schema: z.ZodMiniType<Contents>, contents: unknown) {
-  const parsed = schema.safeParse(contents);
-  if (parsed.success) return parsed.data;
-  throw new BackupRefusal('invalidValue', parsed.error.issues[0]?.path.join('.') || 'contents');
-}
-
-/** Parses by the version's own frozen schema, upgrades to today's records, and checks those. */
 function checkedContents(version: unknown, contents: unknown): BackupContents {
-  if (version !== 1 && version !== 2) throw new BackupRefusal('invalidValue', 'schemaVersion');
-  const upgraded =
-    version === 1
-      ? upgradeToV2(parseOrRefuse(contentsSchemaV1, contents))
-      : parseOrRefuse(contentsSchemaV2, contents);
+  const upgraded = upgradedContents(version, contents);
   checkConsistency(upgraded);
   return upgraded;
 }

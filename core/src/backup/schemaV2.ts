@@ -48,7 +48,9 @@ export const contentsSchemaV2 = z.extend(z.omit(contentsSchemaV1, { millings: tr
   waitingLoads: z.array(waitingLoad),
 });
 
-export const upgradeToV2 = (contents: ContentsV1): z.infer<typeof contentsSchemaV2> => ({
+export type ContentsV2 = z.infer<typeof contentsSchemaV2>;
+
+export const upgradeToV2 = (contents: ContentsV1): ContentsV2 => ({
   ...contents,
   millings: contents.millings.map((each) => ({
     ...each,

@@ -58,7 +58,7 @@ test('a backup is one dated zip: the JSON and the photos, stored, with sizes and
   ]);
   expect([...methods]).toEqual([0]);
   const { contents, ...envelope } = JSON.parse(strFromU8(entries['backup.json']));
-  expect(envelope).toMatchObject({ schemaVersion: 2, sha256: sha256(JSON.stringify(contents)) });
+  expect(envelope).toMatchObject({ schemaVersion: 3, sha256: sha256(JSON.stringify(contents)) });
   expect(contents.photos).toEqual(
     ['first', 'second'].map(photoBytes).map((bytes) => ({
       name: expect.any(String),

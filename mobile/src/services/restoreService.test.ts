@@ -225,7 +225,7 @@ describe('a file that is refused changes nothing', () => {
     ['a flipped byte in a name', 'damaged', () => flippedAt('Steel drum')],
     ['a flipped byte in the syntax', 'damaged', () => flippedAt('{"format"')],
 
-    ['a newer version', 'newerVersion', () => edited((manifest) => (manifest.schemaVersion = 3))],
+    ['a newer version', 'newerVersion', () => edited((manifest) => (manifest.schemaVersion = 4))],
     ['a broken reference', 'brokenReference', () => edited((m) => m.contents.containers.pop())],
     ["a path in a photo's name", 'pathInName', () => edited(escaping)],
     ['10,001 entries', 'tooManyEntries', manyEntries],

@@ -3,7 +3,7 @@ import { postingsOf, type Movement, type PlaceId } from '@olive/core/cellar';
 import { sql } from 'kysely';
 
 import { inBatches } from './inBatches';
-import { SET_FILL_START_V2 } from './migrations';
+import { SET_FILL_START_V2 } from './migrations/version2';
 import type { Database } from './tables';
 
 export type StoredMovement = Movement & { seq: number };

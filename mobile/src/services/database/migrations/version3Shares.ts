@@ -1,0 +1,2 @@
+export const VERSION_3_SHARES = `
+`;
