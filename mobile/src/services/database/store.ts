@@ -27,7 +27,7 @@ export interface Store {
    */
   replace<Result>(work: Work<Result>, options: { inNewFile: boolean }): Promise<Result>;
   onReplace(listener: Listener): () => void;
-  /** The launch's one query. It is plain SQL, so that the calculator need not wait for Kysely to load. */
+  /** Plain SQL, because the launch reads these too, and the calculator need not wait for Kysely to load. */
   preferences(): Promise<Preferences>;
 }
 
