@@ -20,9 +20,10 @@ describe.each([
   async function shareOils(oils, olivesKg = 100) {
     for (const oilKg of oils) await share({ olivesKg, oilKg });
   }
-  async function expectRefusal(call, cause) {
+  async function expectRefusal(call, cause, field) {
     await expect(call).rejects.toBeInstanceOf(PoolRefusal);
     await expect(call).rejects.toThrow(cause);
+    await expect(call).rejects.toMatchObject({ field });
   }
 
   test('starts empty', async () => {
@@ -116,13 +117,13 @@ describe.each([
     [{ oilKg: 80.00000001 }, 'oilKg must be kilograms'],
     [{ oilKg: 1e300 }, 'oilKg must be kilograms'],
     [{ oilKg: null }, 'oilKg must be given as a number'],
-  ])('refuses %j and names the cause', async (changes, cause) => {
-    await expectRefusal(share(changes), cause);
+  ])('refuses %j and names the cause and the field', async (changes, cause) => {
+    await expectRefusal(share(changes), cause, Object.keys(changes)[0]);
     expect((await stats()).count).toBe(0);
   });
 
   test('refuses statistics of an unknown province or season', async () => {
-    await expectRefusal(pool.stats('BA', '2024/25'), 'province must be');
-    await expectRefusal(pool.stats('IT-BA', '2024'), 'season must be');
+    await expectRefusal(pool.stats('BA', '2024/25'), 'province must be', 'province');
+    await expectRefusal(pool.stats('IT-BA', '2024'), 'season must be', 'season');
   });
 });

@@ -143,7 +143,7 @@ test('statistics are never cached, and need both parameters', async () => {
   expect(answer.headers['cache-control']).toBe('no-store');
   const refused = await server.inject('/stats?province=IT-BA');
   expect(refused.statusCode).toBe(400);
-  expect(refused.json()).toEqual({ message: 'season must be given as text' });
+  expect(refused.json()).toEqual({ message: 'season must be given as text', field: 'season' });
 });
 
 test('a broken database is a 500, logged without the sender', async () => {

@@ -8,7 +8,10 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
       .header('retry-after', error.retryAfterSeconds)
       .send({ message: error.message });
   }
-  const status = error instanceof PoolRefusal ? 400 : (error.statusCode ?? 500);
+  if (error instanceof PoolRefusal) {
+    return reply.code(400).send({ message: error.message, field: error.field });
+  }
+  const status = error.statusCode ?? 500;
   if (status !== 500) return reply.code(status).send({ message: error.message });
 
   // Only the route's pattern: nothing about the caller, or what they sent.

@@ -1,4 +1,4 @@
-import type { SharedRecord } from '../pool';
+import type { PoolRefusal, SharedRecord } from '../pool';
 
 export type RefusalCause = 'date' | 'province' | 'weights' | 'other';
 
@@ -64,6 +64,4 @@ const CAUSE_OF_FIELD = new Map<string | undefined, RefusalCause>([
   ['oilKg', 'weights'],
 ]);
 
-/** The pool's message begins with the field at fault. */
-export const causeOfRefusal = (message: string) =>
-  CAUSE_OF_FIELD.get(message.split(' ')[0]) ?? 'other';
+export const causeOfRefusal = ({ field }: PoolRefusal) => CAUSE_OF_FIELD.get(field) ?? 'other';

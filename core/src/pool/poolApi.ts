@@ -11,6 +11,13 @@ export interface PoolApi {
 /** The pool turned the request down (a 4xx). Any other error is worth trying again. */
 export class PoolRefusal extends Error {
   override name = 'PoolRefusal';
+  /** The request's first key at fault, where the fault lies in one. */
+  readonly field: string | undefined;
+
+  constructor(message: string, field?: string) {
+    super(message);
+    this.field = field;
+  }
 }
 
 /** The pool stored nothing, and asks for the share again later (a 503 with Retry-After). */

@@ -71,4 +71,11 @@ export const provinceStatsSchema: z.ZodMiniType<ProvinceStats> = z.object({
   q3: percent,
 });
 
-export const poolProblemSchema = z.object({ message: z.string() });
+export const poolProblemSchema = z.object({
+  message: z.string(),
+  field: z
+    .optional(z.string())
+    .register(z.globalRegistry, {
+      description: 'The first key at fault, if the fault lies in one',
+    }),
+});

@@ -45,7 +45,7 @@ test('a refusal of figures that have been edited since does not fail the new one
       ...SHARED,
       oilAmount: '78',
     });
-    throw new PoolRefusal('oilKg must be kilograms');
+    throw new PoolRefusal('oilKg must be kilograms', 'oilKg');
   });
   await sendPendingShares(services);
   expect(await sharing()).toEqual(['pending']);

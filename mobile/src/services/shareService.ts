@@ -64,7 +64,7 @@ async function send({ store }: Services, pool: PoolApi, id: string): Promise<Sha
   await store.write(async (tx) => {
     // This request stored nothing, but an earlier one may have.
     await setUnconfirmed(tx, id, milling.unconfirmedShare);
-    if (error instanceof PoolRefusal) await markFailed(tx, milling, causeOfRefusal(error.message));
+    if (error instanceof PoolRefusal) await markFailed(tx, milling, causeOfRefusal(error));
   });
   return error instanceof PoolDeferral ? 'putOff' : null;
 }

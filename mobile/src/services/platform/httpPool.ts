@@ -40,11 +40,11 @@ function asVerdict(error: unknown) {
   const response = isAxiosError(error) ? error.response : undefined;
   if (!response) return null;
   const { status, data, headers } = response;
-  const cause = poolProblemSchema.safeParse(data).data?.message;
+  const problem = poolProblemSchema.safeParse(data).data;
   const wait = Number(headers['retry-after']);
-  if (status === 503 && cause && wait >= 0) return new PoolDeferral(cause, wait);
+  if (status === 503 && problem && wait >= 0) return new PoolDeferral(problem.message, wait);
   return status >= 400 && status < 500
-    ? new PoolRefusal(cause ?? `The pool answered ${status}`)
+    ? new PoolRefusal(problem?.message ?? `The pool answered ${status}`, problem?.field)
     : null;
 }
 
