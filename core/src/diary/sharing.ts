@@ -1,4 +1,4 @@
-import type { PoolRefusal, SharedRecord } from '../pool';
+import { PoolDeferral, PoolRefusal, type SharedRecord } from '../pool';
 
 export type RefusalCause = 'date' | 'province' | 'weights' | 'other';
 
@@ -41,6 +41,10 @@ export function sharingAfterSave(before: Sharing | null, province: string | null
     unconfirmedShare,
   };
 }
+
+/** What the pool may hold after a failed request. Its own no speaks for this request, not for an earlier one. */
+export const unconfirmedAfterFailure = (before: Sharing, sent: SharedRecord, error: unknown) =>
+  error instanceof PoolRefusal || error instanceof PoolDeferral ? before.unconfirmedShare : sent;
 
 /** A restore sends nothing, and forgets nothing that either side knows to have left. */
 export function sharingAfterRestore(inBackup: Sharing, onPhone: Sharing | undefined): Sharing {

@@ -59,3 +59,19 @@ test('a share withdrawn while the pool is being tried never leaves', async () =>
   await sendPendingShares(services);
   expect([await sharing(), pool.records]).toEqual([['off'], []]);
 });
+
+test.each([new PoolDeferral('Later', 60), new PoolRefusal('No')])(
+  'a share that may have arrived stays fixed after a later %s',
+  async (error) => {
+    await enterMilling(offline, 'a', SHARED);
+    pool.failWith('loseAnswer');
+    await sendPendingShares(services);
+    pool.failWith(null);
+    jest.spyOn(pool, 'share').mockRejectedValueOnce(error);
+    await sendPendingShares(services);
+
+    await enterMilling(offline, 'a', { ...SHARED, oilAmount: '78' });
+    await sendPendingShares(services);
+    expect([await sharing(), pool.records]).toMatchObject([['sent'], [{ oilKg: 80 }]]);
+  },
+);

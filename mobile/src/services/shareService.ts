@@ -1,4 +1,4 @@
-import { causeOfRefusal, type Milling } from '@olive/core/diary';
+import { causeOfRefusal, unconfirmedAfterFailure, type Milling } from '@olive/core/diary';
 import {
   PoolDeferral,
   PoolRefusal,
@@ -60,13 +60,12 @@ async function send({ store }: Services, pool: PoolApi, id: string): Promise<Sha
   }
 
   const { error } = answer;
-  if (!(error instanceof PoolRefusal || error instanceof PoolDeferral)) return 'unreachable';
   await store.write(async (tx) => {
-    // This request stored nothing, but an earlier one may have.
-    await setUnconfirmed(tx, id, milling.unconfirmedShare);
+    await setUnconfirmed(tx, id, unconfirmedAfterFailure(milling, record, error));
     if (error instanceof PoolRefusal) await markFailed(tx, milling, causeOfRefusal(error));
   });
-  return error instanceof PoolDeferral ? 'putOff' : null;
+  if (error instanceof PoolRefusal) return null;
+  return error instanceof PoolDeferral ? 'putOff' : 'unreachable';
 }
 
 /** One at a time, oldest first. A share that is put off holds back only its own province and season. */
