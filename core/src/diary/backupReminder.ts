@@ -12,6 +12,22 @@ export interface BackupState {
   backupPutOffOn: Day | null;
 }
 
+/** Only a file in a folder is known to be there: the other two do not say what became of it. */
+export type Destination = 'folder' | 'send' | 'download';
+
+/** A change made while the backup was being written is not in it. */
+export function stateAfterBackup(
+  destination: Destination,
+  day: Day,
+  wasChangedMeanwhile: boolean,
+): Partial<BackupState> {
+  const unsavedSince = wasChangedMeanwhile ? day : null;
+  if (destination === 'folder') return { backupSavedOn: day, unsavedSince };
+  if (destination === 'download') return { backupHandedOverOn: day, unsavedSince };
+  // The share sheet may have been cancelled, so the reminder is only put off.
+  return { backupHandedOverOn: day, backupPutOffOn: day };
+}
+
 export function isBackupDue({ unsavedSince, backupPutOffOn }: BackupState, today: Day) {
   const isRecent = (day: Day | null) =>
     day !== null && day <= today && today < dayAfter(day, PATIENCE_DAYS);

@@ -5,7 +5,7 @@ import {
   type BackupSummary,
   type RecordCounts,
 } from '@olive/core/backup';
-import type { BackupState } from '@olive/core/diary';
+import type { BackupState, Destination } from '@olive/core/diary';
 import { StorageError } from '@olive/core/stored';
 import type { TFunction } from 'i18next';
 
@@ -15,7 +15,7 @@ export type DataTask = 'export' | 'backup' | 'restore' | 'deleteAll';
 
 interface Delivery {
   fileName: string;
-  destination: 'folder' | 'send' | 'download';
+  destination: Destination;
 }
 
 /** Kept as facts, not words, because a restore can change the language. */

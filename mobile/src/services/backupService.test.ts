@@ -29,11 +29,12 @@ import {
   servicesOn,
   settleShare,
 } from '../../test/household';
-import { freshInstall, phone } from '../../test/phone';
-import { loadBackupState } from './backupService';
+import { freshInstall, killApp, phone } from '../../test/phone';
+import { createBackup, loadBackupState } from './backupService';
 import { deleteContainer, saveContainer } from './containerService';
 import { deleteMilling } from './millingService';
 import { deleteMovement, recordMovement } from './movementService';
+import { openOutlet } from './platform/outgoingFiles';
 import { saveSettings } from './settingsService';
 
 const handedOverOn = async (services) => (await loadBackupState(services)).backupHandedOverOn;
@@ -104,6 +105,24 @@ test('changes made while it is being written do not tear the backup', async () =
   expect((await everythingIn(services)).millings).toHaveLength(2);
   await restoreFrom(services, archive);
   expect(await everythingIn(services)).toEqual(withUnsentSharesOff(before));
+});
+
+test.each([
+  ['nothing is entered', async () => {}, null],
+  ['a level is corrected', (services) => setLevel(services, 'jar', 1), '2025-01-20'],
+])('if %s during a backup, the reminder knows', async (_what, act, unsavedSince) => {
+  await enterHousehold(servicesOn());
+  killApp();
+  const services = servicesOn('2025-01-20T10:00');
+  const intoFolder = await openOutlet('folder');
+  const outlet = (file) => act(services).then(() => intoFolder(file));
+
+  await createBackup(services, { destination: 'folder', outlet, includePhotos: true }, () => {});
+
+  expect(await loadBackupState(services)).toMatchObject({
+    backupSavedOn: '2025-01-20',
+    unsavedSince,
+  });
 });
 
 test('a full disk leaves no partial file, shares nothing and notes no backup', async () => {

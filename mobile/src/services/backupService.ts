@@ -1,6 +1,6 @@
 import { BackupRefusal, summaryOf } from '@olive/core/backup';
-import { dayOf, type Day } from '@olive/core/calendar';
-import type { BackupState } from '@olive/core/diary';
+import { dayOf } from '@olive/core/calendar';
+import { stateAfterBackup, type BackupState, type Destination } from '@olive/core/diary';
 import { isDamage } from '@olive/core/stored';
 
 import { checkArchive } from './backup/checkArchive';
@@ -8,7 +8,7 @@ import { planArchive } from './backup/writeArchive';
 import { putPreferences, selectPreferences } from './database/preferenceRows';
 import { selectRecordCounts, selectRecords } from './database/recordRows';
 import { withPhotos } from './photoService';
-import type { Destination, Outlet, ReadableFile } from './platform/fileTypes';
+import type { Outlet, ReadableFile } from './platform/fileTypes';
 import { pacing, stretchOf, type OnProgress } from './progress';
 import type { Services } from './services';
 
@@ -22,17 +22,6 @@ export const loadRecordCounts = ({ store }: Services) =>
   selectRecordCounts(store.db).catch((error: unknown) =>
     isDamage(error) ? null : Promise.reject(error),
   );
-
-function stateAfter(
-  destination: Destination,
-  day: Day,
-  unsavedSince: Day | null,
-): Partial<BackupState> {
-  if (destination === 'folder') return { backupSavedOn: day, unsavedSince };
-  if (destination === 'download') return { backupHandedOverOn: day, unsavedSince };
-  // The share sheet may have been cancelled, so the reminder is only put off.
-  return { backupHandedOverOn: day, backupPutOffOn: day };
-}
 
 export interface BackupOrder {
   destination: Destination;
@@ -49,8 +38,8 @@ export async function createBackup(
   const advance = pacing(services, onProgress);
   const writtenAt = destination === 'folder' ? 0.6 : 1;
   const madeAt = now();
-  let unsavedSince: Day | null = null;
-  const stopWatching = store.onWrite(() => void (unsavedSince = dayOf(madeAt)));
+  let wasChanged = false;
+  const stopWatching = store.onWrite(() => void (wasChanged = true));
 
   const isWhole = (saved: ReadableFile) =>
     checkArchive(saved, stretchOf(advance, writtenAt, 1)).then(
@@ -82,7 +71,7 @@ export async function createBackup(
     const summary = summaryOf(contents);
     // The backup exists whether or not its date can be noted.
     await store
-      .write((tx) => putPreferences(tx, stateAfter(destination, summary.madeOn, unsavedSince)))
+      .write((tx) => putPreferences(tx, stateAfterBackup(destination, summary.madeOn, wasChanged)))
       .catch(() => {});
     return { fileName, ...summary };
   } finally {

@@ -20,8 +20,5 @@ export interface OutgoingFile {
   isWhole(saved: ReadableFile): Promise<boolean>;
 }
 
-/** Only a file in a folder is known to be there: the other two do not say what became of it. */
-export type Destination = 'folder' | 'send' | 'download';
-
 /** Writes the file, and gives the last step, which resolves to the name that it got. */
 export type Outlet = (file: OutgoingFile) => Promise<() => Promise<string>>;

@@ -1,10 +1,11 @@
+import type { Destination } from '@olive/core/diary';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { OUTGOING_FOLDER } from './cacheFolders';
 import { fillExisting, readable, writeWhole } from './fileHandles';
-import type { Destination, Outlet } from './fileTypes';
+import type { Outlet } from './fileTypes';
 import { letSheetClose } from './sheetPause';
 
 /** Null where the user chooses. */

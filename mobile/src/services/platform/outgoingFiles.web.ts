@@ -1,4 +1,6 @@
-import type { Destination, Outlet } from './fileTypes';
+import type { Destination } from '@olive/core/diary';
+
+import type { Outlet } from './fileTypes';
 
 export const ONLY_DESTINATION: Destination | null = 'download';
 
