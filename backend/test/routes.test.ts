@@ -184,6 +184,10 @@ test('the OpenAPI description covers the routes', async () => {
       olivesKg: { type: 'number', description: expect.stringContaining('1 to 100000') },
     },
   });
+  expect(paths['/shares'].post.responses[400].content['application/json'].schema).toMatchObject({
+    required: ['message'],
+    properties: { field: { type: 'string' } },
+  });
   expect(paths['/stats'].get.parameters).toMatchObject([
     { name: 'province', required: true },
     { name: 'season', required: true },
