@@ -1,6 +1,7 @@
 import Fastify from 'fastify';
 
 import { answerError } from './controllers/answerError';
+import { dropForwardedPorts } from './controllers/forwardedPorts';
 import { describeApi } from './controllers/openApi';
 import { poolController } from './controllers/poolController';
 import { previewController } from './controllers/previewController';
@@ -29,6 +30,7 @@ export async function createServer(
     requestTimeout: 30_000,
   });
   server.setErrorHandler(answerError);
+  dropForwardedPorts(server);
   warnOfUntrustedProxy(server);
   if (previewDir) await server.register(previewController, { previewDir });
   await describeApi(server);

@@ -40,6 +40,29 @@ test('one address cannot carry the median of twelve honest records', async () =>
   expect(await flood(30)).toBe(200);
 });
 
+describe.each([{ RECORDS_PER_DAY: '2' }, { SHARES_PER_MINUTE: '2' }])('with %j', (limit) => {
+  test.each([
+    ['127.0.1.1:PORT', '127.0.1.2:PORT'],
+    ['[2001:db8::1]:PORT', '[2001:db8:1::1]:PORT'],
+    ['[::ffff:127.0.1.1]:PORT', '[::ffff:127.0.1.2]'],
+    ['2001:db8:0:0:0:0:0:1:PORT', '2001:db8:1::1'],
+    ['127.0.1.1:PORT, 127.0.0.1:PORT', '127.0.1.2:PORT, 127.0.0.1:PORT'],
+  ])('a sender forwarded as %s is counted by address, apart from %s', async (one, other) => {
+    const { server } = await startPool(limit);
+    const statuses = [];
+    for (const [index, hops] of [one, one, one, other].entries()) {
+      const { statusCode } = await server.inject({
+        method: 'POST',
+        url: '/shares',
+        headers: { 'x-forwarded-for': hops.replaceAll('PORT', 50_000 + index) },
+        body: { ...RECORD, oilKg: 80 + index },
+      });
+      statuses.push(statusCode);
+    }
+    expect(statuses).toEqual([200, 200, 503, 200]);
+  });
+});
+
 test('repeats cost nothing, and the app is told to wait until midnight', async () => {
   const pool = createHttpPool((await startPool({ RECORDS_PER_DAY: '2' })).origin);
   for (const oilKg of [80, 80, 80, 81]) await pool.share({ ...RECORD, oilKg });
