@@ -101,6 +101,12 @@ describe('searching', () => {
     expect(all.filter(({ key, name }) => !keysFor(name).includes(key))).toEqual([]);
   });
 
+  test('puts an exact name first, whichever country comes first', () => {
+    expect(keysFor('var', 'IT')[0]).toBe('FR-83');
+    const firstName = (name) => searchProvinces(name, 'IT')[0].name;
+    expect(all.map(({ name }) => name).filter((name) => firstName(name) !== name)).toEqual([]);
+  });
+
   test('puts an exact code first', () => {
     expect([keysFor('TA', 'IT')[0], keysFor('ba', 'ES')[0]]).toEqual(['IT-TA', 'IT-BA']);
   });

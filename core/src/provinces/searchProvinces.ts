@@ -15,29 +15,31 @@ const searchEntryOf = (province: Province) => ({
         .toLowerCase()
     : null,
   // Joined, so that "laquila" finds L'Aquila.
-  names: [province.name, province.latinName ?? '', ...(OTHER_NAMES[province.key] ?? [])].map(
-    foldedName,
-  ),
+  names: [
+    province.name,
+    province.latinName ?? province.name,
+    ...(OTHER_NAMES[province.key] ?? []),
+  ].map(foldedName),
 });
 
 // Built at the first search, to keep the folding out of the app's launch.
 let searchEntries: ReturnType<typeof searchEntryOf>[] | undefined;
 
-/** The provinces with this code, then those with every word of the query in one of their names. */
+/** The provinces with this very name or code, then those with every word of the query in one of their names. */
 export function searchProvinces(query: string, firstCountry?: Country): Province[] {
   const words = foldedWords(query);
-  const typedCode = words.join('');
+  const typed = words.join('');
   searchEntries ??= PROVINCES.map(searchEntryOf);
-  const found = searchEntries.filter(
-    ({ code, names }) =>
-      code === typedCode || names.some((name) => words.every((word) => name.includes(word))),
+  const exact = searchEntries.filter(({ code, names }) => code === typed || names.includes(typed));
+  const partial = searchEntries.filter(
+    (entry) =>
+      !exact.includes(entry) &&
+      entry.names.some((name) => words.every((word) => name.includes(word))),
   );
-  const inOrder = (entries: typeof found) => [
-    ...entries.filter(({ province }) => province.country === firstCountry),
-    ...entries.filter(({ province }) => province.country !== firstCountry),
-  ];
-  return [
-    ...inOrder(found.filter(({ code }) => code === typedCode)),
-    ...inOrder(found.filter(({ code }) => code !== typedCode)),
-  ].map(({ province }) => province);
+  return [exact, partial]
+    .flatMap((entries) => [
+      ...entries.filter(({ province }) => province.country === firstCountry),
+      ...entries.filter(({ province }) => province.country !== firstCountry),
+    ])
+    .map(({ province }) => province);
 }
