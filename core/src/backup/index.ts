@@ -1,4 +1,5 @@
 export * from './contents';
+export * from './departureSchema';
 export * from './layout';
 export * from './limits';
 export * from './manifest';

@@ -21,12 +21,25 @@ export const NOT_SHARED: Sharing = {
   shareRefusal: null,
 };
 
-const asSent = ({ shareProvince, shareRemoteId }: Sharing): Sharing => ({
+/** A share that has left: it is sent, unless it is unconfirmed. This outlives the milling with its `id`. */
+export interface Departure extends Pick<Sharing, 'shareRemoteId' | 'unconfirmedShare'> {
+  id: string;
+  shareProvince: string;
+}
+
+const asSent = ({ shareProvince, shareRemoteId }: Sharing | Departure): Sharing => ({
   ...NOT_SHARED,
   shareState: 'sent',
   shareProvince,
   shareRemoteId,
 });
+
+/** Of a milling that comes back, by a restore or from a waiting load. It sends nothing by itself. */
+export function sharingOf(departure: Departure | undefined): Sharing {
+  if (!departure) return NOT_SHARED;
+  const { unconfirmedShare } = departure;
+  return unconfirmedShare ? { ...NOT_SHARED, unconfirmedShare } : asSent(departure);
+}
 
 /** `province` is null where the grower has sharing switched off for this milling. */
 export function sharingAfterSave(before: Sharing | null, province: string | null): Sharing {

@@ -22,7 +22,6 @@ import {
   markRacked,
   sendBackup,
   setLevel,
-  withUnsentSharesOff,
   phonePath,
   photoBytes,
   restoreFrom,
@@ -30,6 +29,7 @@ import {
   settleShare,
 } from '../../test/household';
 import { freshInstall, killApp, phone } from '../../test/phone';
+import { asRestored } from '../../test/restored';
 import { createBackup, loadBackupState } from './backupService';
 import { deleteContainer, saveContainer } from './containerService';
 import { deleteMilling } from './millingService';
@@ -104,7 +104,7 @@ test('changes made while it is being written do not tear the backup', async () =
 
   expect((await everythingIn(services)).millings).toHaveLength(2);
   await restoreFrom(services, archive);
-  expect(await everythingIn(services)).toEqual(withUnsentSharesOff(before));
+  expect(await everythingIn(services)).toEqual(asRestored(before));
 });
 
 test.each([
@@ -334,7 +334,7 @@ describe('random data', () => {
         freshInstall();
         const newPhone = servicesOn();
         await restoreFrom(newPhone, archive);
-        expect(await everythingIn(newPhone)).toEqual(withUnsentSharesOff(before));
+        expect(await everythingIn(newPhone)).toEqual(asRestored(before));
       }),
       { seed: 12, numRuns: 40 },
     ));

@@ -9,9 +9,9 @@ import {
   phonePath,
   restoreFrom,
   servicesOn,
-  withUnsentSharesOff,
 } from '../../test/household';
 import { databasePath, killApp, phone } from '../../test/phone';
+import { asRestored } from '../../test/restored';
 import { deleteAllData } from './erasureService';
 import { sweepPhotos } from './photoService';
 
@@ -24,7 +24,7 @@ beforeEach(async () => {
   // Long enough to spill out of its page.
   await enterMilling(services, 'wordy', { notes: 'ελιά'.repeat(500) });
   await enterMilling(services, 'wordier', { notes: '€'.repeat(2000) });
-  backedUp = withUnsentSharesOff(await everythingIn(services));
+  backedUp = asRestored(await everythingIn(services));
   archive = await backUp(services);
   killApp();
   cpSync(phonePath('documents'), phonePath('sound'), { recursive: true });

@@ -14,12 +14,12 @@ import {
   photoBytes,
   pickedCopies,
   sendBackup,
-  withUnsentSharesOff,
   restoreFrom,
   servicesOn,
   settleShare,
 } from '../../test/household';
 import { freshInstall, killApp, phone } from '../../test/phone';
+import { asRestored } from '../../test/restored';
 import { loadBackupState } from './backupService';
 import { sweepPhotos } from './photoService';
 
@@ -39,7 +39,7 @@ async function anotherPhone() {
 beforeEach(async () => {
   const source = servicesOn();
   await enterHousehold(source);
-  backedUp = withUnsentSharesOff(await everythingIn(source));
+  backedUp = asRestored(await everythingIn(source));
   archive = await backUp(source);
   await anotherPhone();
 });
