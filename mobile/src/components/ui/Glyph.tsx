@@ -1,11 +1,9 @@
-import { useDeferredValue } from 'react';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
 
 import { palette } from '../../theme';
-import type { GLYPH_CODES } from './glyphCodes';
-import { Ionicons } from './Ionicons';
 
-export type GlyphName = keyof typeof GLYPH_CODES;
+export type GlyphName = keyof typeof Ionicons.glyphMap;
 
 interface GlyphProps {
   name: GlyphName;
@@ -15,11 +13,10 @@ interface GlyphProps {
 
 /** Always decoration: the control that holds it carries the label. */
 export function Glyph({ name, color = palette.olive, size = 24 }: GlyphProps) {
-  // Its room is kept, so a screen need not wait for its icons, or shift when their font loads.
-  const isDrawn = useDeferredValue(true, false);
+  // Its room is kept, so that nothing shifts when the font loads.
   return (
     <View aria-hidden style={{ width: size, height: size, justifyContent: 'center' }}>
-      {isDrawn && <Ionicons name={name} color={color} size={size} />}
+      <Ionicons name={name} color={color} size={size} />
     </View>
   );
 }
