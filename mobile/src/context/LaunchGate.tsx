@@ -1,8 +1,5 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 
-import { formatsFor } from '../i18n/formats';
-import { translatorFor } from '../i18n/translator';
-import { deviceLocale } from '../services/platform/deviceLocale';
 import { loadPreferences, type Preferences } from '../services/settingsService';
 import { CalculatorDraftProvider } from './CalculatorDraftContext';
 import { useServices } from './ServicesContext';
@@ -11,8 +8,6 @@ import { TodayProvider } from './TodayContext';
 
 /** Storage that neither opens nor fails must not keep the calculator away for longer. */
 const PATIENCE_MS = 3000;
-/** Starting the database's thread needs this one free. */
-const DATABASE_START_MS = 80;
 
 /** What storage held at launch, or why it did not open. Neither, while it is still opening. */
 interface Launch {
@@ -41,16 +36,6 @@ export function LaunchGate({ children }: LaunchGateProps) {
       .finally(() => clearTimeout(timer));
     return () => clearTimeout(timer);
   }, [services]);
-
-  // While the database opens on its own thread, this one has time for the texts and number formats.
-  useEffect(() => {
-    const timer = setTimeout(() => {
-      const { language, currency } = deviceLocale();
-      translatorFor(language);
-      formatsFor(language).warmUp(currency);
-    }, DATABASE_START_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   // A restore, or deleting everything, ends whatever was wrong with the data.
   useEffect(

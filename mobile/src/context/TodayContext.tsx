@@ -23,7 +23,7 @@ export function TodayProvider({ children }: TodayProviderProps) {
   const [today, setToday] = useState(() => dayOf(now()));
 
   useEffect(() => {
-    let timer = setTimeout(turnOver, 1000);
+    let timer = setTimeout(turnOver);
     function turnOver() {
       const day = dayOf(now());
       const toMidnight = momentOn(dayAfter(day, 1), '00:00').getTime() - now().getTime();

@@ -50,12 +50,11 @@ export const formatsFor = remembered((language: Language) => {
   );
 
   // iOS has no formatToParts, so the sign is what is left of a formatted zero.
-  const currencySign = remembered((code: string) =>
+  const currencySign = (code: string) =>
     money(code)
       .format(0)
       .replace(/0[.,]00/, '')
-      .trim(),
-  );
+      .trim();
   const exact = (value: Decimal | number) => number('exact').format(Number(value));
 
   const exactPercent = (value: Decimal | number) =>
@@ -76,15 +75,7 @@ export const formatsFor = remembered((language: Language) => {
     amount: (value: Decimal, unit: string) =>
       unit === '%' ? exactPercent(value) : withUnit(exact(value), unit),
     money: (value: Decimal, currency: string) => money(currency).format(Number(value)),
-    currency: remembered((code: string): Currency => ({
-      code,
-      get sign() {
-        return currencySign(code);
-      },
-    })),
-    /** Builds the calculator's formatters ahead of their first use. */
-    warmUp: (currency: string) =>
-      void [number('percent'), number('tenths'), currencySign(currency)],
+    currency: remembered((code: string): Currency => ({ code, sign: currencySign(code) })),
   };
 });
 
