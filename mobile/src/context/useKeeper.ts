@@ -5,7 +5,8 @@ import { onBackground } from '../services/platform/foreground';
 import type { Services } from '../services/services';
 import { useServices } from './ServicesContext';
 
-const TYPING_PAUSE_MS = 300;
+/** Longer than the gap between two keys, and short enough for a crash to lose little. */
+const STORE_AFTER_MS = 300;
 
 function createKeeper(services: Services) {
   let unsaved: Partial<Drafts> | null = null;
@@ -25,7 +26,7 @@ function createKeeper(services: Services) {
   function keepSoon(drafts: Partial<Drafts>) {
     clearTimeout(timer);
     unsaved = { ...unsaved, ...drafts };
-    timer = setTimeout(flush, TYPING_PAUSE_MS);
+    timer = setTimeout(flush, STORE_AFTER_MS);
   }
 
   return { keepSoon, flush, cancel };
