@@ -92,6 +92,8 @@ module.exports = defineConfig([
     ignores: [...TESTS, '**/*.web.*'],
     rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
   },
+  // Syntax that the React Compiler cannot handle, such as try/finally, would go unmemoised unseen.
+  { files: ['mobile/**/*.{ts,tsx}'], ignores: TESTS, rules: { 'react-hooks/todo': 'error' } },
 
   layer(
     ['core/src/**'],
