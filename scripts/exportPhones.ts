@@ -23,7 +23,9 @@ function weigh(label: string, files: string[], limitMb: number) {
 }
 
 try {
-  runExpo(['export', ...PLATFORMS.flatMap((name) => ['--platform', name]), '--output-dir', folder]);
+  const platforms = PLATFORMS.flatMap((name) => ['--platform', name]);
+  // As in a release, the source maps take about 1 MB of debug information out of the bytecode.
+  runExpo(['export', ...platforms, '--source-maps', '--output-dir', folder]);
   const { fileMetadata }: ExportMetadata = JSON.parse(
     readFileSync(path.join(folder, 'metadata.json'), 'utf8'),
   );
