@@ -1,6 +1,7 @@
 import { calculate, EMPTY_DRAFT, netTotal, readDraft, unusualFeeOf } from '../src/calculator';
 import { readAmount } from '../src/numbers';
 import cases from './calculator-cases.json';
+import fees from './fee-cases.json';
 import receipts from './receipt-cases.json';
 
 export const EURO = { code: 'EUR', sign: '€' };
@@ -32,7 +33,7 @@ function shownFor(draft, language, leftOut) {
   const { partialEntry } = readDraft(draft, language, EURO);
   const shown = {
     ...calculate(partialEntry),
-    unusualFee: unusualFeeOf(partialEntry, EURO.code) !== null,
+    unusualFee: unusualFeeOf(partialEntry, { currencyCode: EURO.code }) !== null,
   };
   for (const key of leftOut) delete shown[key];
   return { shown, partialEntry };
@@ -49,6 +50,7 @@ const resultCases = (results, leftOut) =>
 export const sharedCases = [
   ...resultCases(cases.results, NOT_IN_CASES),
   ...resultCases(receipts.results, NOT_IN_RECEIPTS),
+  ...resultCases(fees.results, NOT_IN_RECEIPTS),
   ...receipts.addingUp.map(({ why, weighings, tare, total }) => ({
     title: why,
     expected: { total },

@@ -7,6 +7,7 @@ import {
   changedDraft,
   clearedDraft,
   EMPTY_DRAFT,
+  FEE_BASES,
   missingForCost,
   readStoredDraft,
   unusualFeeOf,
@@ -33,6 +34,13 @@ describe('each result needs only its own inputs', () => {
   test('a rate needs olives, whatever else is paid', () => {
     const figures = figuresOf({ oil: '40', millFee: '18', feeBasis: 'per100Kg', transport: '20' });
     expect(Object.keys(figures)).toEqual(['oilKg', 'oilL']);
+  });
+
+  test('a rate on the oil needs no olives, and waits for the oil', () => {
+    const rate = { millFee: '22', feeBasis: 'perOilKg' };
+    expect(figuresOf({ ...rate, oil: '100' }).billedFee).toBe('2200.00');
+    expect(missingForCost(entryOf({ ...rate, oil: '100' }))).toBeUndefined();
+    expect(figuresOf({ ...rate, olives: '500', minimumFee: '30' })).toEqual({});
   });
 
   test('the total paid needs no oil', () => {
@@ -75,6 +83,11 @@ test.each([
 });
 
 describe('two readings', () => {
+  test.each(['perKg', 'perOilKg'])('a rate of 1.250 %s is 1.25 in every language', (feeBasis) => {
+    for (const language of LANGUAGES)
+      expect(entryOf({ feeBasis, millFee: '1.250' }, language).millFee).toBe('1.25');
+  });
+
   test('a chosen reading stands, and the other weight follows it', () => {
     const draft = draftOf({ olives: '14.275', oil: '1.596' });
     draft.olivesKg.chosen = '14.275';
@@ -144,24 +157,6 @@ test.each([
   expect(unusualYieldPercent('100', oilKg)).toBe(shown);
 });
 
-test.each([
-  [{ olives: '22', feeBasis: 'perKg', millFee: '46' }, ['high', '46.00', 'total', 'per100Kg']],
-  [{ olives: '500', millFee: '18' }, ['low', '0.04', 'per100Kg']],
-  [
-    { olives: '500', feeBasis: 'per100Kg', millFee: '0.16', minimumFee: '90' },
-    ['low', '0.002', 'perKg'],
-  ],
-  [{ feeBasis: 'perKg', millFee: '3.0001' }, ['high', '3.0001']],
-  [{ olives: '500', millFee: '24.99' }, ['low', '0.04998', 'per100Kg']],
-  [{ olives: '500', millFee: '25' }, null],
-  [{ olives: '500', feeBasis: 'perKg', millFee: '3' }, null],
-  [{ olives: '500', millFee: '0' }, null],
-])('the fee in %j is judged %j, in euros but not in lira', (texts, expected) => {
-  const fee = unusualFeeOf(entryOf(texts), 'EUR');
-  expect(fee && [fee.side, fee.perKg, ...fee.usualBases]).toEqual(expected);
-  expect(unusualFeeOf(entryOf(texts), 'TRY')).toBeNull();
-});
-
 test('a stored draft keeps what can be read of it, and nothing else', () => {
   const stored = {
     olivesKg: { text: '500', colour: 'red' },
@@ -219,7 +214,7 @@ describe('against a BigInt reference', () => {
     stated: scaled(ONE, 50n * ONE),
     unit: fc.constantFrom('kg', 'L'),
     typed: fc.constantFrom('all', 'takenHome', 'yield'),
-    feeBasis: fc.constantFrom('total', 'per100Kg', 'perKg'),
+    feeBasis: fc.constantFrom(...FEE_BASES),
     fee: amount(0n, 30n, 999n),
     minimum: money,
     own: fc.oneof(fc.constant([0n, 0n, 0n]), fc.tuple(money, money, money)),
@@ -276,16 +271,20 @@ describe('against a BigInt reference', () => {
     const weight = all * perUnit * WHOLE;
     const home = typed === 'takenHome' ? oil * perUnit * WHOLE : all * perUnit * (WHOLE - share);
     const olivesWeight = olives * 1000n * WHOLE;
-    const byRate = halfUp(fee * olives, ONE * ONE * (feeBasis === 'perKg' ? 1n : 100n), 2);
+    const charged = {
+      total: KG,
+      per100Kg: olivesWeight / 100n,
+      perKg: olivesWeight,
+      perOilKg: weight,
+    }[feeBasis];
+    const byRate = halfUp(fee * charged, ONE * KG, 2);
     const least = halfUp(minimum, ONE, 2);
     const cents = feeBasis === 'total' ? halfUp(fee, ONE, 2) : byRate > least ? byRate : least;
     const others = own[0] + own[1] + own[2];
     const total = cents * 1000n + others;
     const worth = (oilWeight) =>
       ratio(oilWeight * price, ONE * (priceUnit === 'L' ? LITRE : KG), 2);
-    const [feeTop, feeBottom] = { total: [fee, olives], per100Kg: [fee, WHOLE], perKg: [fee, ONE] }[
-      feeBasis
-    ];
+    const [feeTop, feeBottom] = [fee * charged, ONE * olivesWeight];
     const when = (holds, value) => (holds ? value : undefined);
     return {
       yieldPercent: ratio(weight * 100n, olivesWeight, 1),
@@ -297,7 +296,7 @@ describe('against a BigInt reference', () => {
       unusualYield: weight * 100n < olivesWeight * 5n || weight * 100n > olivesWeight * 35n,
       unusualFee:
         fee > 0n &&
-        ((feeBasis !== 'total' && feeTop > 3n * feeBottom) ||
+        (((feeBasis !== 'total' || fee > 500n * ONE) && feeTop > 3n * feeBottom) ||
           (share === 0n && 20n * feeTop < feeBottom)),
       takeHomeKg: when(share > 0n, ratio(home, KG, 1)),
       takeHomeL: when(share > 0n, ratio(home, LITRE, 1)),
@@ -315,9 +314,10 @@ describe('against a BigInt reference', () => {
   test('every figure agrees', () => {
     const agrees = (given) => {
       const { entry } = readDraft(draftFor(given), 'en', EURO);
-      expect({ ...calculate(entry), unusualFee: unusualFeeOf(entry, 'EUR') !== null }).toEqual(
-        reference(given),
-      );
+      expect({
+        ...calculate(entry),
+        unusualFee: unusualFeeOf(entry, { currencyCode: 'EUR' }) !== null,
+      }).toEqual(reference(given));
     };
     fc.assert(fc.property(inputs, agrees), { seed: 916, numRuns: 2000 });
   });

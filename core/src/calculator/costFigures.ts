@@ -1,21 +1,26 @@
 import Big from 'big.js';
 
 import { rounded, type Decimal } from '../numbers';
+import { isRate, WAYS_OF_CHARGING } from './charging';
 import { COST_LINES, type PartialEntry } from './entry';
+import { oilKgOf } from './oil';
 
-export const CHARGED_UNITS_PER_KG = { per100Kg: '0.01', perKg: '1' };
+/** The exact fee before any minimum; undefined while something it needs is unusable. */
+export function feeBeforeMinimum(entry: PartialEntry): Big | undefined {
+  if (entry.millFee === undefined) return undefined;
+  const fee = Big(entry.millFee ?? 0);
+  const { rate } = WAYS_OF_CHARGING[entry.feeBasis];
+  if (!rate || fee.eq(0)) return fee;
+  const kg = rate.on === 'oil' ? oilKgOf(entry) : entry.olivesKg;
+  return kg === undefined ? undefined : fee.times(kg).times(rate.unitsPerKg);
+}
 
-/** The fee as a bill states it, in cents; undefined while something it needs is unusable. */
+/** The fee as a bill states it, in cents. */
 export function billedFee(entry: PartialEntry): Decimal | undefined {
-  const { feeBasis, millFee, minimumFee, olivesKg } = entry;
-  if (millFee === undefined) return undefined;
-  if (feeBasis === 'total') return rounded(millFee ?? 0, 2);
-  if (minimumFee === undefined) return undefined;
-
-  const rate = Big(millFee ?? 0);
-  if (olivesKg === undefined && rate.gt(0)) return undefined;
-  const byRate = rate.times(olivesKg ?? 0).times(CHARGED_UNITS_PER_KG[feeBasis]);
-  return rounded(minimumFee !== null && byRate.lt(minimumFee) ? minimumFee : byRate, 2);
+  const fee = feeBeforeMinimum(entry);
+  const minimum = isRate(entry.feeBasis) ? entry.minimumFee : null;
+  if (fee === undefined || minimum === undefined) return undefined;
+  return rounded(minimum !== null && fee.lt(minimum) ? minimum : fee, 2);
 }
 
 export function exactTotalCost(fee: Decimal | undefined, entry: PartialEntry): Big | undefined {
@@ -29,8 +34,8 @@ const MONEY_PAID = ['millFee', 'minimumFee', ...COST_LINES] as const;
 /** The first field that keeps the cost per litre from being worked out, once any cost is typed. */
 export function missingForCost(entry: PartialEntry) {
   if (MONEY_PAID.every((field) => entry[field] === null)) return undefined;
-  const needsOlives =
-    entry.oilUnit === 'percent' || (entry.feeBasis !== 'total' && Number(entry.millFee) > 0);
+  const isOnOlives = WAYS_OF_CHARGING[entry.feeBasis].rate?.on === 'olives';
+  const needsOlives = entry.oilUnit === 'percent' || (isOnOlives && Number(entry.millFee) > 0);
   const needed = [
     ...(needsOlives ? (['olivesKg'] as const) : []),
     'oilAmount',

@@ -1,16 +1,15 @@
 import type { Language } from '../locale';
 import { BLANK, prefilled, readStoredAmount, type TypedAmount } from '../numbers';
 import { oneOf, recordOf, shape } from '../stored';
+import { FEE_BASES, isRate, type FeeBasis } from './charging';
 import {
   COST_LINES,
-  FEE_BASES,
   MEASURES,
   OIL_MEANINGS,
   OIL_UNITS,
   OPTIONAL_AMOUNTS,
   YIELD_BASES,
   type EntryChoices,
-  type FeeBasis,
   type PartialEntry,
   type YieldBasis,
 } from './entry';
@@ -40,7 +39,7 @@ export const yieldBasisOf = ({ yieldBasis }: EntryChoices, language: Language): 
 
 /** The minimum fee is on screen only beside a rate, and a field that is not on screen never counts. */
 export const isFieldShown = (field: DraftField, feeBasis: FeeBasis) =>
-  field !== 'minimumFee' || feeBasis !== 'total';
+  field !== 'minimumFee' || isRate(feeBasis);
 
 /** A stated yield is always of all the oil. */
 export const asksWhatOilIs = ({ oilUnit, millSharePercent }: MillingDraft) =>
@@ -75,7 +74,7 @@ export const clearedDraft = ({ oilUnit, yieldBasis }: MillingDraft): MillingDraf
 export const draftAfterSave = (draft: MillingDraft): MillingDraft => ({
   ...draft,
   ...recordOf(['olivesKg', 'oilAmount', ...COST_LINES], () => BLANK),
-  millFee: draft.feeBasis === 'total' ? BLANK : draft.millFee,
+  millFee: isRate(draft.feeBasis) ? draft.millFee : BLANK,
 });
 
 export function draftOfEntry(entry: PartialEntry, language: Language): MillingDraft {

@@ -1,4 +1,5 @@
 import type { Decimal } from '../numbers';
+import type { FeeBasis } from './charging';
 
 export const MEASURES = ['kg', 'L'] as const;
 export type Measure = (typeof MEASURES)[number];
@@ -11,9 +12,6 @@ export const YIELD_BASES = ['weight', 'litres'] as const;
 export type YieldBasis = (typeof YIELD_BASES)[number];
 
 export const OIL_MEANINGS = ['all', 'takenHome'] as const;
-
-export const FEE_BASES = ['total', 'per100Kg', 'perKg'] as const;
-export type FeeBasis = (typeof FEE_BASES)[number];
 
 /** What the grower pays beside the mill's fee. Everything that handles a cost follows this list. */
 export const COST_LINES = ['picking', 'transport', 'otherCosts'] as const;

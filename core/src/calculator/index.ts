@@ -1,4 +1,5 @@
 export * from './calculate';
+export * from './charging';
 export * from './costFigures';
 export * from './draft';
 export * from './entry';

@@ -12,6 +12,7 @@ import {
   type UnitSigns,
 } from '../numbers';
 import { recordOf } from '../stored';
+import { WAYS_OF_CHARGING } from './charging';
 import {
   asksWhatOilIs,
   isFieldShown,
@@ -47,7 +48,7 @@ export function kindOfField(
   if (field === 'olivesKg') return 'olives';
   if (field === 'oilAmount') return oilUnit === 'percent' ? 'statedYield' : 'oil';
   if (field === 'millSharePercent') return 'millShare';
-  return field === 'millFee' && feeBasis === 'perKg' ? 'ratePerKg' : 'money';
+  return field === 'millFee' ? WAYS_OF_CHARGING[feeBasis].kind : 'money';
 }
 
 function signsOfField(field: DraftField, draft: MillingDraft, currency: Currency): UnitSigns {
@@ -57,9 +58,7 @@ function signsOfField(field: DraftField, draft: MillingDraft, currency: Currency
   const money = currencySigns(currency);
   if (field === 'oilPrice')
     return [...money, ...UNIT_SIGNS[draft.oilPriceUnit === 'L' ? 'perLitre' : 'perKg']];
-  return field === 'millFee' && draft.feeBasis !== 'total'
-    ? [...money, ...UNIT_SIGNS[draft.feeBasis]]
-    : money;
+  return field === 'millFee' ? [...money, ...WAYS_OF_CHARGING[draft.feeBasis].signs] : money;
 }
 
 export function readDraft(draft: MillingDraft, language: Language, currency: Currency): ReadDraft {

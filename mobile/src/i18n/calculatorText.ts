@@ -38,12 +38,17 @@ export function warnedYield(entry: PartialEntry, formats: Formats) {
   );
 }
 
-export const unusualFeeText = (
-  { side, perKg }: UnusualFee,
+export function unusualFeeText(
+  { side, perKg, latestPerKg }: UnusualFee,
   currencyCode: string,
   t: TFunction,
   formats: Formats,
-) => t(`calculator.unusualFee.${side}`, { rate: formats.money(perKg, currencyCode) });
+) {
+  const rate = formats.money(perKg, currencyCode);
+  if (!latestPerKg) return t(`calculator.unusualFee.${side}`, { rate });
+  const latest = formats.money(latestPerKg, currencyCode);
+  return t('calculator.unusualFee.unlikeLatest', { rate, latest });
+}
 
 export const feeText = (
   millFee: Decimal,

@@ -5,6 +5,7 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, ScrollView } from 'react-native';
 
 import cases from '../../../core/test/calculator-cases.json';
+import fees from '../../../core/test/fee-cases.json';
 import receipts from '../../../core/test/receipt-cases.json';
 import {
   crash,
@@ -72,6 +73,7 @@ async function enter({ olivesKg, oilIs, ...given }) {
 test.each([
   ['calculator', cases.results],
   ['receipt', receipts.results],
+  ['fee', fees.results],
 ])('every shared %s case shows its figures, and no others', async (_file, results) => {
   const keys = [...new Set(results.flatMap(({ shown }) => Object.keys(shown)))];
   await launch();
@@ -140,7 +142,7 @@ test('an unusual fee gets a note, the other bases as one tap, and a question', a
   await fill({ olives: '22', oil: '3.3', millFee: '46' });
   await pauseTyping();
   expect(textOf('result-unusualFee')).toMatch(
-    /€46\.00 for each kg.*In total: €46\.00 Per quintal: €46\.00\/q$/,
+    /€46\.00 for each kg.*€0\.46\/kg olives: you pay €10\.12 In total: €46\.00 €46\.00\/q: you pay €10\.12$/,
   );
   await tapAll('save-as-milling', 'save');
   expect(textOf('prompt')).toContain('Save with this fee?');

@@ -103,7 +103,7 @@ test('an edit shows all that was entered, in its own currency; the calculator ke
   await choose('setting-currency', 'TRY');
   await openMilling();
   expect(textOf('milling-notes')).toBe('<b>=1+1</b>');
-  expect(textOf('milling-costs')).toContain('Mill fee €0.125/kg');
+  expect(textOf('milling-costs')).toContain('Mill fee €0.125/kg olives');
   await tap('edit');
   expect(inFields()).toEqual(entered);
   expect(textOf('result-costPerLitre')).toBe('€0.75');

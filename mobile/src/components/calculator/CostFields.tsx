@@ -39,6 +39,7 @@ export function CostFields({ calculation }: CostFieldsProps) {
     <>
       <GroupTitle title={t('calculator.atTheMill')} />
       <SegmentedChoice
+        paired
         id="feeBasis"
         label={t('calculator.millCharges')}
         values={FEE_BASES}

@@ -1,3 +1,4 @@
+import { isRate, type FeeFix } from '@olive/core/calculator';
 import { prefilled } from '@olive/core/numbers';
 import { useTranslation } from 'react-i18next';
 
@@ -17,9 +18,24 @@ export function UnusualFeeNote({
 }: UnusualFeeNoteProps) {
   const { t } = useTranslation();
   const { language, formats } = useSettings();
-  const { millFee } = partialEntry;
-  const isSettled = useSettled(unusualFee !== null && `${millFee}|${unusualFee.perKg}`);
-  if (!isSettled || !unusualFee || !millFee) return null;
+  const isSettled = useSettled(
+    unusualFee !== null && `${partialEntry.millFee}|${unusualFee.perKg}`,
+  );
+  if (!isSettled || !unusualFee) return null;
+
+  function labelOf({ millFee, feeBasis, paid }: FeeFix) {
+    const fee = feeText(millFee, { feeBasis, currency: currency.code }, t, formats);
+    if (!isRate(feeBasis)) return formats.labelled(t('calculator.feeBasis.total'), fee);
+    return paid ? t('calculator.fix.fee', { fee, paid: formats.money(paid, currency.code) }) : fee;
+  }
+
+  const mend = ({ feeBasis, millFee }: FeeFix) =>
+    change({
+      feeBasis,
+      millFee: prefilled(millFee, language),
+      // One left hidden behind a total would make the fee other than the button said.
+      minimumFee: prefilled(partialEntry.minimumFee ?? null, language),
+    });
 
   return (
     <Notice
@@ -27,16 +43,13 @@ export function UnusualFeeNote({
       testID="result-unusualFee"
       message={unusualFeeText(unusualFee, currency.code, t, formats)}
     >
-      {unusualFee.usualBases.map((feeBasis) => (
+      {unusualFee.fixes.map((fix) => (
         <ActionButton
-          key={feeBasis}
-          testID={`fix-${feeBasis}`}
+          key={fix.kind}
+          testID={`fix-${fix.kind}`}
           look="outlined"
-          label={formats.labelled(
-            t(`calculator.feeBasis.${feeBasis}`),
-            feeText(millFee, { feeBasis, currency: currency.code }, t, formats),
-          )}
-          onPress={() => change({ feeBasis, millFee: prefilled(millFee, language) })}
+          label={labelOf(fix)}
+          onPress={() => mend(fix)}
         />
       ))}
     </Notice>

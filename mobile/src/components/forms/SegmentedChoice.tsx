@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { extent, gap, palette } from '../../theme';
+import { extent, gap, palette, useTextScale } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { controlStyles } from './controlStyles';
 
@@ -17,11 +17,16 @@ interface SegmentedChoiceProps<Value extends string> {
   beside?: boolean;
   /** For a choice whose segments explain themselves. */
   unlabelled?: boolean;
+  /** Two to a row, while they fit. */
+  paired?: boolean;
 }
+
+const LARGEST_PAIRED_SCALE = 1.3;
 
 export function SegmentedChoice<Value extends string>(props: SegmentedChoiceProps<Value>) {
   const { id, label, values, labelOf, spokenLabelOf, selected, onSelect, beside, unlabelled } =
     props;
+  const isPaired = useTextScale() < LARGEST_PAIRED_SCALE && props.paired;
   return (
     <View style={beside ? styles.beside : controlStyles.labelled}>
       {!beside && !unlabelled && <AppText variant="label">{label}</AppText>}
@@ -36,12 +41,16 @@ export function SegmentedChoice<Value extends string>(props: SegmentedChoiceProp
             onPress={() => onSelect(value)}
             style={({ pressed }) => [
               styles.segment,
-
+              isPaired && styles.half,
               pressed && controlStyles.pressed,
               value === selected && styles.selected,
             ]}
           >
-            <AppText variant="strong" tone={value === selected ? 'onOlive' : 'ink'}>
+            <AppText
+              variant="strong"
+              tone={value === selected ? 'onOlive' : 'ink'}
+              style={styles.label}
+            >
               {labelOf(value)}
             </AppText>
           </Pressable>
@@ -63,6 +72,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: gap.tight,
   },
-
+  half: { flexBasis: '50%' },
+  label: { textAlign: 'center' },
   selected: { backgroundColor: palette.olive },
 });

@@ -35,7 +35,7 @@ export function useCalculation(
 
   const read = readDraft(draft, language, currency);
   const figures = calculate(read.partialEntry);
-  const unusualFee = unusualFeeOf(read.partialEntry, currency.code);
+  const unusualFee = unusualFeeOf(read.partialEntry, { currencyCode: currency.code });
   const specs = useFieldSpecs(read.partialEntry, currency);
   useSpokenResults(figures, currency.code);
 
