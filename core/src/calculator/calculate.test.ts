@@ -110,6 +110,7 @@ describe('two readings', () => {
     expect(readDraft(draftOf({ olives, oil }), 'it', EURO).readings.olivesKg).toEqual({
       state: 'ok',
       value: '1250',
+      interpreted: true,
     });
   });
 
@@ -137,12 +138,18 @@ test.each([
   ['0,8', '12', 'kg', ['quintals: 80, 12', 'swapped: 12, 0.8']],
   ['4.500', '75', 'kg', ['quintals: 450, 75', 'swapped: 75, 4.5']],
   ['2,7', '450', 'kg', ['tonnes: 2700, 450']],
+  ['200', '1.250', 'kg', ['swapped: 1250, 200', 'quintals: 20000, 1250']],
+  ['9000', '60000', 'kg', ['swapped: 60000, 9000']],
   ['500', '8', 'kg', []],
   ['500', '80', 'kg', []],
   ['5', '40', 'percent', []],
 ])('%s kg and %s %s could be these slips: %j', (olives, oil, unit, expected) => {
   for (const language of ['it', 'en']) {
-    const slips = likelyMixUps(olives, entryOf({ olives, oil, unit }, language), language);
+    const slips = likelyMixUps(
+      draftOf({ olives, oil }),
+      entryOf({ olives, oil, unit }, language),
+      language,
+    );
     expect(slips.map((slip) => `${slip.kind}: ${slip.olivesKg}, ${slip.oilAmount}`)).toEqual(
       expected,
     );

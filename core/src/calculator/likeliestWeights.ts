@@ -21,7 +21,9 @@ function openValues(reading: AmountReading, typed: TypedAmount): Decimal[] {
 function offeringOnly(reading: AmountReading, canBe: (value: Decimal) => boolean): AmountReading {
   if (reading.state !== 'ok') return reading;
   const { alternative, ...alone } = reading;
-  return alternative === undefined || canBe(alternative) ? reading : alone;
+  return alternative === undefined || canBe(alternative)
+    ? reading
+    : { ...alone, interpreted: true };
 }
 
 /**

@@ -73,7 +73,7 @@ test.each([
   expect(read(typed, 'olives', UNIT_SIGNS.kg, spoken)).toEqual({
     state: 'ok',
     value,
-    converted: true,
+    interpreted: true,
   });
 });
 

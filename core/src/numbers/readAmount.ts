@@ -18,8 +18,8 @@ export interface ValidAmount {
   value: Decimal;
   /** The other reading of text such as "1.250", where the field allows both. */
   alternative?: Decimal;
-  /** The text had a larger unit of its own, as "5 q" has. */
-  converted?: true;
+  /** The text has a unit of its own, as "5 q" has, or a second reading that cannot be meant. */
+  interpreted?: true;
 }
 
 /** `unfinished` text becomes valid with more digits, as "0," does on the way to "0,5". */
@@ -52,7 +52,7 @@ export function readAmount(typed: string, rules: AmountRules): AmountReading {
   const text = bare.replace(/ ?([.,]) ?/g, '$1');
   if (/^[.,]?$/.test(text)) return bare === spaced ? { state: 'empty' } : notANumber('foreignSign');
   const reading = readDigits(text, places, rules);
-  if (reading.state === 'ok') return places > 0 ? { ...reading, converted: true } : reading;
+  if (reading.state === 'ok') return places > 0 ? { ...reading, interpreted: true } : reading;
   const unfinished = COMPLETIONS.some(
     (more) => readDigits(text + more, places, rules).state === 'ok',
   );
@@ -85,9 +85,11 @@ function readDigits(
     .map(({ whole, fraction }) => shifted(`0${whole.replace(/\D/g, '')}.${fraction}0`, places));
   if (values.length === 0) return notANumber('tooManyDecimals');
 
-  const [value, alternative] = [...new Set(values)].filter((each) => isWithinLimits(each, kind));
+  const readings = [...new Set(values)];
+  const [value, alternative] = readings.filter((each) => isWithinLimits(each, kind));
   if (value === undefined) return { state: 'outOfRange', unfinished: false, values };
-  return alternative === undefined ? { state: 'ok', value } : { state: 'ok', value, alternative };
+  if (alternative !== undefined) return { state: 'ok', value, alternative };
+  return readings.length > 1 ? { state: 'ok', value, interpreted: true } : { state: 'ok', value };
 }
 
 const notANumber = (cause: MisreadCause): RefusedAmount => ({

@@ -244,13 +244,26 @@ test('text with two readings shows the one taken and offers the other, untouched
   await fill({ olives: '1.250' });
   expect(textOf('reading-olives')).toBe('Olive: letto come 1250 kg Usa 1,25');
   await fill({ oil: '187,5' });
-  expect([textOf('result-yieldPercent'), isShown('reading-olives')]).toEqual(['15,0%', false]);
+  expect([textOf('result-yieldPercent'), textOf('reading-olives')]).toEqual([
+    '15,0%',
+    'Olive: letto come 1250 kg',
+  ]);
 
   await fill({ oil: '0,5' });
   await tap('alternative-olives');
   expect(textOf('reading-olives')).toBe('Olive: letto come 1,25 kg Usa 1250');
   expect(textOf('result-yieldPercent')).toBe('40,0%');
   expect(typedIn('olives')).toBe('1.250');
+});
+
+test('swapped weights with a thousands mark say how they were read, and can be swapped back', async () => {
+  speak('it');
+  await launch();
+  await fill({ olives: '200', oil: '1.250' });
+  await pauseTyping();
+  expect(textOf('reading-oil')).toBe('Olio: letto come 1,25 kg');
+  await tap('fix-swapped');
+  expect([typedIn('olives'), textOf('result-yieldPercent')]).toEqual(['1250', '16,0%']);
 });
 
 test('bad text gets its cause and leaves no stale figure; unfinished text waits', async () => {

@@ -18,14 +18,16 @@ export function UnusualYieldNote({ calculation }: UnusualYieldNoteProps) {
   const { t } = useTranslation();
   const { language, formats } = useSettings();
   const { draft, figures, readings, partialEntry, change } = calculation;
-  const isSuspect = figures.unusualYield || readings.olivesKg.state === 'outOfRange';
+  const isSuspect =
+    figures.unusualYield ||
+    [readings.olivesKg.state, readings.oilAmount.state].includes('outOfRange');
   const isSettled = useSettled(
     isSuspect &&
       [draft.olivesKg.text, draft.oilAmount.text, draft.oilUnit, figures.yieldPercent].join('|'),
   );
   if (!isSettled) return null;
 
-  const mixUps = likelyMixUps(draft.olivesKg.text, partialEntry, language);
+  const mixUps = likelyMixUps(draft, partialEntry, language);
   const percent = warnedYield(partialEntry, formats);
   if (!percent && mixUps.length === 0) return null;
   const mend = ({ olivesKg, oilAmount }: MixUp) =>
@@ -41,7 +43,7 @@ export function UnusualYieldNote({ calculation }: UnusualYieldNoteProps) {
     >
       {mixUps.map((mixUp) => (
         <ActionButton
-          key={mixUp.kind + mixUp.olivesKg + mixUp.oilAmount}
+          key={mixUp.kind}
           testID={`fix-${mixUp.kind}`}
           look="outlined"
           label={t(`calculator.fix.${mixUp.kind}`, {

@@ -34,7 +34,7 @@ export function AmountRow({
     return reading.state === 'empty' && showMissing && spec.required === true;
   };
   const hasFeedback = (amount: Amount) =>
-    isInvalid(amount) || 'alternative' in amount.reading || 'converted' in amount.reading;
+    isInvalid(amount) || 'alternative' in amount.reading || 'interpreted' in amount.reading;
 
   return (
     <View style={controlStyles.labelled}>
