@@ -264,6 +264,20 @@ test('a season’s cost per litre counts the millings with a cost or a share, by
   expect(textsOf('season-costs')[0]).toContain('Millings with a cost or a share: 2 of 4');
 });
 
+test('a season paid only in oil shows no cost, and its litres are the sum of its rows', async () => {
+  await startMilling({ olives: '1250', oil: '187.5' });
+  await tap('add-costs');
+  await fill({ millSharePercent: '10' });
+  await tap('save');
+  await addMilling({ olives: '320.25', oil: '54' });
+  expect(textsOf('milling-row').join()).toMatch(/1,250 204\.7 .*320\.25 59\.0 /);
+  expect(textOf('season-total')).toBe('Season total 1,570.25 263.7 15.4% 16.8');
+  expect(textOf('season-costs')).toMatch(/^Paid in oil 20\.5 L You take home 184\.2 L Millings/);
+  await tap('back');
+  expect(textOf('season-2024/25')).toContain('263.7 L');
+  expect(await cellarTotal()).toBe('243.2 L');
+});
+
 test('Add milling in an old season starts in that season, and says so', async () => {
   await addMilling({ olives: '500', oil: '80', date: '2022-11-05' });
   await tap('add-milling');

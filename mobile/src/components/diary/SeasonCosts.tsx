@@ -2,9 +2,17 @@ import { seasonCosts, type Milling } from '@olive/core/diary';
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '../../context/SettingsContext';
+import { withUnit } from '../../i18n/formats';
 import { AppText } from '../ui/AppText';
 import { FigureRow } from '../ui/FigureRow';
 import { Panel } from '../ui/Panel';
+
+const FIGURES = [
+  ['totalCost', 'totalCost'],
+  ['keptL', 'paidInOil'],
+  ['takeHomeL', 'takeHomeL'],
+  ['costPerLitre', 'costPerLitre'],
+] as const;
 
 interface SeasonCostsProps {
   millings: Milling[];
@@ -13,14 +21,20 @@ interface SeasonCostsProps {
 export function SeasonCosts({ millings }: SeasonCostsProps) {
   const { t } = useTranslation();
   const { formats } = useSettings();
-  return seasonCosts(millings).map(({ currency, totalCost, costPerLitre, millingCount }) => (
+  return seasonCosts(millings).map(({ currency, millingCount, ...cost }) => (
     <Panel key={currency} testID="season-costs">
-      <FigureRow testID="season-totalCost" label={t('figures.totalCost')}>
-        {formats.money(totalCost, currency)}
-      </FigureRow>
-      <FigureRow testID="season-costPerLitre" label={t('figures.costPerLitre')}>
-        {formats.money(costPerLitre, currency)}
-      </FigureRow>
+      {FIGURES.map(([name, label]) => {
+        const value = cost[name];
+        return (
+          value && (
+            <FigureRow key={name} testID={`season-${name}`} label={t(`figures.${label}`)}>
+              {name === 'keptL' || name === 'takeHomeL'
+                ? withUnit(formats.tenths(value), 'L')
+                : formats.money(value, currency)}
+            </FigureRow>
+          )
+        );
+      })}
       {millingCount < millings.length && (
         <AppText variant="small" tone="soft">
           {t('diary.costedMillings', { some: millingCount, total: millings.length })}

@@ -15,8 +15,8 @@ export function SeasonRow({ season }: SeasonRowProps) {
   const { t } = useTranslation();
   const { formats } = useSettings();
   const navigation = useAppNavigation();
-  const { seasonId, millingCount } = season;
-  const { olivesKg, oilL, yieldPercent } = seasonFigures(season);
+  const { seasonId, millingCount, olivesKg } = season;
+  const { oilL, yieldPercent } = seasonFigures(season);
   return (
     <TapRow
       testID={`season-${seasonId}`}

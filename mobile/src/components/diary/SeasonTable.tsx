@@ -1,5 +1,6 @@
-import { oilKgOf } from '@olive/core/calculator';
+import { oilFigures, oilKgOf, yieldFigures } from '@olive/core/calculator';
 import { seasonFigures, type Milling, type SeasonTotals } from '@olive/core/diary';
+import type { Decimal } from '@olive/core/numbers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,15 +20,16 @@ interface SeasonTableProps {
 
 type Row = 'head' | Milling | 'total';
 
-function cellsOf(weights: Pick<SeasonTotals, 'olivesKg' | 'oilKg'>, formats: Formats) {
-  const { olivesKg, oilL, yieldPercent, litresPer100Kg } = seasonFigures(weights);
-  return [
-    formats.exact(olivesKg),
-    formats.tenths(oilL),
-    formats.percent(yieldPercent),
-    formats.tenths(litresPer100Kg),
-  ];
-}
+const cellsOf = (
+  olivesKg: Decimal,
+  { oilL, yieldPercent, litresPer100Kg }: ReturnType<typeof seasonFigures>,
+  formats: Formats,
+) => [
+  formats.exact(olivesKg),
+  formats.tenths(oilL),
+  formats.percent(yieldPercent),
+  formats.tenths(litresPer100Kg),
+];
 
 export function SeasonTable({ millings, totals, savedId, below }: SeasonTableProps) {
   const { t } = useTranslation();
@@ -40,7 +42,7 @@ export function SeasonTable({ millings, totals, savedId, below }: SeasonTablePro
     t('figures.litresPer100KgUnit'),
   ];
   // The totals are the widest figures, so every row takes its layout from them.
-  const totalCells = cellsOf(totals, formats);
+  const totalCells = cellsOf(totals.olivesKg, seasonFigures(totals), formats);
   const table = {
     columns,
     isStacked: !useColumnsFit(columns.length, Math.max(...totalCells.map(({ length }) => length))),
@@ -59,6 +61,7 @@ export function SeasonTable({ millings, totals, savedId, below }: SeasonTablePro
           cells={totalCells}
         />
       );
+    const oilKg = oilKgOf(row);
     return (
       <TableRow
         {...table}
@@ -66,7 +69,11 @@ export function SeasonTable({ millings, totals, savedId, below }: SeasonTablePro
         look="body"
         isNew={row.id === savedId}
         lead={[formats.day(row.date), row.millName].filter(Boolean).join(' · ')}
-        cells={cellsOf({ olivesKg: row.olivesKg, oilKg: oilKgOf(row) }, formats)}
+        cells={cellsOf(
+          row.olivesKg,
+          { ...oilFigures(oilKg), ...yieldFigures(row.olivesKg, oilKg) },
+          formats,
+        )}
         onPress={() => navigation.navigate('Milling', { id: row.id })}
       />
     );

@@ -1,4 +1,11 @@
-import { ENTRY_CHOICES, litresOf, oilKgOf, OPTIONAL_AMOUNTS } from '@olive/core/calculator';
+import {
+  ENTRY_CHOICES,
+  exactOilKg,
+  litresOf,
+  oilKgOf,
+  OPTIONAL_AMOUNTS,
+  type Measure,
+} from '@olive/core/calculator';
 import { seasonOf } from '@olive/core/calendar';
 import type { Milling, MillTerms, SeasonTotals } from '@olive/core/diary';
 import { MAX_DECIMALS, shifted } from '@olive/core/numbers';
@@ -73,6 +80,12 @@ export const updateMilling = (tx: Database, milling: Milling) =>
 export const deleteMillingRow = (tx: Database, id: string) =>
   tx.deleteFrom('millings').where('id', '=', id).execute();
 
+/** The sum of each milling's oil in tenths, rounded half up in whole numbers as its own screen does. */
+function tenthsOfOil(unit: Measure) {
+  const tenth = sql.lit(Number(shifted(exactOilKg('0.1', unit), SCALE)));
+  return sql<string>`cast(sum((2 * oilScaled + ${tenth}) / (2 * ${tenth})) as text)`;
+}
+
 /** Newest first. */
 export async function selectSeasonTotals(db: Database): Promise<SeasonTotals[]> {
   const rows = await db
@@ -83,6 +96,8 @@ export async function selectSeasonTotals(db: Database): Promise<SeasonTotals[]> 
       // As text, because a sum can pass what a JavaScript number holds exactly.
       sql<string>`cast(sum(olivesScaled) as text)`.as('olivesKg'),
       sql<string>`cast(sum(oilScaled) as text)`.as('oilKg'),
+      tenthsOfOil('kg').as('shownOilKg'),
+      tenthsOfOil('L').as('shownOilL'),
     ])
     .groupBy('seasonId')
     .orderBy('seasonId', 'desc')
@@ -91,6 +106,8 @@ export async function selectSeasonTotals(db: Database): Promise<SeasonTotals[]> 
     ...row,
     olivesKg: shifted(row.olivesKg, -SCALE),
     oilKg: shifted(row.oilKg, -SCALE),
+    shownOilKg: shifted(row.shownOilKg, -1),
+    shownOilL: shifted(row.shownOilL, -1),
   }));
 }
 

@@ -142,6 +142,8 @@ export function seasonsTable(seasons: SeasonTotals[], millings: Milling[], wordi
     return [
       [inUnit(t('figures.totalCost'), currency), (row) => cents(costOf(row)?.totalCost)],
       [inUnit(t('figures.costPerLitre'), currency), (row) => cents(costOf(row)?.costPerLitre)],
+      [inUnit(t('figures.paidInOil'), `L, ${currency}`), (row) => tenths(costOf(row)?.keptL)],
+      [inUnit(t('figures.takeHomeL'), `L, ${currency}`), (row) => tenths(costOf(row)?.takeHomeL)],
       [inUnit(t('sheets.costedMillings'), currency), (row) => figure(costOf(row)?.millingCount)],
     ];
   };
