@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { checkConsistency } from './consistency';
 import type { BackupContents } from './contents';
 import { BackupRefusal } from './refusal';
+import type { ContentsV3 } from './schemaV3';
 import { SCHEMA_VERSION, upgradedContents } from './versions';
 
 const FORMAT = 'olive-oil-yield-tracker-backup';
@@ -21,7 +22,8 @@ function checkedContents(version: unknown, contents: unknown): BackupContents {
 
 /** Throws a BackupRefusal rather than write what a restore would refuse. */
 export async function writeManifest(contents: BackupContents, hash: HashText) {
-  checkedContents(SCHEMA_VERSION, contents);
+  // The type check fails here when the app can store a value that the format cannot.
+  checkedContents(SCHEMA_VERSION, contents satisfies ContentsV3);
   const sha256 = await hash(JSON.stringify(contents));
   return JSON.stringify({ format: FORMAT, schemaVersion: SCHEMA_VERSION, sha256, contents });
 }

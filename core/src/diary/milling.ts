@@ -31,12 +31,14 @@ export interface Milling extends MillVisit, MillingEntry, Sharing {}
 export interface WaitingLoad extends MillVisit, LoadEntry {
   /** How the form's switch was left. */
   share: boolean;
+  /** The province that it is to be shared under. Null follows the setting. */
+  shareProvince: string | null;
 }
 
 export const homeKgOf = (entry: MillingEntry) => takeHomeKgOf(entry, oilKgOf(entry));
 
 /** Typed litres as typed, and litres that were worked out as the calculator shows them. */
-function litresTakenHome(entry: MillingEntry) {
+export function litresTakenHome(entry: MillingEntry) {
   const isTyped = entry.oilUnit === 'L' && (entry.oilIs === 'takenHome' || !millKeepsOil(entry));
   return isTyped ? entry.oilAmount : litresOf(homeKgOf(entry));
 }

@@ -74,5 +74,5 @@ export const formOfWaitingLoad = (load: WaitingLoad, language: Language): Millin
   ...formOfVisit(load, language),
   origin: 'waiting',
   share: load.share,
-  shareProvince: null,
+  shareProvince: load.shareProvince,
 });

@@ -88,7 +88,7 @@ describe("a household's spreadsheet", () => {
 
   test('weighs the average yield of each season, and has its costs by currency', () => {
     expect(rowsOf('Seasons').map(Object.values)).toEqual([
-      ['2024/25', 2, 800, 140, 152.8, 17.5, 19.1, 60, 0.69, 1, 70.75, 1.2, 1],
+      ['2024/25', 2, 800, 140, 152.8, 17.5, 19.1, 60, 0.69, 1, 70.75, 1.2, 6.6, 59, 1],
       ['2023/24', 1, 500, 80, 87.3, 16, 17.5],
     ]);
   });

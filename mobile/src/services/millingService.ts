@@ -102,7 +102,8 @@ export async function saveMilling(
 export const saveWaitingLoad = (services: Services, details: VisitDetails, entry: LoadEntry) =>
   saveVisit(services, details, async (tx, visit, milling) => {
     if (milling) throw new Error('A milling cannot go back to waiting for its oil');
-    await insertWaitingLoads(tx, [{ ...entry, ...visit, share: details.share }]);
+    const { share, shareProvince } = details;
+    await insertWaitingLoads(tx, [{ ...entry, ...visit, share, shareProvince }]);
   });
 
 /** A milling or a waiting load. Goes ahead even where it leaves a place below zero: the grower has been warned. */

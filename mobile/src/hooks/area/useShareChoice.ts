@@ -37,6 +37,9 @@ export function useShareChoice(form: MillingForm, set: (change: Partial<MillingF
       if (picked) set({ shareProvince: picked });
     },
     /** The province to share under, null for no sharing, or undefined if the grower backs out. */
-    settle: async () => (form.share ? (province ?? picker.pick()) : null),
+    async settle({ mayWait }: { mayWait: boolean }) {
+      if (!form.share) return null;
+      return province ?? (mayWait ? null : picker.pick());
+    },
   };
 }

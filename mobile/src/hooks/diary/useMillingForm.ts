@@ -61,7 +61,7 @@ export function useMillingForm(params: RootRoutes['MillingForm']) {
   async function store(fillContainer: boolean) {
     const photo = await receipt.settle();
     if (photo === 'failed' || !(await areFiguresAccepted())) return false;
-    const shareProvince = entry ? await sharing.settle() : null;
+    const shareProvince = await sharing.settle({ mayWait: entry === null });
     if (shareProvince === undefined) return false;
 
     const details = { ...form, photo, shareProvince };
