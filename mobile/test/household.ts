@@ -13,7 +13,7 @@ import { selectPlaces } from '../src/services/database/containerRows';
 import { selectSeasonTotals } from '../src/services/database/millingRows';
 import { selectRecords } from '../src/services/database/recordRows';
 import { deleteMilling, saveMilling, saveWaitingLoad } from '../src/services/millingService';
-import { correctLevel, recordMovement } from '../src/services/movementService';
+import { recordMovement } from '../src/services/movementService';
 import { openOutlet } from '../src/services/platform/outgoingFiles';
 import { pickAndRestore } from '../src/services/restoreService';
 import { loadSettings, saveSettings } from '../src/services/settingsService';
@@ -85,7 +85,16 @@ export function enterMilling(services, id: string, given = {}) {
 }
 
 export const setLevel = (services, place, levelCl, date = dayOf(services.now())) =>
-  correctLevel(services, { id: services.newId(), place, date }, levelCl);
+  recordMovement(
+    services,
+    movementOf({
+      id: services.newId(),
+      kind: 'adjust',
+      date,
+      toContainerId: place,
+      amountCl: levelCl,
+    }),
+  );
 
 export const markRacked = (services, id) => setMarkedRacked(services, id, dayOf(services.now()));
 

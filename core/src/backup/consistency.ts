@@ -1,5 +1,5 @@
 import { allOilOf, kindOfField, litresOf } from '../calculator';
-import { MOVEMENT_KINDS, postingsOf, toCentilitres, type Movement, type PlaceId } from '../cellar';
+import { MOVEMENT_KINDS, replayAll, toCentilitres, type Movement } from '../cellar';
 import { homeKgOf, type Milling } from '../diary';
 import { isWithinLimits } from '../numbers';
 import { photoNamesIn, type BackupContents } from './contents';
@@ -33,29 +33,40 @@ export function checkConsistency(contents: BackupContents) {
   }
   demand('duplicate', 'movements', firstWithIts('id'));
   demand('duplicate', 'movements', firstWithIts('millingId'));
+  demand('duplicate', 'movements', firstWithIts('fillsFor'));
   demand('duplicate', 'photos', firstWithIts('name'));
 
   demand('invalidValue', 'movements', suitsItsKind);
   demand('invalidValue', 'movements', (each) => each.pricePerL === null || each.currency !== null);
   demand('invalidValue', 'millings', (each) => each.shareState === 'off' || !!each.shareProvince);
   demand('invalidValue', 'millings', hasPossibleOil);
+  demand('invalidValue', 'millings', ({ date, oilDate }) => oilDate === null || oilDate > date);
 
   const places = new Set([null, ...containers.map(({ id }) => id)]);
   const millingIds = new Set([null, ...millings.map(({ id }) => id)]);
   const photoNames = new Set(photoNamesIn(contents));
   const inflows = new Map(movements.map((movement) => [movement.millingId, movement]));
+  const fillings = new Map(movements.map((movement) => [movement.fillsFor, movement]));
   demand(
     'brokenReference',
     'movements',
-    ({ fromContainerId, toContainerId, millingId }) =>
-      places.has(fromContainerId) && places.has(toContainerId) && millingIds.has(millingId),
+    ({ fromContainerId, toContainerId, millingId, fillsFor }) =>
+      places.has(fromContainerId) &&
+      places.has(toContainerId) &&
+      millingIds.has(millingId ?? fillsFor),
   );
-  demand('brokenReference', 'millings', (milling) => isInflowOf(milling, inflows.get(milling.id)));
+  demand('brokenReference', 'millings', (milling) =>
+    isOilOf(milling, inflows.get(milling.id), fillings.get(milling.id)),
+  );
   demand('brokenReference', 'waitingLoads', ({ containerId }) => places.has(containerId));
   demand('brokenReference', 'photos', ({ name }) => photoNames.has(name));
 
-  const balances = balancesAfter(movements);
-  demand('invalidValue', 'containers', ({ id, archived }) => !archived || !balances.get(id));
+  const replays = replayAll(movements.map((movement, seq) => ({ ...movement, seq })));
+  demand(
+    'invalidValue',
+    'containers',
+    ({ id, archived }) => !archived || !replays.get(id)?.closingCl,
+  );
 }
 
 function firstWithIts<Key extends string>(key: Key) {
@@ -74,9 +85,10 @@ function suitsItsKind(movement: Movement) {
   const { leavesAPlace, entersAPlace } = MOVEMENT_KINDS[kind];
   if ((kind === 'milling') !== (movement.millingId !== null)) return false;
   if ((!leavesAPlace && from !== null) || (!entersAPlace && to !== null)) return false;
+  if (movement.fillsFor !== null && (kind !== 'transfer' || from !== null)) return false;
   if (kind === 'transfer') return amountCl > 0 && from !== to;
   if (movement.lossCl > 0 || movement.isRacking) return false;
-  return kind === 'adjust' ? amountCl !== 0 : amountCl > 0;
+  return kind === 'adjust' || amountCl > 0;
 }
 
 const hasPossibleOil = (milling: Milling) =>
@@ -84,15 +96,12 @@ const hasPossibleOil = (milling: Milling) =>
   isWithinLimits(milling.oilAmount, kindOfField('oilAmount', milling)) &&
   isWithinLimits(allOilOf(milling).amount, 'oil');
 
-const isInflowOf = (milling: Milling, movement: Movement | undefined) =>
-  movement?.date === milling.date &&
-  movement.toContainerId === milling.containerId &&
-  Math.abs(movement.amountCl - toCentilitres(litresOf(homeKgOf(milling), 2))) <= ROUNDING_CL;
-
-function balancesAfter(movements: Movement[]) {
-  const balances = new Map<PlaceId, number>();
-  for (const { place, changeCl } of movements.flatMap(postingsOf)) {
-    balances.set(place, (balances.get(place) ?? 0) + changeCl);
-  }
-  return balances;
+function isOilOf(milling: Milling, inflow?: Movement, filling?: Movement) {
+  const day = milling.oilDate ?? milling.date;
+  return (
+    inflow?.date === day &&
+    (!filling || (filling.date === day && inflow.toContainerId === null)) &&
+    (filling ?? inflow).toContainerId === milling.containerId &&
+    Math.abs(inflow.amountCl - toCentilitres(litresOf(homeKgOf(milling), 2))) <= ROUNDING_CL
+  );
 }

@@ -19,11 +19,13 @@ function validContents() {
     rackIntervalDays: 30,
     addedOn: date,
     markedRackedOn: null,
+    earlierMarks: '',
     archived: false,
   });
   const millings = ['m0', 'm1'].map((id) => ({
     id,
     date,
+    oilDate: null,
     millName: 'Village mill',
     olivesKg: '500',
     oilAmount: '87.3',
@@ -58,7 +60,7 @@ function validContents() {
 }
 
 /** By hand, because the app's own writer refuses what a restore would. */
-async function manifestOf(contents, schemaVersion = 2) {
+async function manifestOf(contents, schemaVersion = 3) {
   const sha256 = await hash(JSON.stringify(contents));
   return JSON.stringify({
     format: 'olive-oil-yield-tracker-backup',
@@ -91,17 +93,22 @@ test('version 1 is upgraded, with its own rounding and the oddities that its app
     'oilPriceUnit',
     'unconfirmedShare',
     'shareRefusal',
+    'oilDate',
+    'earlierMarks',
+    'fillsFor',
   ];
+  const asOld = (record) =>
+    Object.fromEntries(Object.entries(record).filter(([key]) => !NEW.includes(key)));
   const movements = contents.movements.map((each) =>
     each.millingId ? { ...each, amountCl: 8734 } : each,
   );
   const old = {
     ...contents,
     settings: { ...contents.settings, unknownKey: 1 },
-    millings: millings.map((each) =>
-      Object.fromEntries(Object.entries(each).filter(([key]) => !NEW.includes(key))),
-    ),
-    movements,
+    containers: contents.containers.map(asOld),
+    millings: millings.map(asOld),
+    // The correction took 150 cl from the 100 that the transfer had brought.
+    movements: movements.map(asOld).with(4, asOld({ ...movements[4], amountCl: -150 })),
   };
   expect(await readManifest(await manifestOf(old, 1), hash)).toEqual({
     ...validContents(),
@@ -146,6 +153,7 @@ test.each([
   ['containers.0.id', ''],
   ['containers.0.capacityCl', 0],
   ['containers.0.rackIntervalDays', 1.5],
+  ['containers.0.earlierMarks', '2024-11-10 soon'],
   ['millings.0.date', '2023-02-29'],
   ['millings.0.olivesKg', '0'],
   ['millings.0.olivesKg', 500],
@@ -186,6 +194,9 @@ test.each([
   ['movements.0.millingId', 'gone', 'brokenReference', 'movements.0'],
   ['millings.0.containerId', 'gone', 'brokenReference', 'millings.0'],
   ['movements.0.amountCl', 8736, 'brokenReference', 'millings.0'],
+  ['millings.0.oilDate', '2024-11-09', 'invalidValue', 'millings.0'],
+  ['millings.0.oilDate', '2024-11-11', 'brokenReference', 'millings.0'],
+  ['movements.3.fillsFor', 'm0', 'invalidValue', 'movements.3'],
   ['movements.length', 1, 'brokenReference', 'millings.1'],
   ['photos.0.name', 'other.jpg', 'brokenReference', 'photos.0'],
 ])('%s = %p is refused: %s at %s', (path, value, fault, where) =>

@@ -4,10 +4,12 @@ import {
   isBannerDue,
   isNameAmong,
   nextRackingOn,
-  obstaclesTo,
+  NO_MARKS,
   plannedReminders,
   toCentilitres,
   toLitres,
+  withLastMark,
+  withNewMark,
 } from '.';
 
 test.each([
@@ -18,20 +20,6 @@ test.each([
 ])('%s L enters as %i cl and shows as %s', (litres, centilitres, shown) => {
   expect(toCentilitres(litres)).toBe(centilitres);
   expect(toLitres(centilitres)).toBe(shown);
-});
-
-test.each([
-  ['filling to the brim', 5000, 400, []],
-  ['a centilitre over', 5000, 401, [['overCapacity', 1]]],
-  ['emptying exactly', 5000, -5000, []],
-  ['a centilitre short', 5000, -5001, [['short', 1]]],
-  ['a negative place getting better', -700, 100, []],
-  ['a negative place getting worse', -700, -100, [['short', 800]]],
-  ['an overfull place getting better', 6000, -100, []],
-])('%s', (_what, balanceCl, changeCl, expected) => {
-  const place = { id: 'demijohn', name: 'Demijohn', capacityCl: 5400, balanceCl };
-  const obstacles = obstaclesTo([{ place: place.id, changeCl }], [place]);
-  expect(obstacles.map(({ kind, byCl }) => [kind, byCl])).toEqual(expected);
 });
 
 const container = (change) => ({
@@ -73,6 +61,17 @@ test.each([
   expect(nextRackingOn(container({ filledSince: '2025-01-05', ...change }), '2025-01-10')).toBe(
     due,
   );
+});
+
+test('marks are taken back one by one, and keep their order when one is moved', () => {
+  const marks = ['2035-01-01', '2025-01-01', '2025-02-01', '2025-02-01', '2025-03-01'].reduce(
+    withNewMark,
+    NO_MARKS,
+  );
+  expect(marks).toEqual({ markedRackedOn: '2025-03-01', earlierMarks: '2025-01-01 2025-02-01' });
+  expect(withLastMark(marks, '2025-01-20').markedRackedOn).toBe('2025-02-01');
+  const takenBack = (times) => Array(times).fill(null).reduce(withLastMark, marks).markedRackedOn;
+  expect([1, 2, 3].map(takenBack)).toEqual(['2025-02-01', '2025-01-01', null]);
 });
 
 test('names match whatever their case, accents and spaces, but not their figures', () => {

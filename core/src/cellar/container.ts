@@ -17,6 +17,8 @@ export interface Container {
   rackIntervalDays: number | null;
   addedOn: Day;
   markedRackedOn: Day | null;
+  /** The days that it was marked racked before that, oldest first, with spaces between. */
+  earlierMarks: string;
   archived: boolean;
 }
 
@@ -43,8 +45,8 @@ export interface Place {
 
 export const isContainer = (place: Place): place is StockedContainer => place.id !== null;
 
-export const roomIn = ({ capacityCl, balanceCl }: Place): Centilitres =>
-  capacityCl === null ? Infinity : Math.max(0, capacityCl - balanceCl);
+export const roomIn = ({ capacityCl, balanceCl }: Place, heldCl = balanceCl): Centilitres =>
+  capacityCl === null ? Infinity : Math.max(0, capacityCl - Math.max(0, heldCl));
 
 // Digits keep their marks, so that "1.5 L" and "15 L" are two names.
 const comparable = (name: string) =>

@@ -1,12 +1,14 @@
+import type { Day } from '../calendar';
 import type { Centilitres } from './centilitres';
 import type { Place } from './container';
 import type { HistoryEntry } from './movement';
-import { placeAfter, type Posting } from './postings';
 
 export interface Obstacle {
   kind: 'overCapacity' | 'short' | 'capacityTooSmall' | 'notEmpty' | 'nameTaken';
-  /** As it stands before the change. */
+  /** As it stands before the change, on `day`. */
   place: Place;
+  /** Absent where it is a matter of the level now. */
+  day?: Day;
   /** How many centilitres too many, or too few. */
   byCl: Centilitres;
   /** For a shortage: the sediment that the change takes from the place, on top of its litres. */
@@ -14,7 +16,13 @@ export interface Obstacle {
   /** For a shortage of oil that has moved on: the first movements that took it. */
   takenBy?: HistoryEntry[];
   /** For a milling too large for its container: the ways round that would be accepted. */
-  remedies?: { fillCl: Centilitres | null; leaveUnassigned: boolean };
+  remedies?: {
+    fillCl: Centilitres | null;
+    leaveUnassigned: boolean;
+    enterToday: boolean;
+    /** The grower has already said that it went in later, so a filling is today's too. */
+    wentInLater: boolean;
+  };
 }
 
 /** A change that the cellar does not allow. Nothing has been written. */
@@ -25,21 +33,6 @@ export class CellarRefusal extends Error {
     super(`The cellar refused a change: ${obstacle.kind}`);
     this.obstacle = obstacle;
   }
-}
-
-/** Only a change that makes a place worse counts. Capacity is listed before shortage. */
-export function obstaclesTo(changes: Posting[], places: Place[]): Obstacle[] {
-  const overCapacity: Obstacle[] = [];
-  const short: Obstacle[] = [];
-  for (const place of places) {
-    const afterCl = placeAfter(place, changes).balanceCl;
-    const changeCl = afterCl - place.balanceCl;
-    if (changeCl > 0 && place.capacityCl !== null && afterCl > place.capacityCl) {
-      overCapacity.push({ kind: 'overCapacity', place, byCl: afterCl - place.capacityCl });
-    }
-    if (changeCl < 0 && afterCl < 0) short.push({ kind: 'short', place, byCl: -afterCl });
-  }
-  return [...overCapacity, ...short];
 }
 
 export function obstacleToResizing(place: Place, capacityCl: Centilitres): Obstacle | null {

@@ -1,6 +1,12 @@
 export * from './centilitres';
+export type { Change } from './comparison';
 export * from './container';
+export * from './filling';
+export * from './forecast';
 export * from './guards';
+export type { Landmark } from './landmarks';
+export * from './marks';
 export * from './movement';
 export * from './postings';
 export * from './racking';
+export * from './replay';

@@ -24,7 +24,7 @@ export interface Movement {
   kind: MovementKind;
   fromContainerId: string | null;
   toContainerId: string | null;
-  /** Signed for an `adjust`; otherwise above zero. */
+  /** For an `adjust`, the level measured; otherwise above zero. */
   amountCl: Centilitres;
   /** Sediment, which leaves a transfer's source on top of the amount. */
   lossCl: Centilitres;
@@ -32,8 +32,13 @@ export interface Movement {
   pricePerL: Decimal | null;
   currency: string | null;
   millingId: string | null;
+  /** For the transfer that fills a container from a milling too large for it: that milling. */
+  fillsFor: string | null;
   isRacking: boolean;
 }
+
+/** `seq` is the order of entry. */
+export type StoredMovement = Movement & { seq: number };
 
 export const movementOf = (
   given: Pick<Movement, 'id' | 'date' | 'kind' | 'amountCl'> & Partial<Movement>,
@@ -45,6 +50,7 @@ export const movementOf = (
   pricePerL: null,
   currency: null,
   millingId: null,
+  fillsFor: null,
   isRacking: false,
   ...given,
 });
@@ -53,6 +59,8 @@ export const movementOf = (
 export interface HistoryEntry extends Movement {
   /** What it did to the place whose history this is; null in the whole cellar's. */
   changeCl: Centilitres | null;
+  /** The difference that a measured level makes. */
+  differenceCl: Centilitres | null;
   millName: string | null;
 }
 

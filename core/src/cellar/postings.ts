@@ -1,39 +1,41 @@
+import type { Day } from '../calendar';
 import type { Centilitres } from './centilitres';
-import type { Place, PlaceId } from './container';
-import { MOVEMENT_KINDS, type Movement } from './movement';
+import type { PlaceId } from './container';
+import { MOVEMENT_KINDS, type StoredMovement } from './movement';
 
-export interface Posting {
+/** Where a record stands: by date, and within a day by entry. */
+export interface Turn {
+  date: Day;
+  seq: number;
+}
+
+export const inOrder = (a: Turn, b: Turn) =>
+  a.date === b.date ? a.seq - b.seq : a.date < b.date ? -1 : 1;
+
+/** What a movement does to one place. */
+export interface Posting extends Turn {
   place: PlaceId;
+  /** Null unless the level was measured. */
+  measuredCl: Centilitres | null;
+  /** For a measured level, the difference that it makes. A replay works out this and `startsFill`. */
   changeCl: Centilitres;
+  /** It brings oil to a place that had none. */
+  startsFill: boolean;
 }
 
-/** Every balance comes from these. */
-export function postingsOf(movement: Movement): Posting[] {
-  const { kind, fromContainerId, toContainerId, amountCl, lossCl } = movement;
+export function postingsOf(movement: StoredMovement): Posting[] {
+  const { kind, date, seq, fromContainerId, toContainerId, amountCl, lossCl } = movement;
   const { leavesAPlace, entersAPlace } = MOVEMENT_KINDS[kind];
-  const postings: Posting[] = [];
-  if (leavesAPlace) postings.push({ place: fromContainerId, changeCl: -(amountCl + lossCl) });
-  if (entersAPlace) postings.push({ place: toContainerId, changeCl: amountCl });
-  return postings;
+  const posting = (
+    place: PlaceId,
+    changeCl: Centilitres,
+    measuredCl: Centilitres | null = null,
+  ) => [{ place, date, seq, measuredCl, changeCl, startsFill: false }];
+  if (kind === 'adjust') return posting(toContainerId, 0, amountCl);
+  return [
+    ...(leavesAPlace ? posting(fromContainerId, -(amountCl + lossCl)) : []),
+    ...(entersAPlace ? posting(toContainerId, amountCl) : []),
+  ];
 }
 
-/** What replacing a movement by others does to each place. Either side may be absent. */
-export function netChanges(before: Movement | null, ...after: (Movement | null)[]): Posting[] {
-  const net = new Map<PlaceId, Centilitres>();
-  const add = (movement: Movement | null, sign: number) => {
-    for (const { place, changeCl } of movement ? postingsOf(movement) : []) {
-      net.set(place, (net.get(place) ?? 0) + sign * changeCl);
-    }
-  };
-  add(before, -1);
-  for (const movement of after) add(movement, 1);
-  return [...net]
-    .map(([place, changeCl]) => ({ place, changeCl }))
-    .filter(({ changeCl }) => changeCl !== 0);
-}
-
-/** The place as these changes would leave it. */
-export const placeAfter = <Kind extends Place>(place: Kind, changes: Posting[]): Kind => ({
-  ...place,
-  balanceCl: place.balanceCl + (changes.find((change) => change.place === place.id)?.changeCl ?? 0),
-});
+export const isMeasured = ({ measuredCl }: Posting) => measuredCl !== null;

@@ -25,7 +25,10 @@ export interface MillVisit {
   updatedAt: string;
 }
 
-export interface Milling extends MillVisit, MillingEntry, Sharing {}
+export interface Milling extends MillVisit, MillingEntry, Sharing {
+  /** The day that its oil entered the cellar, where that is later than `date`. */
+  oilDate: Day | null;
+}
 
 /** Olives left at the mill. They count nowhere until their oil makes them a milling. */
 export interface WaitingLoad extends MillVisit, LoadEntry {
@@ -43,12 +46,19 @@ export function litresTakenHome(entry: MillingEntry) {
   return isTyped ? entry.oilAmount : litresOf(homeKgOf(entry));
 }
 
+/** When a milling's oil enters the cellar: on the day given, or as its load's wait ends, or at once. */
+export const oilDayOf = (
+  { date, oilDate }: Pick<Milling, 'date' | 'oilDate'>,
+  hasWaited: boolean,
+  today: Day,
+): Day => oilDate ?? (hasWaited ? today : date);
+
 /** The cellar receives the oil taken home. */
 export const inflowOf = (milling: Milling, movementId: string): Movement =>
   movementOf({
     id: movementId,
     kind: 'milling',
-    date: milling.date,
+    date: milling.oilDate ?? milling.date,
     toContainerId: milling.containerId,
     amountCl: toCentilitres(litresTakenHome(milling)),
     millingId: milling.id,

@@ -1,5 +1,5 @@
 import { draftOfEntry, readStoredDraft, type MillingDraft } from '../calculator';
-import { isRealDay } from '../calendar';
+import { isRealDay, readStoredDay } from '../calendar';
 import type { Language } from '../locale';
 import { CURRENCY_CODE, DEFAULT_CURRENCY } from '../settings';
 import { flag, oneOf, shape, textOr } from '../stored';
@@ -17,6 +17,8 @@ export interface MillingForm extends Pick<
 > {
   origin: (typeof ORIGINS)[number];
   draft: MillingDraft;
+  /** Null follows `oilDayOf`. */
+  oilDate: Milling['oilDate'];
   photo: ReceiptPhoto | null;
   share: boolean;
   /** Null follows the setting. */
@@ -35,6 +37,7 @@ const readFields = shape<MillingForm>({
   draft: readStoredDraft,
   currency: textOr(DEFAULT_CURRENCY, CURRENCY_CODE),
   date: (stored) => (typeof stored === 'string' && isRealDay(stored) ? stored : ''),
+  oilDate: readStoredDay,
   millName: textOr(''),
   notes: textOr(''),
   containerId: textOr(null),
@@ -66,6 +69,7 @@ function formOfVisit(visit: Milling | WaitingLoad, language: Language) {
 export const formOfMilling = (milling: Milling, language: Language): MillingForm => ({
   ...formOfVisit(milling, language),
   origin: 'edit',
+  oilDate: milling.oilDate,
   share: milling.shareState !== 'off',
   shareProvince: milling.shareProvince,
 });
@@ -73,6 +77,7 @@ export const formOfMilling = (milling: Milling, language: Language): MillingForm
 export const formOfWaitingLoad = (load: WaitingLoad, language: Language): MillingForm => ({
   ...formOfVisit(load, language),
   origin: 'waiting',
+  oilDate: null,
   share: load.share,
   shareProvince: load.shareProvince,
 });

@@ -2,7 +2,7 @@ import { CellarRefusal } from '@olive/core/cellar';
 import { StorageError } from '@olive/core/stored';
 import type { TFunction } from 'i18next';
 
-import { placeName } from './cellarText';
+import { obstacleValues } from './cellarText';
 import type { Formats } from './formats';
 
 /** Why the cellar refused or storage is unavailable or, failing that, what did not happen. */
@@ -15,13 +15,12 @@ export function failureText(
   if (!(error instanceof CellarRefusal)) {
     return t(`storage.${error instanceof StorageError ? error.trouble : during}`);
   }
-  const { kind, place, byCl, sedimentCl } = error.obstacle;
-  const cause = t(`obstacles.${kind}`, {
-    name: placeName(place, t),
-    holds: formats.litres(place.balanceCl),
-    capacity: formats.litres(place.capacityCl ?? 0),
-    by: formats.litres(byCl),
-  });
+  const { kind, day, sedimentCl } = error.obstacle;
+  const isOnADay = day !== undefined && (kind === 'short' || kind === 'overCapacity');
+  const cause = t(
+    isOnADay ? `obstacles.onDay.${kind}` : `obstacles.${kind}`,
+    obstacleValues(error.obstacle, t, formats),
+  );
   return sedimentCl
     ? `${cause} ${t('obstacles.sedimentOnTop', { litres: formats.litres(sedimentCl) })}`
     : cause;

@@ -172,7 +172,7 @@ test('the whole history keeps a deleted container’s gifts, and narrows to gift
   await setLevel('Tin', '5');
   await giveAway('Tin', { litres: '5', recipient: 'Neighbour' });
   await tapAll('edit', 'delete', 'confirm', 'cellar-history');
-  expect(textOf('history-adjust')).toBe('Correction +5 L 15 Jan 2025 · to Tin');
+  expect(textOf('history-adjust')).toBe('Correction +5 L 15 Jan 2025 · measured 5 L · to Tin');
   await tap('historyOf-handOuts');
   expect([textOf('history-give'), isShown('history-adjust')]).toEqual([
     'Gift -5 L 15 Jan 2025 · Neighbour · from Tin',
@@ -226,7 +226,7 @@ test('a correction is of the level on its own day, and can be edited', async () 
   await pickMoment('date', '2024-09-01');
   expect([textOf('level-recorded'), textOf('level-result')]).toEqual(['0 L', '100 L']);
   await tap('save');
-  expect(textOf('history-adjust')).toBe('Correction +20 L 1 Sept 2024');
+  expect(textOf('history-adjust')).toBe('Correction +20 L 1 Sept 2024 · measured 20 L');
 
   await tap('history-adjust');
   expect(typedIn('level')).toBe('20');

@@ -57,7 +57,9 @@ export function CellarScreen() {
       }
       rows={[cellar.unassigned, ...cellar.containers]}
       keyOf={({ id }) => id ?? 'unassigned'}
-      renderRow={(place) => <PlaceRow place={place} />}
+      renderRow={(place) => (
+        <PlaceRow place={place} isInBanner={dueForBanner.some(({ id }) => id === place.id)} />
+      )}
       below={
         cellar.containers.length > 0 ? (
           addContainer

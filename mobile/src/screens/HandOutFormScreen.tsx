@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { LaterMeasurements } from '../components/cellar/LaterMeasurements';
 import { MovementPage } from '../components/cellar/MovementPage';
 import { PlaceField } from '../components/cellar/PlaceField';
 import { TakeAllButton } from '../components/cellar/TakeAllButton';
@@ -48,6 +49,7 @@ export function HandOutFormScreen({ route }: ScreenProps<'HandOutForm'>) {
         suggestionTestID="recipient-suggestion"
       />
       <DayField value={basics.date} onChange={basics.setDate} />
+      <LaterMeasurements keptBy={basics.keptBy} />
     </MovementPage>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { LaterMeasurements } from '../components/cellar/LaterMeasurements';
 import { MovementPage } from '../components/cellar/MovementPage';
 import { AmountRow } from '../components/forms/AmountRow';
 import { DayField } from '../components/forms/DayField';
@@ -23,6 +24,7 @@ export function LevelFormScreen({ route }: ScreenProps<'LevelForm'>) {
       </Panel>
       <AmountRow amounts={[form.level]} showMissing={form.submission.wasTried} />
       <DayField value={basics.date} onChange={basics.setDate} />
+      <LaterMeasurements keptBy={basics.keptBy} />
       {recordedCl !== undefined && recordedCl !== place.balanceCl && (
         <Panel>
           <FigureRow testID="level-recorded" label={t('cellar.recordedThen')}>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { LaterMeasurements } from '../components/cellar/LaterMeasurements';
 import { MovementPage } from '../components/cellar/MovementPage';
 import { PlaceField } from '../components/cellar/PlaceField';
 import { TakeAllButton } from '../components/cellar/TakeAllButton';
@@ -37,6 +38,7 @@ export function TransferFormScreen({ route }: ScreenProps<'TransferForm'>) {
       <AmountRow amounts={[outflow.litres, form.sediment]} showMissing={form.submission.wasTried} />
       <TakeAllButton {...outflow.all} />
       <DayField value={basics.date} onChange={basics.setDate} />
+      <LaterMeasurements keptBy={basics.keptBy} />
       {form.offersRacking && (
         <Panel flush>
           <SwitchRow

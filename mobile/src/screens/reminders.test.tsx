@@ -33,6 +33,7 @@ test('acceptance 9: with notifications denied, Cellar shows the banner the next 
 
   await comeBack('2025-01-16T07:00');
   expect(textOf('racking-banner')).toBe('Drum: racking is due, but it is still empty.');
+  expect(textOf('place-Drum')).toContain('Time to rack');
   await tap('tab-Settings');
   expect(textOf('notifications-off')).toContain('tap Notifications and allow them');
   await tap('setting-reminders');
@@ -99,7 +100,8 @@ test('a reminder counts from the fill, ignores a top-up, follows the interval an
   await setLevel('Drum', '0');
   expect(scheduled()).toEqual([]);
   await addMilling({ olives: '200', oil: '30', date: '2025-01-14', into: 'Drum' });
-  expect(scheduled()).toEqual([dueAt('2025-02-03 09:00')]);
+  await tap('went-in-later');
+  expect(scheduled()).toEqual([dueAt('2025-02-04 09:00')]);
 });
 
 test('a racking transfer marks its destination, until it is deleted', async () => {
@@ -175,6 +177,8 @@ test('Mark racked can be undone, and its day changed or removed', async () => {
   await pickMoment('racked-on', '2025-01-08');
   await tap('save');
   expect(scheduled()).toEqual([dueAt('2025-02-07 09:00')]);
+  await tapAll('mark-racked', 'edit-racking', 'not-racked', 'save');
+  expect(textOf('last-racked')).toBe('8 Jan 2025');
   await tapAll('edit-racking', 'not-racked', 'save');
   expect(isShown('last-racked')).toBe(false);
 });

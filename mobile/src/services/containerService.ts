@@ -1,9 +1,12 @@
 import { dayOf, type Day } from '@olive/core/calendar';
 import {
   isNameAmong,
+  NO_MARKS,
   obstacleToArchiving,
   obstacleToResizing,
   refuse,
+  withLastMark,
+  withNewMark,
   type Container,
   type StockedContainer,
 } from '@olive/core/cellar';
@@ -14,7 +17,7 @@ import { changeRecords } from './changeRecords';
 import { insertContainers, selectContainers, updateContainer } from './database/containerRows';
 import type { Services } from './services';
 
-type ContainerDetails = Omit<Container, 'addedOn' | 'archived'>;
+type ContainerDetails = Omit<Container, 'addedOn' | 'archived' | 'earlierMarks'>;
 
 /** A container may keep the name that it has, even one that release 1.0 let it share. */
 export function isNameTaken(name: string, id: string, containers: StockedContainer[]) {
@@ -33,10 +36,10 @@ export const saveContainer = (services: Services, { id, ...given }: ContainerDet
     const before = containers.find((container) => container.id === id);
     if (!before)
       return insertContainers(tx, [
-        { id, ...details, addedOn: dayOf(services.now()), archived: false },
+        { id, ...NO_MARKS, ...details, addedOn: dayOf(services.now()), archived: false },
       ]);
     refuse(obstacleToResizing(before, details.capacityCl));
-    return updateContainer(tx, id, details);
+    return updateContainer(tx, id, { ...details, ...withLastMark(before, details.markedRackedOn) });
   });
 
 /** Archived rather than removed, so that history keeps its name. */
@@ -47,5 +50,9 @@ export const deleteContainer = (services: Services, id: string) =>
     await updateContainer(tx, id, { archived: true });
   });
 
-export const setMarkedRacked = (services: Services, id: string, markedRackedOn: Day | null) =>
-  changeRecords(services, (tx) => updateContainer(tx, id, { markedRackedOn }));
+/** Adds a mark or, given no day, takes the last one back. */
+export const setMarkedRacked = (services: Services, id: string, day: Day | null) =>
+  changeRecords(services, async (tx) => {
+    const marks = (await selectContainers(tx)).find((each) => each.id === id) ?? NO_MARKS;
+    await updateContainer(tx, id, day ? withNewMark(marks, day) : withLastMark(marks, null));
+  });

@@ -116,6 +116,7 @@ describe("a household's spreadsheet", () => {
       'Transfer|Unassigned|Old bottle|5',
       'Correction||Old bottle|-5',
     ]);
+    expect(rows[7]).toMatchObject({ 'Litres really there': 0 });
     expect(rows[0]).toMatchObject({ Date: on('2023-10-29'), Mill: 'Village mill' });
     expect(rows[3]).toMatchObject({ 'Sediment lost (L)': 1.5, Racking: 'Yes' });
     expect(rows[5]).toMatchObject({

@@ -1,84 +1,112 @@
+import type { Day } from '@olive/core/calendar';
 import {
+  CellarQuestion,
+  forecast,
   freeName,
   isContainer,
-  netChanges,
-  obstaclesTo,
-  placeAfter,
+  keptSeq,
+  needsAsking,
+  outlookOf,
   postingsOf,
   refuse,
+  returningIn,
+  type Change,
   type Movement,
   type Obstacle,
-  type Place,
+  type PlaceId,
+  type StoredMovement,
 } from '@olive/core/cellar';
 import { TEXT_LIMITS, tidied } from '@olive/core/text';
 
 import { selectPlaces, updateContainer } from './database/containerRows';
-import { deleteMovementRow, insertMovements, selectOutflowsAfter } from './database/movementRows';
-import type { StoredMovement } from './database/postingRows';
+import {
+  deleteMovementRow,
+  insertMovementRows,
+  nextSeq,
+  selectOutflowsAfter,
+} from './database/movementRows';
+import { putPostings, selectLedger, selectLedgersFor } from './database/postingRows';
 import type { Database } from './database/tables';
 
 const MOST_OUTFLOWS_NAMED = 3;
 
-/** Adds, edits or removes a movement. The first of `after` takes the place of `before`. */
+/** Adds, edits or removes a record's movements. */
 export interface Replacement {
-  before: StoredMovement | null;
+  before: StoredMovement[];
   after: Movement[];
+  today: Day;
+  /** They go after all that was entered so far, even in an edit. */
+  asNew?: boolean;
 }
 
-export interface Forecast {
-  /** Each place that changes, as it would be. */
-  levels: Place[];
-  obstacle: Obstacle | undefined;
+export interface Asking {
+  /** Throws a CellarQuestion rather than write what the grower should be asked about. */
+  asksFirst?: boolean;
 }
 
-export async function forecastOf(
-  db: Database,
-  { before, after }: Replacement,
-  places: Place[],
-): Promise<Forecast> {
-  const changes = netChanges(before, ...after);
-  const levels = places
-    .filter(({ id }) => changes.some(({ place }) => place === id))
-    .map((place) => placeAfter(place, changes));
-  const [obstacle] = obstaclesTo(changes, places);
-  if (obstacle?.kind !== 'short') return { levels, obstacle };
-
+/** Adds to a shortage what explains it. */
+async function explained(db: Database, obstacle: Obstacle, { before, after }: Change) {
+  if (obstacle.kind !== 'short') return obstacle;
   const { id } = obstacle.place;
-  const broughtOil =
-    before && postingsOf(before).some(({ place, changeCl }) => place === id && changeCl > 0);
-  const takenBy = broughtOil
-    ? await selectOutflowsAfter(db, id, before.seq, MOST_OUTFLOWS_NAMED)
-    : [];
-  const sedimentCl = after.find(({ fromContainerId }) => fromContainerId === id)?.lossCl;
-  return { levels, obstacle: { ...obstacle, takenBy, sedimentCl } };
+  const brought = before
+    .flatMap(postingsOf)
+    .find(({ place, changeCl }) => place === id && changeCl >= 0);
+  return {
+    ...obstacle,
+    takenBy: brought && (await selectOutflowsAfter(db, id, brought, MOST_OUTFLOWS_NAMED)),
+    sedimentCl: after.find(({ fromContainerId }) => fromContainerId === id)?.lossCl,
+  };
 }
 
-/** Throws a CellarRefusal if the change makes a place worse, unless `despiteObstacles`. */
-export async function replaceMovement(
+export async function forecastOf(db: Database, { before, after, today, asNew }: Replacement) {
+  const next = await nextSeq(db);
+  const stored = after.map((movement, index) => ({
+    ...movement,
+    seq: keptSeq(asNew ? [] : before, movement.toContainerId) ?? next + index,
+  }));
+  const change = { before, after: stored };
+  const places = await selectPlaces(db);
+  const ledgers = await selectLedgersFor(db, [...before, ...stored]);
+  const { obstacle, doubts, ...rest } = forecast(change, places, ledgers, today);
+  return {
+    ...rest,
+    obstacle: obstacle && (await explained(db, obstacle, change)),
+    doubts: await Promise.all(doubts.map((doubt) => explained(db, doubt, change))),
+    places,
+    stored,
+  };
+}
+
+/** A place as a record for `to` on that date finds it, leaving out what the record was `before`. */
+export async function selectOutlook(
+  db: Database,
+  place: PlaceId,
+  { date, toContainerId }: Pick<Movement, 'date' | 'toContainerId'>,
+  { before, asNew }: Pick<Replacement, 'before' | 'asNew'>,
+) {
+  const [from = date] = [date, ...before.map((movement) => movement.date)].sort();
+  const seq = keptSeq(asNew ? [] : before, toContainerId) ?? Infinity;
+  return outlookOf(await selectLedger(db, place, from), before, { date, seq });
+}
+
+/** Throws a CellarRefusal if the change does not fit. */
+export async function replaceMovements(
   tx: Database,
   replacement: Replacement,
-  { despiteObstacles = false } = {},
+  { asksFirst }: Asking = {},
 ) {
-  const places = await selectPlaces(tx);
-  const { levels, obstacle } = await forecastOf(tx, replacement, places);
-  if (!despiteObstacles) refuse(obstacle);
+  const outcome = await forecastOf(tx, replacement);
+  refuse(outcome.obstacle);
+  if (asksFirst && needsAsking(outcome)) throw new CellarQuestion(outcome);
 
-  const {
-    before,
-    after: [first, ...others],
-  } = replacement;
-  if (before) await deleteMovementRow(tx, before);
-  if (first) {
-    // An edit keeps its turn in the order of entry, unless the oil is new to its destination.
-    const keepsTurn = before !== null && before.toContainerId === first.toContainerId;
-    await insertMovements(tx, [first], keepsTurn ? before.seq : undefined);
-  }
-  if (others.length > 0) await insertMovements(tx, others);
+  for (const movement of replacement.before) await deleteMovementRow(tx, movement);
+  await insertMovementRows(tx, outcome.stored);
+  await putPostings(tx, outcome.restated);
 
-  const names = places
+  const names = outcome.places
     .filter(isContainer)
     .flatMap(({ name, archived }) => (archived ? [] : (name ?? [])));
-  for (const returning of levels.filter(isContainer).filter(({ archived }) => archived)) {
+  for (const returning of returningIn(outcome.levels)) {
     const name = tidied(freeName(returning.name, names, TEXT_LIMITS.name));
     names.push(name);
     await updateContainer(tx, returning.id, { name, archived: false });

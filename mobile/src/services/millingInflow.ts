@@ -1,60 +1,62 @@
-import {
-  CellarRefusal,
-  movementOf,
-  netChanges,
-  obstaclesTo,
-  placeAfter,
-  roomIn,
-  type Movement,
-  type Place,
-} from '@olive/core/cellar';
+import { dayOf } from '@olive/core/calendar';
+import { CellarRefusal, roomIn, withFilling, type Movement } from '@olive/core/cellar';
+import { editedInflow, inflowOf, type Milling } from '@olive/core/diary';
 
-import { selectPlaces } from './database/containerRows';
-import type { StoredMovement } from './database/postingRows';
+import { selectContainers } from './database/containerRows';
+import { selectMovementsOf } from './database/movementRows';
 import type { Database } from './database/tables';
-import { replaceMovement } from './ledger';
+import { forecastOf, replaceMovements, selectOutlook, type Asking } from './ledger';
+import type { Services } from './services';
 
-/** All the oil into Unassigned, and from there as much as fits into the container. */
-function fillingOf(before: Movement | null, inflow: Movement, places: Place[], transferId: string) {
-  const { date, toContainerId } = inflow;
-  const container = places.find(({ id }) => id !== null && id === toContainerId);
-  const roomCl = container ? roomIn(placeAfter(container, netChanges(before))) : 0;
-  const amountCl = Math.min(roomCl, inflow.amountCl);
-  return {
-    unassigned: { ...inflow, toContainerId: null },
-    transfer: movementOf({ id: transferId, kind: 'transfer', date, toContainerId, amountCl }),
-  };
+/** What the grower has chosen, beyond the form. */
+export interface InflowChoices extends Asking {
+  /** The container gets what fits, and the rest stays Unassigned. */
+  fillContainer?: boolean;
+  /** The oil enters the cellar today, after all that has been entered so far. */
+  wentInLater?: boolean;
 }
 
-interface Inflow {
-  before: StoredMovement | null;
-  inflow: Movement;
-  /** Given where the grower chose to fill the container and leave the rest Unassigned. */
-  transferId: string | null;
-}
+/** Puts a milling's oil in the cellar. A refusal for capacity says which ways round it would fit. */
+export async function enterInflow(
+  tx: Database,
+  { newId, now }: Services,
+  { old, milling }: { old: Milling | null; milling: Milling },
+  { fillContainer, wentInLater = false, asksFirst }: InflowChoices,
+) {
+  const before = old ? await selectMovementsOf(tx, milling.id) : [];
+  const oldInflow = before.find(({ kind }) => kind === 'milling');
+  const filling = before.find(({ kind }) => kind === 'transfer');
+  const inflow =
+    old && oldInflow ? editedInflow(oldInflow, old, milling) : inflowOf(milling, newId());
+  const basis = { before, today: dayOf(now()), asNew: wentInLater };
 
-/** A refusal for capacity says which ways round it would be accepted. */
-export async function enterInflow(tx: Database, { before, inflow, transferId }: Inflow) {
-  if (transferId) {
-    const { unassigned, transfer } = fillingOf(before, inflow, await selectPlaces(tx), transferId);
-    return replaceMovement(tx, {
-      before,
-      after: transfer.amountCl > 0 ? [unassigned, transfer] : [unassigned],
-    });
+  async function filled() {
+    const container = (await selectContainers(tx)).find(({ id }) => id === inflow.toContainerId);
+    if (!container) return [inflow];
+    const { heldCl } = await selectOutlook(tx, container.id, inflow, basis);
+    return withFilling(inflow, roomIn(container, heldCl), filling?.id ?? newId());
   }
+
+  // A filling keeps its litres while it keeps its container.
+  const keepsFilling = !fillContainer && filling?.toContainerId === inflow.toContainerId;
+  const after = keepsFilling
+    ? withFilling(inflow, filling.amountCl, filling.id)
+    : await (fillContainer || filling ? filled() : [inflow]);
+
   try {
-    await replaceMovement(tx, { before, after: [inflow] });
+    await replaceMovements(tx, { ...basis, after }, { asksFirst });
   } catch (error) {
     if (!(error instanceof CellarRefusal) || error.obstacle.kind !== 'overCapacity') throw error;
-    const places = await selectPlaces(tx);
-    const { unassigned, transfer } = fillingOf(before, inflow, places, '');
-    const isAccepted = (...after: Movement[]) =>
-      obstaclesTo(netChanges(before, ...after), places).length === 0;
-    const fillCl =
-      transfer.amountCl > 0 && isAccepted(unassigned, transfer) ? transfer.amountCl : null;
-    throw new CellarRefusal({
-      ...error.obstacle,
-      remedies: { fillCl, leaveUnassigned: isAccepted(unassigned) },
-    });
+    const fits = async (movements: Movement[], asNew = wentInLater) =>
+      !(await forecastOf(tx, { ...basis, after: movements, asNew })).obstacle;
+    const split = await filled();
+    const asToday = after.map((movement) => ({ ...movement, date: basis.today }));
+    const remedies = {
+      fillCl: split[1] && (await fits(split)) ? split[1].amountCl : null,
+      leaveUnassigned: await fits([{ ...inflow, toContainerId: null }]),
+      enterToday: inflow.date < basis.today && (await fits(asToday, true)),
+      wentInLater,
+    };
+    throw new CellarRefusal({ ...error.obstacle, remedies });
   }
 }

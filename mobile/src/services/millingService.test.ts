@@ -104,8 +104,8 @@ describe('the start of a fill', () => {
   test('is not moved by editing a milling whose oil has since gone', async () => {
     await mill('old', '2024-10-01');
     await moveOut(3000, '2024-11-11');
-    await mill('new', '2024-11-10');
+    await mill('new', '2024-11-12');
     await mill('old', '2024-10-01', { notes: 'Edited' });
-    expect(await filledSince()).toBe('2024-11-10');
+    expect(await filledSince()).toBe('2024-11-12');
   });
 });

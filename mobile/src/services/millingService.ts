@@ -1,7 +1,7 @@
 import type { LoadEntry, MillingEntry } from '@olive/core/calculator';
+import { dayOf } from '@olive/core/calendar';
 import {
-  editedInflow,
-  inflowOf,
+  oilDayOf,
   sharingAfterSave,
   type Milling,
   type MillingForm,
@@ -16,12 +16,12 @@ import {
   selectMilling,
   updateMilling,
 } from './database/millingRows';
-import { selectMovement } from './database/movementRows';
 import { dropParkedForm } from './database/preferenceRows';
 import type { Database } from './database/tables';
 import { insertWaitingLoads, takeWaitingLoad } from './database/waitingLoadRows';
-import { replaceMovement } from './ledger';
-import { enterInflow } from './millingInflow';
+import { replaceMovements } from './ledger';
+import { enterInflow, type InflowChoices } from './millingInflow';
+import { replacementOf } from './movementService';
 import { withPhotos, type ReserveNames } from './photoService';
 import { copyPhotoIn } from './platform/photoFiles';
 import { discardCachedCopy } from './platform/pickedFiles';
@@ -31,7 +31,12 @@ import { startSendingShares } from './shareService';
 /** A null `shareProvince` means that the milling is not to be shared. */
 type VisitDetails = Omit<MillingForm, 'draft' | 'origin'>;
 
-type WriteVisit = (tx: Database, visit: MillVisit, milling: Milling | null) => Promise<unknown>;
+type WriteVisit = (
+  tx: Database,
+  visit: MillVisit,
+  milling: Milling | null,
+  hasWaited: boolean,
+) => Promise<unknown>;
 
 /** One transaction writes the record, and drops its parked form and the load that it was. */
 function saveVisit(services: Services, details: VisitDetails, write: WriteVisit) {
@@ -56,7 +61,7 @@ function saveVisit(services: Services, details: VisitDetails, write: WriteVisit)
         createdAt: before?.createdAt ?? savedAt,
         updatedAt: savedAt,
       };
-      await write(tx, visit, milling);
+      await write(tx, visit, milling, before !== milling);
       await dropParkedForm(tx, id);
     });
     if (freshUri) discardCachedCopy(freshUri);
@@ -69,32 +74,24 @@ async function copyIn(uri: string, reserveNames: ReserveNames) {
   return name;
 }
 
-/**
- * Writes the milling and its inflow together. Saving the same form again is an edit. With
- * `fillContainer`, the container gets what fits and the rest stays Unassigned.
- */
+/** Writes the milling and its inflow together. Saving the same form again is an edit. */
 export async function saveMilling(
   services: Services,
   details: VisitDetails,
   entry: MillingEntry,
-  { fillContainer = false } = {},
+  choices: InflowChoices = {},
 ) {
-  await saveVisit(services, details, async (tx, visit, old) => {
+  await saveVisit(services, details, async (tx, visit, old, hasWaited) => {
+    const today = dayOf(services.now());
+    const oilDay = choices.wentInLater ? today : oilDayOf(details, hasWaited, today);
     const milling: Milling = {
       ...entry,
       ...visit,
+      oilDate: oilDay > visit.date ? oilDay : null,
       ...sharingAfterSave(old, details.shareProvince),
     };
-    const stored = fillContainer ? { ...milling, containerId: null } : milling;
-    await (old ? updateMilling(tx, stored) : insertMillings(tx, [stored]));
-
-    const before = old && (await selectMovement(tx, 'millingId', milling.id));
-    await enterInflow(tx, {
-      before,
-      inflow:
-        old && before ? editedInflow(before, old, milling) : inflowOf(milling, services.newId()),
-      transferId: fillContainer ? services.newId() : null,
-    });
+    await (old ? updateMilling(tx, milling) : insertMillings(tx, [milling]));
+    await enterInflow(tx, services, { old, milling }, choices);
   });
   if (details.shareProvince) startSendingShares(services);
 }
@@ -110,8 +107,7 @@ export const saveWaitingLoad = (services: Services, details: VisitDetails, entry
 export const deleteMilling = (services: Services, id: string) =>
   withPhotos(services, () =>
     changeRecords(services, async (tx) => {
-      const before = await selectMovement(tx, 'millingId', id);
-      await replaceMovement(tx, { before, after: [] }, { despiteObstacles: true });
+      await replaceMovements(tx, await replacementOf(tx, services, id));
       await deleteMillingRow(tx, id);
       await takeWaitingLoad(tx, id);
       await dropParkedForm(tx, id);

@@ -1,69 +1,58 @@
 import { dayOf, type Day } from '@olive/core/calendar';
-import { movementOf, type Centilitres, type Movement, type PlaceId } from '@olive/core/cellar';
+import type { Movement, Outlook, PlaceId } from '@olive/core/cellar';
 
 import { loadCellar } from './cellarService';
 import { changeRecords } from './changeRecords';
-import { selectMovement } from './database/movementRows';
-import { selectLevelOn } from './database/postingRows';
+import { selectMovementsOf } from './database/movementRows';
 import type { Database } from './database/tables';
-import { forecastOf, replaceMovement } from './ledger';
+import { forecastOf, replaceMovements, selectOutlook, type Asking } from './ledger';
 import type { Services } from './services';
 
-/** A transfer, gift or sale. One with a known id is an edit. */
-export const recordMovement = (services: Services, movement: Movement) =>
+/** Replaces a movement, or a milling's movements, by these. */
+export const replacementOf = async (
+  db: Database,
+  { now }: Services,
+  id: string,
+  after: Movement[] = [],
+) => ({ before: await selectMovementsOf(db, id), after, today: dayOf(now()) });
+
+/** A transfer, gift, sale or measured level. One with a known id is an edit. */
+export const recordMovement = (services: Services, movement: Movement, asking?: Asking) =>
   changeRecords(services, async (tx) =>
-    replaceMovement(tx, { before: await selectMovement(tx, 'id', movement.id), after: [movement] }),
+    replaceMovements(tx, await replacementOf(tx, services, movement.id, [movement]), asking),
   );
 
-export interface Correction {
+/** A movement or a milling as its form has it so far. */
+export interface Prospect {
   id: string;
-  place: PlaceId;
   date: Day;
+  toContainerId: PlaceId;
+  places: PlaceId[];
 }
 
-const END_OF_TIME: Day = '9999-12-31';
-
-/** What the records say that the place held on the correction's day, without the correction. */
-async function levelBefore(db: Database, { id, place, date }: Correction, today: Day) {
-  const before = await selectMovement(db, 'id', id);
-  // Today's level is the one on screen, even if a wrong clock has dated something later.
-  const day = before === null && date >= today ? END_OF_TIME : date;
-  return { before, recordedCl: await selectLevelOn(db, place, day, before?.seq ?? null) };
-}
-
-export const loadRecordedLevel = ({ store, now }: Services, correction: Correction) =>
-  store.read(async (db) => (await levelBefore(db, correction, dayOf(now()))).recordedCl);
-
-/** Records the difference between what the ledger says and what was really there. */
-export const correctLevel = (services: Services, correction: Correction, levelCl: Centilitres) =>
-  changeRecords(services, async (tx) => {
-    const { id, place, date } = correction;
-    const { before, recordedCl } = await levelBefore(tx, correction, dayOf(services.now()));
-    const amountCl = levelCl - recordedCl;
-    const after =
-      amountCl === 0
-        ? []
-        : [movementOf({ id, kind: 'adjust', date, toContainerId: place, amountCl })];
-    await replaceMovement(tx, { before, after });
+/** Each of its places as the record finds it on its day. */
+export const loadOutlooks = ({ store }: Services, prospect: Prospect) =>
+  store.read(async (db) => {
+    const before = await selectMovementsOf(db, prospect.id);
+    const outlooks: Outlook[] = [];
+    for (const place of new Set(prospect.places)) {
+      outlooks.push(await selectOutlook(db, place, prospect, { before }));
+    }
+    return { prospect, outlooks };
   });
 
-/** What deleting a movement, or a milling with its inflow, would do to the cellar. */
-export async function forecastDeletion(services: Services, key: 'id' | 'millingId', id: string) {
-  const { db } = services.store;
-  const cellar = await loadCellar(services);
-  return {
-    cellar,
-    ...(await forecastOf(
-      db,
-      { before: await selectMovement(db, key, id), after: [] },
-      cellar.places,
-    )),
-  };
-}
+/** What deleting a movement, or a milling with its oil, would do to the cellar. */
+export const forecastDeletion = async (services: Services, id: string) => ({
+  cellar: await loadCellar(services),
+  ...(await services.store.read(async (db) =>
+    forecastOf(db, await replacementOf(db, services, id)),
+  )),
+});
 
-/** A milling's inflow goes only with its milling. */
+/** A milling's movements go only with their milling. */
 export const deleteMovement = (services: Services, id: string) =>
   changeRecords(services, async (tx) => {
-    const before = await selectMovement(tx, 'id', id);
-    if (before?.kind !== 'milling') await replaceMovement(tx, { before, after: [] });
+    const deletion = await replacementOf(tx, services, id);
+    const isOwn = deletion.before.every(({ millingId, fillsFor }) => !millingId && !fillsFor);
+    if (isOwn) await replaceMovements(tx, deletion);
   });

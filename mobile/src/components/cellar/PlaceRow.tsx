@@ -11,9 +11,11 @@ import { FillBar } from '../ui/FillBar';
 
 interface PlaceRowProps {
   place: Place;
+  /** The banner also names a container that has never been filled. */
+  isInBanner: boolean;
 }
 
-export function PlaceRow({ place }: PlaceRowProps) {
+export function PlaceRow({ place, isInBanner }: PlaceRowProps) {
   const today = useToday();
   const { t } = useTranslation();
   const { formats } = useSettings();
@@ -32,7 +34,7 @@ export function PlaceRow({ place }: PlaceRowProps) {
       onPress={() => navigation.navigate('Place', { placeId: place.id })}
     >
       {container && <FillBar fraction={container.balanceCl / container.capacityCl} />}
-      {container && isRackingDue(container, today) && (
+      {container && (isInBanner || isRackingDue(container, today)) && (
         <AppText variant="label" tone="warning">
           {t('cellar.rackingDue')}
         </AppText>

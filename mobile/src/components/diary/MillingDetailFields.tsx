@@ -10,6 +10,7 @@ import { DayField } from '../forms/DayField';
 import { TextField } from '../forms/TextField';
 import { Stack } from '../layout/Stack';
 import { MillField } from './MillField';
+import { OilDayField } from './OilDayField';
 import { ReceiptField } from './ReceiptField';
 
 interface MillingDetailFieldsProps {
@@ -18,7 +19,7 @@ interface MillingDetailFieldsProps {
 
 /** All of the milling form but its figures. */
 export function MillingDetailFields({
-  state: { form, set, calculation, cellar, receipt, sharing },
+  state: { form, set, calculation, cellar, oilEntry, receipt, sharing },
 }: MillingDetailFieldsProps) {
   const { t } = useTranslation();
   const season = seasonOf(form.date);
@@ -40,6 +41,7 @@ export function MillingDetailFields({
           onChange={(containerId) => set({ containerId })}
         />
       )}
+      <OilDayField entry={oilEntry} onChange={(oilDate) => set({ oilDate })} />
       <ReceiptField picker={receipt} />
       <TextField
         multiline

@@ -29,6 +29,11 @@ export function MillingFacts({ milling, containerName }: MillingFactsProps) {
         {yieldBasis ? `${oil} · ${t(`calculator.yieldBasis.${yieldBasis}`)}` : oil}
       </FigureRow>
       <FigureRow label={t('diary.destination')}>{placeName({ name: containerName }, t)}</FigureRow>
+      {milling.oilDate && (
+        <FigureRow testID="oil-day" label={t('cellar.oilDay')}>
+          {formats.day(milling.oilDate)}
+        </FigureRow>
+      )}
       <FigureRow testID="share-state" label={t('sharing.title')}>
         {t(`shareStates.${shownShareState(milling)}`)}
       </FigureRow>

@@ -12,7 +12,7 @@ interface MillingRemediesProps {
 
 /** The ways round the cellar's refusal of a milling. */
 export function MillingRemedies({
-  state: { submission, cellar, set, saveFilling },
+  state: { submission, cellar, set, saveWith },
 }: MillingRemediesProps) {
   const { t } = useTranslation();
   const { formats } = useSettings();
@@ -21,6 +21,14 @@ export function MillingRemedies({
   const { remedies, place } = error.obstacle;
   return (
     <>
+      {remedies?.enterToday && (
+        <ActionButton
+          look="outlined"
+          testID="went-in-later"
+          label={t('cellar.wentInLater')}
+          onPress={() => saveWith({ wentInLater: true })}
+        />
+      )}
       {remedies?.fillCl && (
         <ActionButton
           look="outlined"
@@ -29,7 +37,7 @@ export function MillingRemedies({
             name: place.name,
             litres: formats.litres(remedies.fillCl),
           })}
-          onPress={saveFilling}
+          onPress={() => saveWith({ fillContainer: true, wentInLater: remedies.wentInLater })}
         />
       )}
       {remedies?.leaveUnassigned && (

@@ -14,12 +14,22 @@ interface DayFieldProps {
   id?: string;
   label?: string;
   hint?: string | false;
+  /** What is wrong with a day that is otherwise valid. */
+  problem?: string | false;
 }
 
-export function DayField({ value, onChange, id = 'date', label, hint }: DayFieldProps) {
+export function DayField({
+  value,
+  onChange,
+  id = 'date',
+  label,
+  hint,
+  problem: given,
+}: DayFieldProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const problem = dayProblem(value, today);
+  const invalid = dayProblem(value, today);
+  const problem = invalid ? t(`forms.${invalid}`) : given;
   const name = label ?? t('forms.date');
   return (
     <View style={controlStyles.labelled}>
@@ -31,7 +41,7 @@ export function DayField({ value, onChange, id = 'date', label, hint }: DayField
         latest={today}
         onChange={onChange}
       />
-      {problem && <FieldProblem id={id} label={name} message={t(`forms.${problem}`)} />}
+      {problem && <FieldProblem id={id} label={name} message={problem} />}
       {!problem && hint && (
         <AppText testID={`hint-${id}`} variant="label" tone="warning">
           {hint}

@@ -20,8 +20,8 @@ export function useHandOutForm(params: MovementFormParams) {
   const settings = useSettings();
   const { movement } = params;
   const currency = settings.formats.currency(movement?.currency ?? settings.currency.code);
-  const basics = useMovementForm(params);
   const [from, setFrom] = useSource(params);
+  const basics = useMovementForm(params, { from });
   const outflow = useOutflow(basics, { from });
   const [kind, setKind] = useState<(typeof HAND_OUT_KINDS)[number]>(
     movement?.kind === 'sale' ? 'sale' : 'give',
@@ -45,8 +45,9 @@ export function useHandOutForm(params: MovementFormParams) {
     date: basics.date,
   });
   const store = () =>
-    outflow.record({
+    basics.record({
       kind,
+      amountCl: outflow.litres.cl,
       recipient: tidied(recipient) || null,
       pricePerL,
       currency: pricePerL === null ? null : currency.code,

@@ -1,52 +1,40 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../../context/ServicesContext';
-import { correctLevel, loadRecordedLevel } from '../../services/movementService';
 import type { MovementFormParams } from '../routes';
-import { dataOf, useLiveQuery } from '../useLiveQuery';
 import { useSubmission } from '../useSubmission';
 import { useLitres } from './useLitres';
 import { useMovementForm } from './useMovementForm';
 
 export function useLevelForm(params: MovementFormParams) {
   const { t } = useTranslation();
-  const services = useServices();
-  const basics = useMovementForm(params);
   const { movement, from = null } = params;
   const placeId = movement ? movement.toContainerId : from;
-  const correction = { id: basics.id, place: placeId, date: basics.date };
-  const recordedCl = dataOf(useLiveQuery(loadRecordedLevel, correction));
-
-  // A correction is stored as a difference, so the level that it set is known only once this has loaded.
-  const [setCl, rememberSetCl] = useState<number>();
-  if (movement && setCl === undefined && recordedCl !== undefined)
-    rememberSetCl(recordedCl + movement.amountCl);
+  const basics = useMovementForm(params, { to: placeId });
   const level = useLitres({
     id: 'level',
     label: t('cellar.realLevel'),
     mayBeZero: true,
-    startsFollowing: true,
-    allCl: setCl,
+    initialCl: movement?.amountCl,
   });
   const submission = useSubmission({
-    values: [level.own, basics.date],
+    values: [level.typed, basics.date],
     isValid: level.isValid,
     date: basics.date,
   });
 
-  const place = basics.places.find(({ id }) => id === placeId) ?? basics.cellar.unassigned;
+  const outlook = basics.outlookOf(placeId);
+  const differenceCl = outlook && level.isValid ? level.cl - outlook.recordedCl : undefined;
   return {
     basics,
-    place: basics.cellar.places.find(({ id }) => id === placeId) ?? place,
-    recordedCl,
+    place: basics.cellar.places.find(({ id }) => id === placeId) ?? basics.cellar.unassigned,
+    recordedCl: outlook?.recordedCl,
     /** What the place will hold now, after all that came later. */
     resultCl:
-      level.isValid && recordedCl !== undefined
-        ? place.balanceCl + level.cl - recordedCl
+      outlook && differenceCl !== undefined
+        ? outlook.closingCl + (outlook.measuredOn ? 0 : differenceCl)
         : undefined,
     level,
     submission,
-    save: () => submission.save(() => correctLevel(services, correction, level.cl)),
+    save: () => submission.save(() => basics.record({ kind: 'adjust', amountCl: level.cl })),
   };
 }

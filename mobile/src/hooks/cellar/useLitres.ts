@@ -9,7 +9,6 @@ interface LitresOptions {
   mayBeZero?: boolean;
   required?: boolean;
   initialCl?: Centilitres;
-  startsFollowing?: boolean;
   /** What the field shows while it follows, as it does after "All". */
   allCl?: Centilitres;
 }
@@ -19,7 +18,7 @@ export function useLitres({
   mayBeZero,
   required = true,
   initialCl,
-  allCl = -1,
+  allCl = 0,
   ...named
 }: LitresOptions) {
   const amount = useAmount({
@@ -29,7 +28,7 @@ export function useLitres({
     unit: 'L',
     signs: UNIT_SIGNS.L,
     initial: initialCl === undefined ? null : toLitres(initialCl),
-    followed: allCl >= (mayBeZero ? 0 : 1) ? toLitres(allCl) : null,
+    followed: allCl > 0 ? toLitres(allCl) : null,
   });
   return { ...amount, cl: toCentilitres(amount.value ?? '0') };
 }

@@ -10,11 +10,11 @@ const FORMS = {
   adjust: 'LevelForm',
 } as const satisfies Record<Exclude<MovementKind, 'milling'>, string>;
 
-/** Opens a movement to edit. A milling's inflow is edited through its milling. */
+/** Opens a movement to edit. A milling's inflow, and its filling, are edited through the milling. */
 export function useOpenMovement() {
   const navigation = useAppNavigation();
   return (movement: Movement, cellar: Cellar) =>
-    movement.kind === 'milling'
-      ? navigation.navigate('Milling', { id: movement.millingId ?? '' })
+    movement.kind === 'milling' || movement.fillsFor
+      ? navigation.navigate('Milling', { id: movement.millingId ?? movement.fillsFor ?? '' })
       : navigation.navigate(FORMS[movement.kind], { cellar, movement });
 }

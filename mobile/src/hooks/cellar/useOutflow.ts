@@ -1,9 +1,7 @@
-import { movementOf, type Centilitres, type Movement, type PlaceId } from '@olive/core/cellar';
+import type { Centilitres, PlaceId } from '@olive/core/cellar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../../context/ServicesContext';
-import { recordMovement } from '../../services/movementService';
 import type { MovementFormParams } from '../routes';
 import { useLitres } from './useLitres';
 import type { MovementBasics } from './useMovementForm';
@@ -22,12 +20,11 @@ interface OutflowOptions {
 
 /** What a transfer, a gift and a sale share: litres leave a place. */
 export function useOutflow(
-  { id, date, places, movement }: MovementBasics,
+  { date, heldIn, movement }: MovementBasics,
   { from, lossCl = 0, roomCl = Infinity }: OutflowOptions,
 ) {
   const { t } = useTranslation();
-  const services = useServices();
-  const heldCl = (places.find((place) => place.id === from)?.balanceCl ?? 0) - lossCl;
+  const heldCl = (heldIn(from) ?? 0) - lossCl;
   const allCl = Math.min(heldCl, roomCl);
   const litres = useLitres({
     id: 'litres',
@@ -40,10 +37,5 @@ export function useOutflow(
     litres,
     all: { allCl, isLimited: roomCl < heldCl, onPress: litres.follow },
     values: [from, date, litres.typed],
-    record: (details: Pick<Movement, 'kind'> & Partial<Movement>) =>
-      recordMovement(
-        services,
-        movementOf({ id, date, fromContainerId: from, amountCl: litres.cl, lossCl, ...details }),
-      ),
   };
 }

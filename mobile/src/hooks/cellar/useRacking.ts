@@ -17,14 +17,14 @@ export function useRacking(container: StockedContainer, cellar: Cellar) {
   const readClock = useReadClock();
   const last = lastRackedOn(container, useToday());
   const { run, error } = useAction();
-  const [mark, setMark] = useState<{ day: Day; before: Day | null }>();
+  const [markedHereOn, setMarkedHereOn] = useState<Day>();
   const { id, markedRackedOn } = container;
 
   async function markRacked() {
     const day = readClock();
     if (markedRackedOn === day) return;
     await setMarkedRacked(services, id, day);
-    setMark({ day, before: markedRackedOn });
+    setMarkedHereOn(day);
   }
 
   /** The last racking is either a mark, kept with the container, or a transfer. */
@@ -38,8 +38,8 @@ export function useRacking(container: StockedContainer, cellar: Cellar) {
     error,
     markRacked: () => run(markRacked),
     undoMark:
-      mark?.day === markedRackedOn
-        ? () => run(() => setMarkedRacked(services, id, mark.before))
+      markedHereOn === markedRackedOn
+        ? () => run(() => setMarkedRacked(services, id, null))
         : undefined,
     editLast: last ? () => run(() => editLast(last)) : undefined,
   };

@@ -19,12 +19,12 @@ function firstDestination({ containers }: Cellar, from: PlaceId): PlaceId {
 
 export function useTransferForm(params: MovementFormParams) {
   const { t } = useTranslation();
-  const basics = useMovementForm(params);
   const { movement } = params;
   const [from, setFrom] = useSource(params);
   const [to, setTo] = useState(
     movement ? movement.toContainerId : firstDestination(params.cellar, from),
   );
+  const basics = useMovementForm(params, { from, to });
   const [isRacking, setRacking] = useState(movement?.isRacking ?? false);
   const sediment = useLitres({
     id: 'sediment',
@@ -33,9 +33,8 @@ export function useTransferForm(params: MovementFormParams) {
     required: false,
     initialCl: movement?.lossCl || undefined,
   });
-  const destination = basics.places.find(({ id }) => id === to);
-  // Without the transfer being edited, its destination may be below zero.
-  const roomCl = destination && Math.min(roomIn(destination), destination.capacityCl ?? Infinity);
+  const destination = basics.cellar.places.find(({ id }) => id === to);
+  const roomCl = destination && roomIn(destination, basics.heldIn(to));
   const outflow = useOutflow(basics, { from, lossCl: sediment.cl, roomCl });
 
   // The switch only restarts the destination's reminder, so it needs one that has reminders.
@@ -64,9 +63,10 @@ export function useTransferForm(params: MovementFormParams) {
     submission,
     save: () =>
       submission.save(() =>
-        outflow.record({
+        basics.record({
           kind: 'transfer',
-          toContainerId: to,
+          amountCl: outflow.litres.cl,
+          lossCl: sediment.cl,
           isRacking: offersRacking ? isRacking : keepsRacking,
         }),
       ),

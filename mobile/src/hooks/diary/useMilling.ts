@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePrompts } from '../../context/PromptContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
-import { newLevelsText, outflowText } from '../../i18n/cellarText';
+import { deletionText, outflowText } from '../../i18n/cellarText';
 import { loadMilling } from '../../services/diaryService';
 import { deleteMilling } from '../../services/millingService';
 import { forecastDeletion } from '../../services/movementService';
@@ -26,13 +26,13 @@ export function useMilling(id: string) {
   useLeaveIfGone(dataOf(query) === null);
 
   async function confirmAndDelete({ shareState, unconfirmedShare }: Milling) {
-    const { cellar, levels, obstacle } = await forecastDeletion(services, 'millingId', id);
-    const takenBy = obstacle?.takenBy ?? [];
+    const { cellar, ...forecast } = await forecastDeletion(services, id);
+    const takenBy = forecast.doubts.flatMap((doubt) => doubt.takenBy ?? []);
     const isSure = await confirm({
       title: t('diary.deleteTitle'),
       paragraphs: [
         t('diary.deleteMessage'),
-        ...newLevelsText(levels, t, formats),
+        ...deletionText(forecast, t, formats),
         ...(shareState === 'sent' ? [t('sharing.poolKeeps')] : []),
         ...(unconfirmedShare ? [t('sharing.mayHaveGone')] : []),
         ...(takenBy.length > 0 ? [t('cellar.movedOn')] : []),

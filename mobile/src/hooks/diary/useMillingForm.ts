@@ -9,12 +9,15 @@ import { usePrompts } from '../../context/PromptContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { loadCellar } from '../../services/cellarService';
+import type { InflowChoices } from '../../services/millingInflow';
 import { deleteMilling, saveMilling, saveWaitingLoad } from '../../services/millingService';
 import { useShareChoice } from '../area/useShareChoice';
 import { useCalculation } from '../calculator/useCalculation';
+import { useCellarQuestion } from '../cellar/useCellarQuestion';
 import { atDiary, useAppNavigation, type RootRoutes } from '../routes';
 import { dataOf, useLiveQuery } from '../useLiveQuery';
 import { useSubmission } from '../useSubmission';
+import { useOilEntry } from './useOilEntry';
 import { useOpeningForm } from './useOpeningForm';
 import { useParking } from './useParking';
 import { useReceiptPicker } from './useReceiptPicker';
@@ -41,6 +44,9 @@ export function useMillingForm(params: RootRoutes['MillingForm']) {
   const areFiguresAccepted = useUnusualQuestions(calculation);
   const { entry } = calculation;
   const loadEntry = form.origin === 'edit' ? null : calculation.loadEntry;
+  const cellar = dataOf(useLiveQuery(loadCellar));
+  const oilEntry = useOilEntry(form, entry !== null, cellar);
+  const saveAsking = useCellarQuestion();
 
   const submission = useSubmission({
     values: form,
@@ -48,6 +54,7 @@ export function useMillingForm(params: RootRoutes['MillingForm']) {
     holdsMore: wasParked || receipt.status === 'working' || receipt.status === 'denied',
     isValid:
       (entry ?? loadEntry) !== null &&
+      oilEntry.isValid &&
       !isTooLong(form.millName, TEXT_LIMITS.name) &&
       !isTooLong(form.notes, TEXT_LIMITS.notes),
     date: form.date,
@@ -58,15 +65,18 @@ export function useMillingForm(params: RootRoutes['MillingForm']) {
   const park = useEffectEvent(() => parking.park(toPark));
   useEffect(() => park(), [toPark]);
 
-  async function store(fillContainer: boolean) {
+  async function store(choices?: InflowChoices) {
     const photo = await receipt.settle();
     if (photo === 'failed' || !(await areFiguresAccepted())) return false;
     const shareProvince = await sharing.settle({ mayWait: entry === null });
     if (shareProvince === undefined) return false;
 
     const details = { ...form, photo, shareProvince };
-    if (entry)
-      await parking.closeBy(() => saveMilling(services, details, entry, { fillContainer }));
+    if (entry) {
+      const save = (chosen: InflowChoices) =>
+        parking.closeBy(() => saveMilling(services, details, entry, chosen));
+      if ((await saveAsking(save, choices)) === false) return false;
+    }
     if (loadEntry) await parking.closeBy(() => saveWaitingLoad(services, details, loadEntry));
     if (form.origin === 'calculator') counter.startNextLoad(form.draft);
     else if (params.addedUp) counter.changeTallies(() => EMPTY_TALLIES);
@@ -99,9 +109,10 @@ export function useMillingForm(params: RootRoutes['MillingForm']) {
     sharing,
     submission,
     awaitsOil: loadEntry !== null,
-    cellar: dataOf(useLiveQuery(loadCellar)),
-    save: () => submission.save(() => store(false), showSaved),
-    saveFilling: () => submission.save(() => store(true), showSaved),
+    cellar,
+    oilEntry,
+    save: () => submission.save(() => store(), showSaved),
+    saveWith: (choices: InflowChoices) => submission.save(() => store(choices), showSaved),
     deleteLoad: () => submission.finish(confirmAndDeleteLoad),
   };
 }

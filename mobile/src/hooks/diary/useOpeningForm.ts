@@ -24,6 +24,7 @@ export function useOpeningForm(params: RootRoutes['MillingForm']) {
       draft: origin === 'calculator' ? calculatorDraft : clearedDraft(calculatorDraft),
       currency: currency.code,
       date,
+      oilDate: null,
       millName: '',
       notes: '',
       containerId: null,

@@ -34,9 +34,11 @@ export async function selectContainers(db: Database): Promise<StockedContainer[]
     .leftJoin('balances', 'place', 'id')
     .selectAll('containers')
     .select([
-      'filledSince',
+      sql<Day | null>`case when balanceCl > 0 then (
+        select max(date) from postings where postings.place = containers.id and startsFill = 1
+      ) end`.as('filledSince'),
       sql<number>`coalesce(balanceCl, 0)`.as('balanceCl'),
-      sql<number>`exists (select 1 from postings where postings.place = containers.id)`.as(
+      sql<number>`exists (select 1 from postings where postings.place = containers.id and changeCl != 0)`.as(
         'everFilled',
       ),
       sql<Day | null>`(

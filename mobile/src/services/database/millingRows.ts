@@ -20,6 +20,7 @@ const SCALE = 8;
 const MILLING_COLUMNS = [
   'id',
   'date',
+  'oilDate',
   'millName',
   'olivesKg',
   'oilAmount',

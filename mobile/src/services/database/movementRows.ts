@@ -1,8 +1,15 @@
-import type { HistoryEntry, Movement, PlaceId } from '@olive/core/cellar';
+import {
+  replay,
+  type HistoryEntry,
+  type Movement,
+  type PlaceId,
+  type StoredMovement,
+  type Turn,
+} from '@olive/core/cellar';
 import { sql } from 'kysely';
 
 import { inBatches } from './inBatches';
-import { insertPostings, placeKey, refreshFillStarts, type StoredMovement } from './postingRows';
+import { placeKey, putPostings, selectLedgersFor } from './postingRows';
 import type { Database } from './tables';
 
 /** One place's movements, or the whole cellar's: all of them, or only gifts and sales. */
@@ -17,22 +24,31 @@ const withFlag = <Row extends { isRacking: number }>({ isRacking, ...row }: Row)
 export const selectAllMovements = async (db: Database): Promise<StoredMovement[]> =>
   (await db.selectFrom('movements').selectAll().orderBy('seq').execute()).map(withFlag);
 
-export async function selectMovement(db: Database, key: 'id' | 'millingId', value: string) {
-  const row = await db
+/** The movement with this id, or those of the milling with it. */
+export async function selectMovementsOf(db: Database, id: string): Promise<StoredMovement[]> {
+  const rows = await db
     .selectFrom('movements')
     .selectAll()
-    .where(key, '=', value)
-    .executeTakeFirst();
-  return row ? withFlag(row) : null;
+    .where(sql<boolean>`id = ${id} or millingId = ${id} or fillsFor = ${id}`)
+    .execute();
+  return rows.map(withFlag);
 }
+
+const HISTORY_DETAILS = [
+  sql<string | null>`(
+    select millName from millings where millings.id = coalesce(millingId, fillsFor)
+  )`.as('millName'),
+  sql<number | null>`case when kind = 'adjust' then (
+    select changeCl from postings as own where own.seq = movements.seq
+  ) end`.as('differenceCl'),
+] as const;
 
 const entriesOfPlace = (db: Database, place: PlaceId) =>
   db
     .selectFrom('postings')
     .innerJoin('movements', 'movements.seq', 'postings.seq')
-    .leftJoin('millings', 'millings.id', 'movements.millingId')
     .selectAll('movements')
-    .select(['changeCl', 'millName'])
+    .select(['changeCl', ...HISTORY_DETAILS])
     .where('place', '=', placeKey(place));
 
 /** Newest first. */
@@ -49,27 +65,27 @@ export async function selectHistory(
           .limit(limit)
       : db
           .selectFrom('movements')
-          .leftJoin('millings', 'millings.id', 'movements.millingId')
-          .selectAll('movements')
-          .select([sql<number | null>`null`.as('changeCl'), 'millName'])
+          .selectAll()
+          .select([sql<number | null>`null`.as('changeCl'), ...HISTORY_DETAILS])
           // Spelled out, because SQLite picks a partial index only for its own literal terms.
           .$if(scope === 'handOuts', (all) => all.where(sql<boolean>`kind in ('give', 'sale')`))
-          .orderBy('movements.date', 'desc')
+          .orderBy('date', 'desc')
           .orderBy('seq', 'desc')
           .limit(limit);
   return (await query.execute()).map(withFlag);
 }
 
-/** The first movements that took oil from a place after this turn of entry. */
+/** The first transfers, gifts and sales of the grower's own that took oil from a place after a turn. */
 export async function selectOutflowsAfter(
   db: Database,
   place: PlaceId,
-  seq: number,
+  { date, seq }: Turn,
   limit: number,
 ): Promise<HistoryEntry[]> {
   const rows = await entriesOfPlace(db, place)
-    .where('postings.seq', '>', seq)
-    .where('changeCl', '<', 0)
+    .where(sql<boolean>`(postings.date, postings.seq) > (${date}, ${seq})`)
+    .where(sql<boolean>`changeCl < 0 and measuredCl is null and fillsFor is null`)
+    .orderBy('postings.date')
     .orderBy('postings.seq')
     .limit(limit)
     .execute();
@@ -99,26 +115,28 @@ export async function selectRecipients(db: Database): Promise<string[]> {
   return rows.flatMap(({ recipient }) => recipient ?? []);
 }
 
-/** Enters the movements in order, from `firstSeq` or else after all the others. */
-export async function insertMovements(tx: Database, movements: Movement[], firstSeq?: number) {
-  const first = firstSeq ?? (await nextSeq(tx));
+/** Enters the movements in order, after all the others and with no check. */
+export async function insertMovements(tx: Database, movements: Movement[]) {
+  const first = await nextSeq(tx);
   const stored = movements.map((movement, index) => ({ ...movement, seq: first + index }));
-  await inBatches(stored, (batch) =>
+  const ledgers = await selectLedgersFor(tx, stored);
+  await insertMovementRows(tx, stored);
+  for (const ledger of ledgers) await putPostings(tx, replay(ledger, [], stored).restated);
+}
+
+export const insertMovementRows = (tx: Database, movements: StoredMovement[]) =>
+  inBatches(movements, (batch) =>
     tx
       .insertInto('movements')
       .values(batch.map((movement) => ({ ...movement, isRacking: Number(movement.isRacking) })))
       .execute(),
   );
-  await insertPostings(tx, stored);
-  await refreshFillStarts(tx, movements);
-}
 
-export async function deleteMovementRow(tx: Database, movement: Movement) {
-  await tx.deleteFrom('movements').where('id', '=', movement.id).execute();
-  await refreshFillStarts(tx, [movement]);
-}
+/** Its postings go with it. */
+export const deleteMovementRow = (tx: Database, { id }: Movement) =>
+  tx.deleteFrom('movements').where('id', '=', id).execute();
 
-async function nextSeq(db: Database) {
+export async function nextSeq(db: Database) {
   const { seq } = await db
     .selectFrom('movements')
     .select(sql<number>`coalesce(max(seq), 0) + 1`.as('seq'))

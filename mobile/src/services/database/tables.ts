@@ -1,5 +1,5 @@
 import type { Day, SeasonId } from '@olive/core/calendar';
-import type { Centilitres, Container, Movement } from '@olive/core/cellar';
+import type { Centilitres, Container, Movement, Posting } from '@olive/core/cellar';
 import type { Milling, WaitingLoad } from '@olive/core/diary';
 import type { Decimal } from '@olive/core/numbers';
 import type { Generated, Kysely } from 'kysely';
@@ -23,10 +23,10 @@ export interface Tables {
   };
   /** `seq` is the order of entry. */
   movements: Stored<Movement> & { seq: Generated<number> };
-  /** What `postingsOf` gave for each movement. `place` is empty for Unassigned. */
-  postings: { place: string; seq: number; date: Day; changeCl: Centilitres };
+  /** What `replay` gave for each movement. `place` is empty for Unassigned. */
+  postings: Stored<Posting> & { place: string };
   /** Triggers keep each balance equal to the sum of its postings. */
-  balances: { place: string; balanceCl: Centilitres; filledSince: Day | null };
+  balances: { place: string; balanceCl: Centilitres };
   /** Photo files that no record refers to. Triggers keep this in step with the records. */
   loosePhotos: { name: string };
   areaStats: {

@@ -1,19 +1,22 @@
 import type { Day } from '@olive/core/calendar';
 import {
+  inOrder,
   isContainer,
+  isMeasured,
   lastRackedOn,
   MOVEMENT_KINDS,
   nextRackingOn,
+  replayAll,
   saleTotal,
   toLitres,
   type Centilitres,
   type Movement,
   type Place,
   type StockedContainer,
+  type StoredMovement,
 } from '@olive/core/cellar';
 import type { Milling } from '@olive/core/diary';
 
-import type { StoredMovement } from '../database/postingRows';
 import { day, figure, tableOf, text, type Cell } from './table';
 import { inUnit, type Wording } from './wording';
 
@@ -46,9 +49,11 @@ export function movementsTable(movements: StoredMovement[], millings: Milling[],
   const millNames = new Map<string | null, string>(
     millings.map((each) => [each.id, each.millName]),
   );
-  const byDate = [...movements].sort(
-    (a, b) => Number(a.date > b.date) - Number(a.date < b.date) || a.seq - b.seq,
+  const byDate = [...movements].sort(inOrder);
+  const measurements = [...replayAll(movements).values()].flatMap(({ steps }) =>
+    steps.filter(isMeasured),
   );
+  const differences = new Map(measurements.map(({ seq, changeCl }) => [seq, changeCl]));
   const isTransfer = ({ kind }: Movement) => kind === 'transfer';
   return tableOf(t('sheets.movements'), byDate, (row) => row, [
     [t('forms.date'), ({ date }) => day(date)],
@@ -61,10 +66,14 @@ export function movementsTable(movements: StoredMovement[], millings: Milling[],
       t('cellar.to'),
       (row) => (MOVEMENT_KINDS[row.kind].entersAPlace ? place(row.toContainerId) : null),
     ],
-    [inUnit(t('figures.oil'), 'L'), ({ amountCl }) => litres(amountCl)],
+    [
+      inUnit(t('figures.oil'), 'L'),
+      ({ seq, amountCl }) => litres(differences.get(seq) ?? amountCl),
+    ],
+    [t('cellar.realLevel'), ({ kind, amountCl }) => (kind === 'adjust' ? litres(amountCl) : null)],
     [inUnit(t('cellar.sediment'), 'L'), (row) => (isTransfer(row) ? litres(row.lossCl) : null)],
     [t('cellar.racking'), (row) => (isTransfer(row) ? yesOrNo(row.isRacking) : null)],
-    [t('diary.mill'), ({ millingId }) => text(millNames.get(millingId))],
+    [t('diary.mill'), ({ millingId, fillsFor }) => text(millNames.get(millingId ?? fillsFor))],
     [t('cellar.recipient'), ({ recipient }) => text(recipient)],
     [t('cellar.pricePerLitre'), ({ pricePerL }) => figure(pricePerL)],
     [t('settings.currency'), ({ currency }) => text(currency)],

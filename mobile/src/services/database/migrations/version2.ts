@@ -13,7 +13,7 @@ const fillStartBy = (order: string) => `(
  * A fill starts on the later of two days, because records are entered late. By order of entry, a
  * milling saved a day late is a new fill; by date, so is one saved before the old oil's move out.
  */
-export const SET_FILL_START_V2 = `update balances set filledSince = max(${fillStartBy('seq')}, ${fillStartBy('date, seq')})`;
+const SET_FILL_START_V2 = `update balances set filledSince = max(${fillStartBy('seq')}, ${fillStartBy('date, seq')})`;
 
 export const VERSION_2 = `
 alter table millings add column yieldBasis text;
