@@ -178,16 +178,6 @@ export async function everythingIn(services) {
 
 export const lastSharedBytes = () => new Uint8Array(readFileSync(shareSheet.offered.at(-1).path));
 
-/** The same as it comes back from a restore, which sends nothing. */
-export const withUnsentSharesOff = (everything) => ({
-  ...everything,
-  millings: everything.millings.map((milling) =>
-    milling.shareState === 'sent'
-      ? milling
-      : { ...milling, shareState: 'off', shareProvince: null },
-  ),
-});
-
 export const sendBackup = async (services, onProgress = ignoreProgress, includePhotos = true) =>
   createBackup(
     services,

@@ -48,6 +48,7 @@ function validContents() {
     settings: { ...DEFAULT_SETTINGS },
     containers: [container('a'), container('b')],
     waitingLoads: [],
+    departures: [],
     millings,
     movements: [
       ...millings.map((milling) => inflowOf(milling, `in-${milling.id}`)),
@@ -78,7 +79,7 @@ test('what a restore would refuse is never written', () =>
   }));
 
 test('version 1 is upgraded, with its own rounding and the oddities that its app could write', async () => {
-  const { waitingLoads: _new, ...contents } = validContents();
+  const { waitingLoads: _new, departures: _newer, ...contents } = validContents();
   const millings = contents.millings.map((milling) => ({
     ...milling,
     oilAmount: '80',

@@ -7,15 +7,10 @@ import { unzipSync } from 'fflate';
 
 import { fill, isShown, launch, restart, tap, textOf, typedIn } from '../../test/app';
 import { network } from '../../test/fakes/network';
-import {
-  everythingIn,
-  phonePath,
-  restoreFrom,
-  servicesOn,
-  withUnsentSharesOff,
-} from '../../test/household';
+import { everythingIn, phonePath, restoreFrom, servicesOn } from '../../test/household';
 import { cellarTotal, choose, openTab, tapAll } from '../../test/journeys';
 import { databasePath } from '../../test/phone';
+import { asRestored } from '../../test/restored';
 import { complaints } from '../../test/setup';
 
 // The fixtures stand for files that growers hold. A release adds its own and never remakes these.
@@ -50,7 +45,7 @@ test.each([
 ])('the version %i %s restores', async (version, name) => {
   const services = servicesOn();
   await restoreFrom(services, readFileSync(fixture(version, name)));
-  expect(await everythingIn(services)).toMatchObject(withUnsentSharesOff(expectedOf(version)));
+  expect(await everythingIn(services)).toMatchObject(asRestored(expectedOf(version)));
 });
 
 test.each([1, 2])('the version %i database opens with all its data', async (version) => {

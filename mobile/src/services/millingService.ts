@@ -10,6 +10,7 @@ import {
 import { tidied } from '@olive/core/text';
 
 import { changeRecords } from './changeRecords';
+import { selectDepartedSharing } from './database/departureRows';
 import {
   deleteMillingRow,
   insertMillings,
@@ -88,7 +89,10 @@ export async function saveMilling(
       ...entry,
       ...visit,
       oilDate: oilDay > visit.date ? oilDay : null,
-      ...sharingAfterSave(old, details.shareProvince),
+      ...sharingAfterSave(
+        old ?? (await selectDepartedSharing(tx, visit.id)),
+        details.shareProvince,
+      ),
     };
     await (old ? updateMilling(tx, milling) : insertMillings(tx, [milling]));
     await enterInflow(tx, services, { old, milling }, choices);
