@@ -84,6 +84,16 @@ export function enterMilling(services, id: string, given = {}) {
     : saveMilling(services, details, entry);
 }
 
+export const addDrum = (services, id, capacityCl) =>
+  saveContainer(services, {
+    id,
+    name: id,
+    type: 'drum',
+    capacityCl,
+    rackIntervalDays: 30,
+    markedRackedOn: null,
+  });
+
 export const setLevel = (services, place, levelCl, date = dayOf(services.now())) =>
   recordMovement(
     services,

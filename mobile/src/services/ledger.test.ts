@@ -2,11 +2,11 @@ import { CellarRefusal, movementOf } from '@olive/core/cellar';
 import Sqlite from 'better-sqlite3';
 import fc from 'fast-check';
 
-import { ENTRY, setLevel } from '../../test/household';
+import { addDrum, ENTRY, setLevel } from '../../test/household';
 import { replayed } from '../../test/independentReplay';
 import { databasePath, freshInstall, phone } from '../../test/phone';
 import { loadCellar } from './cellarService';
-import { deleteContainer, saveContainer } from './containerService';
+import { deleteContainer } from './containerService';
 import { createServices } from './createServices';
 import { deleteMilling, saveMilling, saveWaitingLoad } from './millingService';
 import { deleteMovement, recordMovement } from './movementService';
@@ -57,15 +57,6 @@ const NO_DETAILS = {
   photo: null,
   shareProvince: null,
 };
-const resize = (services, id, capacityCl) =>
-  saveContainer(services, {
-    id,
-    name: id,
-    type: 'drum',
-    capacityCl,
-    rackIntervalDays: 30,
-    markedRackedOn: null,
-  });
 
 function perform(services, { action, id, place, amount, date, ...rest }, { movements, millings }) {
   const outflow = { id: services.newId(), date, fromContainerId: place, amountCl: amount };
@@ -113,7 +104,7 @@ function perform(services, { action, id, place, amount, date, ...rest }, { movem
     case 'deleteMovement':
       return deleteMovement(services, movements[rest.pick % movements.length]?.id ?? 'none');
     case 'resize':
-      return resize(services, id, amount);
+      return addDrum(services, id, amount);
     case 'deleteContainer':
       return deleteContainer(services, id);
   }
@@ -125,7 +116,7 @@ test('the litres always add up, and a refused or failed change leaves everything
   async function holdsThroughout(sequence) {
     freshInstall();
     const services = { ...createServices(), pool: null };
-    for (const id of CONTAINERS) await resize(services, id, 10_000);
+    for (const id of CONTAINERS) await addDrum(services, id, 10_000);
     const file = new Sqlite(databasePath(), { readonly: true });
     const TABLES = ['millings', 'waitingLoads', 'containers', 'movements', 'postings', 'balances'];
     const dump = () =>
