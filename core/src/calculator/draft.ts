@@ -13,12 +13,15 @@ import {
   type PartialEntry,
   type YieldBasis,
 } from './entry';
+import { readStoredTallies, WEIGHED, type Tallies } from './tally';
 
 export const DRAFT_FIELDS = ['olivesKg', 'oilAmount', ...OPTIONAL_AMOUNTS] as const;
 export type DraftField = (typeof DRAFT_FIELDS)[number];
 
-/** The calculator's fields exactly as typed, under the names of the entry that they become. */
-export interface MillingDraft extends EntryChoices, Record<DraftField, TypedAmount> {}
+/** A load exactly as typed, under the names of the entry that it becomes, with its weighings. */
+export interface MillingDraft extends EntryChoices, Record<DraftField, TypedAmount> {
+  tallies: Tallies;
+}
 
 export const readStoredDraft = shape<MillingDraft>({
   ...recordOf(DRAFT_FIELDS, () => readStoredAmount),
@@ -27,6 +30,7 @@ export const readStoredDraft = shape<MillingDraft>({
   oilIs: oneOf(OIL_MEANINGS, 'all'),
   feeBasis: oneOf(FEE_BASES, 'total'),
   oilPriceUnit: oneOf(MEASURES, 'L'),
+  tallies: readStoredTallies,
 });
 
 export const EMPTY_DRAFT = readStoredDraft({});
@@ -47,6 +51,10 @@ export const asksWhatOilIs = ({ oilUnit, millSharePercent }: MillingDraft) =>
 
 export const holdsCosts = (draft: MillingDraft) =>
   OPTIONAL_AMOUNTS.some((field) => isFieldShown(field, draft.feeBasis) && draft[field].text !== '');
+
+export const holdsInput = (draft: MillingDraft) =>
+  DRAFT_FIELDS.some((field) => draft[field].text !== '') ||
+  WEIGHED.some((weighed) => draft.tallies[weighed].weighings.length > 0);
 
 /** Applies a change, and fixes what the language decides, so that another language reads the same. */
 export function changedDraft(
@@ -74,11 +82,12 @@ export const clearedDraft = ({ oilUnit, yieldBasis }: MillingDraft): MillingDraf
 export const draftAfterSave = (draft: MillingDraft): MillingDraft => ({
   ...draft,
   ...recordOf(['olivesKg', 'oilAmount', ...COST_LINES], () => BLANK),
+  tallies: EMPTY_DRAFT.tallies,
   millFee: isRate(draft.feeBasis) ? draft.millFee : BLANK,
 });
 
 export function draftOfEntry(entry: PartialEntry, language: Language): MillingDraft {
   const { oilUnit, yieldBasis, oilIs, feeBasis, oilPriceUnit } = entry;
   const amounts = recordOf(DRAFT_FIELDS, (field) => prefilled(entry[field] ?? null, language));
-  return { ...amounts, oilUnit, yieldBasis, oilIs, feeBasis, oilPriceUnit };
+  return { ...EMPTY_DRAFT, ...amounts, oilUnit, yieldBasis, oilIs, feeBasis, oilPriceUnit };
 }

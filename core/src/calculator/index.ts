@@ -8,4 +8,5 @@ export * from './oil';
 export * from './readDraft';
 export * from './tally';
 export * from './unusualFee';
+export * from './weighedFields';
 export * from './yieldFigures';

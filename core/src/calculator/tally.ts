@@ -1,6 +1,18 @@
 import Big from 'big.js';
 
-import { readStoredAmount, sumOf, type Decimal, type TypedAmount } from '../numbers';
+import type { Language } from '../locale';
+import {
+  BLANK,
+  isRefused,
+  isWithinLimits,
+  readStoredAmount,
+  readTyped,
+  sumOf,
+  UNIT_SIGNS,
+  valueOf,
+  type Decimal,
+  type TypedAmount,
+} from '../numbers';
 import { oneOf, shape, textOr } from '../stored';
 import { MEASURES, type Measure } from './entry';
 
@@ -24,8 +36,8 @@ export interface Tally {
 
 export type Tallies = Record<Weighed, Tally>;
 
-const readDecimal = textOr('', /^\d+(\.\d+)?$/);
-const readWeighing = shape<Weighing>({ count: readDecimal, weight: readDecimal });
+export const readStoredDecimal = textOr('', /^\d+(\.\d+)?$/);
+const readWeighing = shape<Weighing>({ count: readStoredDecimal, weight: readStoredDecimal });
 const readTally = shape<Tally>({
   weighings: (stored) =>
     (Array.isArray(stored) ? stored : [])
@@ -35,8 +47,6 @@ const readTally = shape<Tally>({
   unit: oneOf(MEASURES, null),
 });
 export const readStoredTallies = shape<Tallies>({ olives: readTally, oil: readTally });
-
-export const EMPTY_TALLIES = readStoredTallies({});
 
 /** A weighing that the tare would leave nothing of. */
 export const outweighedBy = (tare: Decimal | null, weighings: Weighing[]) =>
@@ -50,3 +60,29 @@ export const netTotal = (weighings: Weighing[], tare: Decimal | null) =>
         .times(count),
     ),
   );
+
+/** Litres have no tare, and a field that is not on screen never counts. */
+export const readTare = ({ tare, unit }: Tally, language: Language) =>
+  readTyped(unit === 'L' ? BLANK : tare, { kind: 'tare', language, signs: UNIT_SIGNS.kg });
+
+/** Undefined for an empty list, and while its tare is unusable. */
+export function totalOf(tally: Tally, language: Language) {
+  const tare = readTare(tally, language);
+  const { weighings } = tally;
+  if (weighings.length === 0 || isRefused(tare) || outweighedBy(valueOf(tare), weighings))
+    return undefined;
+  return netTotal(weighings, valueOf(tare));
+}
+
+/** Each list that has weighings. It has no total while that could not stand in its field. */
+export const totalsOf = (tallies: Tallies, language: Language) =>
+  WEIGHED.filter((weighed) => tallies[weighed].weighings.length > 0).map((weighed) => {
+    const total = totalOf(tallies[weighed], language);
+    return {
+      weighed,
+      total: total && isWithinLimits(total, weighed) ? total : undefined,
+      unit: tallies[weighed].unit ?? 'kg',
+    };
+  });
+
+export type ListTotal = ReturnType<typeof totalsOf>[number];

@@ -8,7 +8,7 @@ import type { Milling, MillVisit, WaitingLoad } from './milling';
 /** A photo already in the app's storage, or one just taken and still in the cache. */
 export type ReceiptPhoto = { storedName: string } | { freshUri: string };
 
-const ORIGINS = ['calculator', 'diary', 'edit', 'waiting'] as const;
+const ORIGINS = ['new', 'edit', 'waiting'] as const;
 
 /** All that the milling form holds. It is stored while it has changes. */
 export interface MillingForm extends Pick<
@@ -16,6 +16,8 @@ export interface MillingForm extends Pick<
   'id' | 'currency' | 'date' | 'millName' | 'notes' | 'containerId'
 > {
   origin: (typeof ORIGINS)[number];
+  /** Its load is the one in the calculator, which saving it readies for the next. */
+  fromCalculator: boolean;
   draft: MillingDraft;
   /** Null follows `oilDayOf`. */
   oilDate: Milling['oilDate'];
@@ -33,7 +35,8 @@ function readStoredPhoto(stored: unknown): ReceiptPhoto | null {
 
 const readFields = shape<MillingForm>({
   id: textOr(''),
-  origin: oneOf(ORIGINS, 'diary'),
+  origin: oneOf(ORIGINS, 'new'),
+  fromCalculator: flag(false),
   draft: readStoredDraft,
   currency: textOr(DEFAULT_CURRENCY, CURRENCY_CODE),
   date: (stored) => (typeof stored === 'string' && isRealDay(stored) ? stored : ''),
@@ -62,6 +65,7 @@ function formOfVisit(visit: Milling | WaitingLoad, language: Language) {
     notes,
     containerId,
     photo,
+    fromCalculator: false,
     draft: draftOfEntry(visit, language),
   };
 }

@@ -2,11 +2,9 @@ import {
   changedDraft,
   clearedDraft,
   DRAFT_FIELDS,
-  draftAfterSave,
   EMPTY_DRAFT,
-  EMPTY_TALLIES,
+  holdsInput,
   type MillingDraft,
-  type Tallies,
 } from '@olive/core/calculator';
 import { createContext, useEffect, useState, type ReactNode } from 'react';
 
@@ -14,115 +12,98 @@ import { useRequired } from './requiredContext';
 import { useSettings } from './SettingsContext';
 import { useKeeper } from './useKeeper';
 
-interface Input {
-  calculatorDraft: MillingDraft;
-  tallies: Tallies;
-}
-
-interface Counter extends Input {
+interface CalculatorState {
+  draft: MillingDraft;
+  areCostsOpen: boolean;
   /** What Clear removed, until something else is entered. */
-  cleared?: Input;
-  /** How many times a load has been saved, or cleared, since the launch. */
-  saves: number;
-  clears: number;
+  cleared?: MillingDraft;
   /** Only typing may wait to be stored. */
   storing: 'now' | 'afterPause' | 'no';
 }
 
-interface CounterActions {
+interface CalculatorActions {
   change(change: Partial<MillingDraft>): void;
-  changeTallies(change: (tallies: Tallies) => Tallies): void;
-  storeNow(): void;
+  setCostsOpen(areOpen: boolean): void;
+  storeNow(): Promise<void>;
   clear(): void;
   undoClear(): void;
-  startNextLoad(saved: MillingDraft): void;
-  /** Follows a deletion of the stored draft, so it stores nothing. */
-  forget(): void;
+  /** Takes a draft that storage already holds, after a save or a deletion. */
+  startFrom(stored: MillingDraft): void;
 }
-
-const NO_INPUT: Input = { calculatorDraft: EMPTY_DRAFT, tallies: EMPTY_TALLIES };
 
 // Two contexts, so that a screen which only changes the draft is not redrawn by each keystroke.
-const CounterContext = createContext<Counter | null>(null);
-const ActionsContext = createContext<CounterActions | null>(null);
+const StateContext = createContext<CalculatorState | null>(null);
+const ActionsContext = createContext<CalculatorActions | null>(null);
 
-/** What has been typed into the calculator. */
-export const useCounter = () => useRequired(CounterContext);
-export const useCounterActions = () => useRequired(ActionsContext);
+export const useCalculatorState = () => useRequired(StateContext);
+export const useCalculatorActions = () => useRequired(ActionsContext);
 
-const holdsInput = ({ calculatorDraft, tallies }: Input) =>
-  DRAFT_FIELDS.some((field) => calculatorDraft[field].text !== '') ||
-  Object.values(tallies).some(({ weighings }) => weighings.length > 0);
+const isTyping = (change: Partial<MillingDraft>) =>
+  Object.keys(change).length === 1 && DRAFT_FIELDS.some((field) => field in change);
 
-function isTyping(change: Partial<MillingDraft>) {
-  const values = Object.values(change);
-  return values.length === 1 && typeof values[0] === 'object';
-}
+const atRest = (draft: MillingDraft): CalculatorState => ({
+  draft,
+  areCostsOpen: false,
+  storing: 'no',
+});
 
 interface CalculatorDraftProviderProps {
-  stored: Input | undefined;
+  stored: MillingDraft | undefined;
   children: ReactNode;
 }
 
 export function CalculatorDraftProvider({
-  stored = NO_INPUT,
+  stored = EMPTY_DRAFT,
   children,
 }: CalculatorDraftProviderProps) {
   const { language } = useSettings();
   const keeper = useKeeper();
-  const [changed, setChanged] = useState<Counter>();
-  const [languageAtLaunch] = useState(language);
-  const atLaunch: Counter = {
-    calculatorDraft: stored.calculatorDraft,
-    tallies: stored.tallies,
-    saves: 0,
-    clears: 0,
-    // A draft from release 1.0 learns its language at launch, and has to be stored before that is lost.
-    storing: language !== languageAtLaunch && stored !== NO_INPUT ? 'now' : 'no',
-  };
-  const counter = changed ?? atLaunch;
+  // Without a draft of its own it shows the stored one, which may arrive late.
+  const [own, setOwn] = useState<Partial<CalculatorState>>({});
+  const state = { ...atRest(stored), ...own };
 
+  const { draft, storing } = state;
   useEffect(() => {
-    const { calculatorDraft, tallies, storing } = counter;
     if (storing === 'no') return keeper.cancel();
-    keeper.keepSoon({ calculatorDraft, tallies });
+    keeper.keepSoon({ calculatorDraft: draft });
     if (storing === 'now') void keeper.flush();
-  }, [keeper, counter]);
+  }, [keeper, draft, storing]);
 
-  const update = (change: (current: Counter) => Partial<Counter>) =>
-    setChanged((latest) => {
-      const current = latest ?? atLaunch;
-      return { ...current, cleared: undefined, storing: 'now', ...change(current) };
-    });
+  const update = (change: (current: CalculatorState) => Partial<CalculatorState>) =>
+    setOwn((latest) => ({ ...latest, ...change({ ...atRest(stored), ...latest }) }));
 
-  const actions: CounterActions = {
+  const actions: CalculatorActions = {
     change: (change) =>
-      update(({ calculatorDraft }) => ({
-        calculatorDraft: changedDraft(calculatorDraft, change, language),
-        storing: isTyping(change) ? 'afterPause' : 'now',
-      })),
-    changeTallies: (change) => update(({ tallies }) => ({ tallies: change(tallies) })),
+      update(({ draft: before, cleared }) => {
+        const after = changedDraft(before, change, language);
+        return {
+          draft: after,
+          cleared: cleared && holdsInput(after) ? undefined : cleared,
+          storing: isTyping(change) ? 'afterPause' : 'now',
+        };
+      }),
+    setCostsOpen: (areCostsOpen) =>
+      setOwn((latest) =>
+        latest.areCostsOpen === areCostsOpen ? latest : { ...latest, areCostsOpen },
+      ),
     storeNow: keeper.flush,
     clear: () =>
-      update(({ calculatorDraft, tallies, cleared, clears }) => ({
-        clears: clears + 1,
-        calculatorDraft: clearedDraft(calculatorDraft),
-        tallies: EMPTY_TALLIES,
-        cleared: holdsInput({ calculatorDraft, tallies }) ? { calculatorDraft, tallies } : cleared,
+      update(({ draft: before, cleared }) => ({
+        draft: clearedDraft(before),
+        areCostsOpen: false,
+        cleared: holdsInput(before) ? before : cleared,
+        storing: 'now',
       })),
-    undoClear: () => update(({ cleared }) => cleared ?? {}),
-    startNextLoad: (saved) =>
-      update(({ saves }) => ({
-        calculatorDraft: draftAfterSave(saved),
-        tallies: EMPTY_TALLIES,
-        saves: saves + 1,
-      })),
-    forget: () => update(() => ({ ...NO_INPUT, storing: 'no' })),
+    undoClear: () =>
+      update(({ cleared }) =>
+        cleared ? { draft: cleared, cleared: undefined, storing: 'now' } : {},
+      ),
+    startFrom: (next) => setOwn(atRest(next)),
   };
 
   return (
     <ActionsContext value={actions}>
-      <CounterContext value={counter}>{children}</CounterContext>
+      <StateContext value={state}>{children}</StateContext>
     </ActionsContext>
   );
 }

@@ -2,6 +2,7 @@ import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 
 import { loadPreferences, type Preferences } from '../services/settingsService';
 import { CalculatorDraftProvider } from './CalculatorDraftContext';
+import { OpenFormProvider } from './OpenFormContext';
 import { useServices } from './ServicesContext';
 import { SettingsProvider } from './SettingsContext';
 import { TodayProvider } from './TodayContext';
@@ -47,8 +48,10 @@ export function LaunchGate({ children }: LaunchGateProps) {
   return (
     <LaunchContext value={launch}>
       <SettingsProvider stored={launch.stored?.settings}>
-        <CalculatorDraftProvider stored={launch.stored}>
-          <TodayProvider>{children}</TodayProvider>
+        <CalculatorDraftProvider stored={launch.stored?.calculatorDraft}>
+          <OpenFormProvider>
+            <TodayProvider>{children}</TodayProvider>
+          </OpenFormProvider>
         </CalculatorDraftProvider>
       </SettingsProvider>
     </LaunchContext>

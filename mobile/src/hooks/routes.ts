@@ -1,4 +1,4 @@
-import type { MillingDraft, OilUnit, Weighed } from '@olive/core/calculator';
+import type { Weighed } from '@olive/core/calculator';
 import type { Day, SeasonId } from '@olive/core/calendar';
 import type { Movement, PlaceId, StockedContainer } from '@olive/core/cellar';
 import type { MillingForm } from '@olive/core/diary';
@@ -41,13 +41,9 @@ export interface MovementFormParams {
 
 export type RootRoutes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
-  MillingForm: (
-    { origin: 'calculator' | 'diary'; date?: Day } | { form: MillingForm; wasParked?: boolean }
-  ) & {
-    /** What Add up came back with. */
-    addedUp?: Partial<MillingDraft>;
-  };
-  AddUp: { weighed: Weighed; oilUnit: OilUnit; forForm: boolean };
+  MillingForm:
+    { fromCalculator?: boolean; date?: Day } | { form: MillingForm; wasParked?: boolean };
+  AddUp: { weighed: Weighed; forForm: boolean };
   Receipt: { uri: string };
   ContainerForm: { cellar: Cellar; container?: StockedContainer };
   TransferForm: MovementFormParams;

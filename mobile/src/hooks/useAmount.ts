@@ -20,6 +20,8 @@ export interface AmountSpec {
   unit: string;
   kind: AmountKind;
   required?: boolean;
+  /** What the field counts as while it is empty. */
+  placeholder?: string;
 }
 
 /** A number field with its content. */
@@ -27,7 +29,7 @@ export interface Amount {
   spec: AmountSpec;
   typed: TypedAmount;
   reading: AmountReading;
-  setTyped(typed: TypedAmount, id: string): void;
+  setTyped(typed: TypedAmount): void;
   onLeave?(): void;
 }
 

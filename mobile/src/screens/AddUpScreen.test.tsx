@@ -1,10 +1,22 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import receipts from '../../../core/test/receipt-cases.json';
-import { crash, fill, isShown, launch, tap, textOf, textsOf, typedIn, wait } from '../../test/app';
+import {
+  crash,
+  fill,
+  isShown,
+  launch,
+  restart,
+  tap,
+  tapText,
+  textOf,
+  textsOf,
+  typedIn,
+  wait,
+} from '../../test/app';
 import { servicesOn } from '../../test/household';
-import { startMilling, tapAll } from '../../test/journeys';
-import { killApp } from '../../test/phone';
+import { addMilling, startMilling, tapAll } from '../../test/journeys';
+import { killApp, phone } from '../../test/phone';
 import { keepDrafts } from '../services/draftService';
 
 /** With the keypad's own key. */
@@ -73,17 +85,158 @@ test('a tare that is not below a weight gets a message, and no total', async () 
   ]);
 });
 
-test('going back keeps a weighing that was typed', async () => {
+test('going back asks about a half-typed weight, and does not count it', async () => {
   await launch();
   await tap('add-up');
-  await fill({ weighing: '23' });
-  await tapAll('back', 'add-up');
-  expect(textsOf('weighing-row')).toEqual(['Weighing 1 23 kg']);
+  await weigh('22');
+  await fill({ weighing: '2' });
+  await tap('back');
+  expect(textOf('prompt')).toContain('You typed 2 kg');
+  await tap('confirm');
+  expect(typedIn('olives')).toBe('22');
+  await tap('add-up');
+  expect(textsOf('weighing-row')).toEqual(['Weighing 1 22 kg']);
+});
+
+test('How many starts empty and counts as one, so that a typed 5 is 5', async () => {
+  await launch();
+  await tap('add-up');
+  expect(screen.getByTestId('weighingCount').props).toMatchObject({ value: '', placeholder: '1' });
+  await fill({ weighingCount: '5' });
+  await weigh('20', '7');
+  expect(textsOf('weighing-row')).toEqual(['Weighing 2 7 kg', 'Weighing 1 5 × 20 kg']);
+});
+
+test('a crate that is mended after Use changes the olives, also by way of Back', async () => {
+  await launch();
+  await tap('add-up');
+  await fill({ weighingCount: '2' });
+  await weigh('22', '2.1', '23');
+  await tapAll('weighings-use', 'add-up');
+  await tapText('2.1 kg');
+  expect([typedIn('weighingCount'), typedIn('weighing')]).toEqual(['', '2.1']);
+  await weigh('21');
+  await tapText('2 × 22 kg');
+  await fill({ weighingCount: '3' });
+  await tap('weighing-add');
+  expect(textsOf('weighing-row')).toEqual([
+    'Weighing 3 23 kg',
+    'Weighing 2 21 kg',
+    'Weighing 1 3 × 22 kg',
+  ]);
+  await tap('back');
+  expect([typedIn('olives'), isShown('stray-olives')]).toEqual(['110', false]);
+});
+
+test('a weight that was typed stays, and the calculator and its form say that the list differs', async () => {
+  await launch();
+  await fill({ olives: '500', oil: '80' });
+  await tap('add-up');
+  await weigh('250', '260');
+  await tap('back');
+  expect([typedIn('olives'), textOf('stray-olives')]).toEqual([
+    '500',
+    'Olives: the weighings add up to 510 kg. Use 510 kg',
+  ]);
+  await tapAll('save-as-milling', 'use-total-olives', 'save');
+  expect(textOf('milling-row')).toContain('510');
+});
+
+test('with both lists filled, Use takes both', async () => {
+  await launch();
+  await fill({ olives: '1', oil: '1' });
+  await tap('add-up');
+  await weigh('60', '40');
+  await tapAll('addUp-oil', 'addUpUnit-L');
+  await fill({ weighing: '17' });
+  expect(textOf('weighings-use')).toBe('Use 100 kg · 17 L');
+  await tap('weighings-use');
+  expect([typedIn('olives'), textOf('result-oilL')]).toEqual(['100', '17.0 L']);
+});
+
+test('the last tare is offered to the next load, and counts only once tapped', async () => {
+  await launch();
+  await tap('add-up');
+  await weigh('22');
+  await fill({ tare: '1,8' });
+  await tapAll('weighings-use', 'clear');
+  await restart();
+  await tap('add-up');
+  await weigh('20');
+  expect([textOf('weighings-total'), textOf('last-tare')]).toEqual([
+    '20 kg',
+    'Use the last tare, 1.8 kg',
+  ]);
+  await tap('last-tare');
+  expect([textOf('weighings-total'), isShown('last-tare')]).toEqual(['18.2 kg', false]);
+  await tap('addUp-oil');
+  expect(isShown('last-tare')).toBe(false);
+});
+
+test('a waiting load’s cans leave the calculator’s crates alone', async () => {
+  await launch();
+  await addMilling({ olives: '100' });
+  await tapAll('tab-Calculator', 'add-up');
+  await weigh('22', '21', '23');
+  await tapAll('weighings-use', 'tab-Diary', 'waiting-load', 'add-up');
+  await weigh('16');
+  await tap('addUp-olives');
+  expect(textsOf('weighing-row')).toEqual([]);
+  await tapAll('weighings-use', 'save');
+  expect(textOf('milling-row')).toContain('100 17.5');
+  await tapAll('tab-Calculator', 'add-up');
+  expect(textsOf('weighing-row')).toHaveLength(3);
+});
+
+test.each([
+  ['left', () => tapAll('back', 'confirm')],
+  [
+    'saved after a restart',
+    async () => {
+      await restart();
+      await tap('add-up');
+      expect(textsOf('weighing-row')).toEqual(['Weighing 1 4 × 25 kg']);
+      await tapAll('back', 'save');
+    },
+  ],
+])('weighings end with a form that is %s', async (_how, end) => {
+  async function addUp(weighingCount) {
+    await tap('add-up');
+    await fill({ weighingCount, weighing: '25' });
+    await tap('weighings-use');
+    return typedIn('olives');
+  }
+  await launch();
+  await startMilling({});
+  expect(await addUp('4')).toBe('100');
+  await end();
+  await startMilling({});
+  expect(await addUp('10')).toBe('250');
+  await tapAll('back', 'confirm', 'tab-Calculator');
+  expect(await addUp('2')).toBe('50');
+});
+
+test('weighings go from the calculator to its form, and the save’s transaction ends them', async () => {
+  await launch();
+  await tap('add-up');
+  await weigh('22', '21');
+  await tapAll('weighings-use', 'save-as-milling', 'calculation-summary', 'add-up');
+  expect(textsOf('weighing-row')).toHaveLength(2);
+  await tap('back');
+  let isSaved = false;
+  phone.beforeSql = (sql) => {
+    if (isSaved && sql.startsWith('replace')) throw new Error('database or disk is full');
+    isSaved ||= sql === 'commit';
+  };
+  await tap('save');
+  await crash();
+  await tap('add-up');
+  expect([isSaved, textsOf('weighing-row'), isShown('weighings-total')]).toEqual([true, [], false]);
 });
 
 test('the 501st weighing is refused', async () => {
   const weighings = Array(500).fill({ count: '1', weight: '20' });
-  await keepDrafts(servicesOn(), { tallies: { olives: { weighings } } });
+  await keepDrafts(servicesOn(), { calculatorDraft: { tallies: { olives: { weighings } } } });
   killApp();
   await launch();
   await tap('add-up');

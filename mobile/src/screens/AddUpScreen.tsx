@@ -20,7 +20,7 @@ export function AddUpScreen({ route }: ScreenProps<'AddUp'>) {
   const { t } = useTranslation();
   const { formats } = useSettings();
   const list = useAddUp(route.params);
-  const { weighed, unit, total, problem } = list;
+  const { weighed, unit, total, totals, problem, offeredTare } = list;
 
   return (
     <>
@@ -60,25 +60,41 @@ export function AddUpScreen({ route }: ScreenProps<'AddUp'>) {
                 />
               )}
             </Columns>
-            <WeighingEntry count={list.count} weight={list.weight} onAdd={list.add} />
+            <WeighingEntry entry={list.entry} onAdd={list.add} />
             {problem && <Notice kind="error" testID="problem-weighings" message={problem} />}
             {unit === 'kg' && <AmountRow amounts={[list.tare]} nextId="weighing" />}
+            {unit === 'kg' && offeredTare && (
+              <ActionButton
+                look="outlined"
+                testID="last-tare"
+                label={t('addUp.lastTare', { tare: formats.kilograms(offeredTare) })}
+                onPress={list.takeLastTare}
+              />
+            )}
           </>
         }
         rows={list.rows}
         keyOf={({ number }) => String(number)}
-        renderRow={(row) => <WeighingRow {...row} unit={unit} onRemove={list.remove} />}
+        renderRow={(row) => (
+          <WeighingRow
+            {...row}
+            unit={unit}
+            isMended={row.number === list.entry.mended}
+            onMend={list.mend}
+            onRemove={list.remove}
+          />
+        )}
         footer={
           <FootBar>
             <ActionButton
               testID="weighings-use"
               label={
-                total
-                  ? t('amounts.useInstead', { value: formats.amount(total, unit) })
+                totals.length > 0
+                  ? t('amounts.useInstead', { value: totals.join(' · ') })
                   : t('addUp.useTotal')
               }
-              disabled={!total}
-              onPress={list.putInField}
+              disabled={totals.length === 0 || problem !== null}
+              onPress={list.putInFields}
             />
           </FootBar>
         }

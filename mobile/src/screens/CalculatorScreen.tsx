@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Calculator } from '../components/calculator/Calculator';
 import { PageFrame } from '../components/layout/PageFrame';
-import { useCounterActions } from '../context/CalculatorDraftContext';
+import { useCalculatorActions } from '../context/CalculatorDraftContext';
 
 export function CalculatorScreen() {
   const { t } = useTranslation();
-  const { clear } = useCounterActions();
+  const { clear } = useCalculatorActions();
   return (
     <PageFrame
       neverWaits

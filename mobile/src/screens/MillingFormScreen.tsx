@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CalculationBody } from '../components/calculator/CalculationBody';
+import { StrayTotals } from '../components/calculator/StrayTotals';
 import { UnusualFeeNote } from '../components/calculator/UnusualFeeNote';
 import { UnusualYieldNote } from '../components/calculator/UnusualYieldNote';
 import { CalculationSummary } from '../components/diary/CalculationSummary';
@@ -15,8 +16,7 @@ import { useMillingForm } from '../hooks/diary/useMillingForm';
 import { useAppNavigation, type ScreenProps } from '../hooks/routes';
 
 const TITLES = {
-  calculator: 'diary.newMilling',
-  diary: 'diary.newMilling',
+  new: 'diary.newMilling',
   edit: 'diary.editMilling',
   waiting: 'diary.waiting',
 } as const;
@@ -26,13 +26,13 @@ export function MillingFormScreen({ route }: ScreenProps<'MillingForm'>) {
   const navigation = useAppNavigation();
   const state = useMillingForm(route.params);
   const {
-    form: { origin },
+    form: { origin, fromCalculator },
     calculation,
     submission,
     awaitsOil,
   } = state;
 
-  const [isOpen, setOpen] = useState(origin !== 'calculator');
+  const [isOpen, setOpen] = useState(!fromCalculator);
   // A summary cannot show what is wrong with a field.
   if (!isOpen && !calculation.entry && !awaitsOil) setOpen(true);
 
@@ -70,6 +70,7 @@ export function MillingFormScreen({ route }: ScreenProps<'MillingForm'>) {
       ) : (
         <PageScroller>
           <CalculationSummary calculation={calculation} onOpen={() => setOpen(true)} />
+          <StrayTotals calculation={calculation} />
           <UnusualYieldNote calculation={calculation} />
           <UnusualFeeNote calculation={calculation} />
           {details}

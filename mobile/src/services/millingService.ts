@@ -1,4 +1,4 @@
-import type { LoadEntry, MillingEntry } from '@olive/core/calculator';
+import type { LoadEntry, MillingDraft, MillingEntry } from '@olive/core/calculator';
 import { dayOf } from '@olive/core/calendar';
 import {
   oilDayOf,
@@ -17,7 +17,7 @@ import {
   selectMilling,
   updateMilling,
 } from './database/millingRows';
-import { dropParkedForm } from './database/preferenceRows';
+import { dropParkedForm, putPreferences } from './database/preferenceRows';
 import type { Database } from './database/tables';
 import { insertWaitingLoads, takeWaitingLoad } from './database/waitingLoadRows';
 import { replaceMovements } from './ledger';
@@ -30,7 +30,10 @@ import type { Services } from './services';
 import { startSendingShares } from './shareService';
 
 /** A null `shareProvince` means that the milling is not to be shared. */
-type VisitDetails = Omit<MillingForm, 'draft' | 'origin'>;
+interface VisitDetails extends Omit<MillingForm, 'draft' | 'origin' | 'fromCalculator'> {
+  /** What the calculator is to hold once its load is saved. */
+  nextDraft?: MillingDraft;
+}
 
 type WriteVisit = (
   tx: Database,
@@ -39,7 +42,7 @@ type WriteVisit = (
   hasWaited: boolean,
 ) => Promise<unknown>;
 
-/** One transaction writes the record, and drops its parked form and the load that it was. */
+/** One transaction writes the record, and ends its parked form, the load that it was and its draft. */
 function saveVisit(services: Services, details: VisitDetails, write: WriteVisit) {
   const { id, date, currency, containerId, photo } = details;
   return withPhotos(services, async (reserveNames) => {
@@ -64,6 +67,7 @@ function saveVisit(services: Services, details: VisitDetails, write: WriteVisit)
       };
       await write(tx, visit, milling, before !== milling);
       await dropParkedForm(tx, id);
+      if (details.nextDraft) await putPreferences(tx, { calculatorDraft: details.nextDraft });
     });
     if (freshUri) discardCachedCopy(freshUri);
   });

@@ -1,4 +1,3 @@
-import { changedDraft } from '@olive/core/calculator';
 import type { Settings } from '@olive/core/settings';
 
 import { putPreferences } from './database/preferenceRows';
@@ -7,14 +6,7 @@ import type { Services } from './services';
 
 export type { Preferences } from './database/preferenceRows';
 
-export async function loadPreferences({ store }: Services) {
-  const stored = await store.preferences();
-  // A draft from release 1.0 does not say which language it was typed in.
-  return {
-    ...stored,
-    calculatorDraft: changedDraft(stored.calculatorDraft, {}, localeOf(stored.settings).language),
-  };
-}
+export const loadPreferences = ({ store }: Services) => store.preferences();
 
 export const loadSettings = async ({ store }: Services) => (await store.preferences()).settings;
 

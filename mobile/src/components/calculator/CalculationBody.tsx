@@ -9,6 +9,7 @@ import { Stack } from '../layout/Stack';
 import { CostAnswer } from './CostAnswer';
 import { CostFields } from './CostFields';
 import { PastSeason } from './PastSeason';
+import { StrayTotals } from './StrayTotals';
 import { UnusualYieldNote } from './UnusualYieldNote';
 import { WeightFields, type WeightOptions } from './WeightFields';
 import { YieldReadout } from './YieldReadout';
@@ -59,6 +60,7 @@ export function CalculationBody({
             />
           )}
         </YieldReadout>
+        <StrayTotals calculation={calculation} />
         {children}
       </Stack>
       <CostAnswer calculation={calculation} />

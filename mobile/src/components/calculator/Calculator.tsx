@@ -26,7 +26,7 @@ export function Calculator() {
           <ActionButton
             testID="save-as-milling"
             label={t(awaitsOil ? 'diary.saveWaiting' : 'diary.saveAsMilling')}
-            onPress={() => navigation.navigate('MillingForm', { origin: 'calculator' })}
+            onPress={() => navigation.navigate('MillingForm', { fromCalculator: true })}
           />
         </Stack>
       }

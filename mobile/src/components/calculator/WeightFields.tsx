@@ -40,7 +40,6 @@ export function WeightFields({
   const addUp = () =>
     navigation.navigate('AddUp', {
       weighed: startsAtOil ? 'oil' : 'olives',
-      oilUnit,
       forForm: inForm,
     });
 

@@ -16,7 +16,7 @@ export function AddMillingButton({ date }: AddMillingButtonProps) {
     <ActionButton
       testID="add-milling"
       label={t('diary.addMilling')}
-      onPress={() => navigation.navigate('MillingForm', { origin: 'diary', date })}
+      onPress={() => navigation.navigate('MillingForm', { date })}
     />
   );
 }

@@ -50,7 +50,7 @@ export function AmountFeedback({
           testID={`alternative-${id}`}
           label={offer}
           spokenLabel={`${label}: ${offer} ${unit}`}
-          onPress={() => setTyped({ ...typed, chosen: alternative }, id)}
+          onPress={() => setTyped({ ...typed, chosen: alternative })}
         />
       )}
     </View>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 
 import { usePage } from '../../context/PageContext';
-import { extent, gap, textSize, useTextScale } from '../../theme';
+import { extent, gap, palette, textSize, useTextScale } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { controlStyles } from './controlStyles';
 
@@ -13,7 +13,8 @@ export interface AmountFieldOptions {
   large?: boolean;
   /** For a row of three. */
   narrow?: boolean;
-
+  /** Typing replaces what the field holds. */
+  replacing?: boolean;
   /** Where the keypad's Next key goes. Without one, the key says Done. */
   nextId?: string;
   /** Takes the place of Done, and leaves the keypad open. */
@@ -24,10 +25,11 @@ interface AmountFieldProps extends AmountFieldOptions {
   id: string;
   label: string;
   unit: string;
+  placeholder: string | undefined;
   text: string;
   invalid: boolean;
   autoFocus: boolean;
-  onType(typed: TypedAmount, id: string): void;
+  onType(typed: TypedAmount): void;
   onEditing(id: string | null): void;
   onLeave: (() => void) | undefined;
 }
@@ -46,6 +48,8 @@ export const AmountField = memo(function AmountField(props: AmountFieldProps) {
     invalid,
     large,
     narrow,
+    replacing,
+    placeholder,
     autoFocus,
     nextId,
     submit,
@@ -97,6 +101,9 @@ export const AmountField = memo(function AmountField(props: AmountFieldProps) {
             aria-label={`${label}, ${unit}`}
             aria-invalid={invalid}
             value={text}
+            placeholder={placeholder}
+            placeholderTextColor={palette.softInk}
+            selectTextOnFocus={replacing}
             inputMode="decimal"
             autoComplete="off"
             autoCorrect={false}
@@ -109,7 +116,7 @@ export const AmountField = memo(function AmountField(props: AmountFieldProps) {
             inputAccessoryViewButtonLabel={keyLabel}
             onChangeText={(typed) => {
               onEditing(id);
-              onType({ text: typed }, id);
+              onType({ text: typed });
             }}
             onSubmitEditing={() => (nextId ? page.focus(nextId) : submit?.run())}
             onFocus={() => setFocused(true)}

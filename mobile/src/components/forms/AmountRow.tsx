@@ -46,6 +46,7 @@ export function AmountRow({
             id={amount.spec.id}
             label={amount.spec.label}
             unit={amount.spec.unit}
+            placeholder={amount.spec.placeholder}
             text={amount.typed.text}
             invalid={isInvalid(amount)}
             nextId={amounts[index + 1]?.spec.id ?? nextId}

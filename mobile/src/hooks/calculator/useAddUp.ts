@@ -1,102 +1,69 @@
 import {
+  changeOfTally,
+  changeOfUse,
   MOST_WEIGHINGS,
-  netTotal,
   outweighedBy,
+  readTare,
+  tallyOf,
+  totalOf,
+  totalsOf,
   type Tally,
-  type Weighed,
 } from '@olive/core/calculator';
 import {
   AMOUNT_LIMITS,
-  BLANK,
-  isRefused,
   isWithinLimits,
   prefilled,
-  readTyped,
-  UNIT_SIGNS,
   valueOf,
+  type TypedAmount,
 } from '@olive/core/numbers';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCounter, useCounterActions } from '../../context/CalculatorDraftContext';
+import { usePrompts } from '../../context/PromptContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useAppNavigation, type RootRoutes } from '../routes';
-import { useAmount, type Amount } from '../useAmount';
+import type { Amount } from '../useAmount';
+import { useLastTare } from './useLastTare';
+import { useWeighedLoad } from './useWeighedLoad';
+import { useWeighingEntry } from './useWeighingEntry';
 
-export function useAddUp({ weighed: openedAt, oilUnit, forForm }: RootRoutes['AddUp']) {
+export function useAddUp({ weighed: openedAt, forForm }: RootRoutes['AddUp']) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { confirm } = usePrompts();
   const { language, formats } = useSettings();
-  const actions = useCounterActions();
+  const { draft, change } = useWeighedLoad(forForm);
   const [weighed, setWeighed] = useState(openedAt);
   const [removals, setRemovals] = useState(0);
   const [wasTried, setTried] = useState(false);
-  const tally = useCounter().tallies[weighed];
-  const unit = weighed === 'olives' ? 'kg' : (tally.unit ?? (oilUnit === 'L' ? 'L' : 'kg'));
-  const changeTally = (change: (current: Tally) => Partial<Tally>) =>
-    actions.changeTallies((all) => ({
-      ...all,
-      [weighed]: { ...all[weighed], ...change(all[weighed]) },
-    }));
+  const lastTare = useLastTare(draft.tallies, weighed);
+  const tally = tallyOf(draft, weighed);
+  const { weighings, unit } = tally;
+  const entry = useWeighingEntry(weighings, unit);
+  const changeTally = (fields: Partial<Tally>) =>
+    change(changeOfTally(draft, weighed, { ...draft.tallies[weighed], ...fields }, language));
 
-  function remove(number: number) {
-    changeTally(({ weighings }) => ({
-      weighings: weighings.filter((_, index) => index !== number - 1),
-    }));
-    setRemovals((before) => before + 1);
-  }
-
-  const count = useAmount({
-    id: 'weighingCount',
-    label: t('addUp.count'),
-    kind: 'itemCount',
-    unit: '×',
-    signs: ['x', '×'],
-    followed: '1',
-    startsFollowing: true,
-  });
-  const weight = useAmount({
-    id: 'weighing',
-    label: t(unit === 'L' ? 'cellar.litres' : 'addUp.weight'),
-    kind: 'weighing',
-    unit,
-    signs: UNIT_SIGNS[unit],
-    required: true,
-  });
-  // Litres have no tare, and a field that is not on screen never counts.
-  const tareReading = readTyped(unit === 'kg' ? tally.tare : BLANK, {
-    kind: 'tare',
-    language,
-    signs: UNIT_SIGNS.kg,
-  });
+  const setTare = (typed: TypedAmount) => changeTally({ tare: { typedIn: language, ...typed } });
   const tare: Amount = {
     spec: { id: 'tare', label: t('addUp.tare'), unit: 'kg', kind: 'tare' },
     typed: tally.tare,
-    reading: tareReading,
-    setTyped: (typed) =>
-      changeTally(() => ({ tare: { ...typed, typedIn: typed.typedIn ?? language } })),
+    reading: readTare(tally, language),
+    setTyped: setTare,
   };
 
-  const isFull = tally.weighings.length >= MOST_WEIGHINGS;
-  const typed =
-    weight.value && count.isValid && !isFull
-      ? [{ count: count.value ?? '1', weight: weight.value }]
-      : [];
-  // The last weighing counts even if it was typed and never added, but not while it is too small to.
-  const isTypedTooLight = outweighedBy(valueOf(tareReading), typed) !== undefined;
-  const counted = isTypedTooLight ? tally.weighings : [...tally.weighings, ...typed];
-  const tooLight = outweighedBy(
-    valueOf(tareReading),
-    wasTried ? [...tally.weighings, ...typed] : tally.weighings,
-  );
-  const total =
-    counted.length > 0 && !tooLight && !isRefused(tareReading)
-      ? netTotal(counted, valueOf(tareReading))
-      : undefined;
+  // A typed weighing is in the total before it is added, but not while it is too small to be.
+  const typedTooLight = outweighedBy(valueOf(tare.reading), entry.withTyped ?? []);
+  const withTyped = typedTooLight ? null : entry.withTyped;
+  const counted = { ...tally, weighings: withTyped ?? weighings };
+  const tooLight =
+    (wasTried && typedTooLight) || outweighedBy(valueOf(tare.reading), counted.weighings);
+  const total = tooLight ? undefined : totalOf(counted, language);
+  const tallies = withTyped ? { ...draft.tallies, [weighed]: counted } : draft.tallies;
 
   function problemOf() {
     if (tooLight) return t('addUp.tareTooHeavy', { weight: formats.amount(tooLight.weight, unit) });
-    if (isFull && weight.typed.text !== '') return t('addUp.full', { most: MOST_WEIGHINGS });
+    if (entry.isRefusedAsFull) return t('addUp.full', { most: MOST_WEIGHINGS });
     if (!total || isWithinLimits(total, weighed)) return null;
     const { min, max } = AMOUNT_LIMITS[weighed];
     return t('amounts.outOfRange', {
@@ -105,58 +72,62 @@ export function useAddUp({ weighed: openedAt, oilUnit, forForm }: RootRoutes['Ad
       max: formats.amount(max, unit),
     });
   }
+  const problem = problemOf();
 
-  function startNext() {
-    weight.follow();
-    count.follow();
-    setTried(false);
-  }
-
-  /** Whether nothing is left in the field. */
+  /** Whether nothing is left in the fields. */
   function addTyped() {
-    if (weight.typed.text.trim() === '') return true;
-    setTried(true);
-    if (typed.length === 0 || isTypedTooLight) return false;
-    changeTally(({ weighings }) => ({ weighings: [...weighings, ...typed], unit }));
-    startNext();
-    return true;
+    const isSettled = entry.isBlank || withTyped !== null;
+    setTried(!isSettled);
+    if (withTyped) changeTally({ weighings: withTyped, unit });
+    if (withTyped || (entry.isBlank && entry.mended !== null)) entry.start();
+    return isSettled;
   }
 
   const wasUsed = useRef(false);
-  const keepTyped = useEffectEvent(() => wasUsed.current || addTyped());
-  useEffect(() => navigation.addListener('beforeRemove', () => keepTyped()), [navigation]);
-
-  function putInField() {
-    if (wasUsed.current || !addTyped() || !total || !isWithinLimits(total, weighed)) return;
+  function putInFields() {
+    if (wasUsed.current || !addTyped() || problem) return;
     wasUsed.current = true;
-    const amount = prefilled(total, language);
-    const addedUp =
-      weighed === 'olives' ? { olivesKg: amount } : { oilAmount: amount, oilUnit: unit };
-    if (forForm)
-      return navigation.popTo('MillingForm', { addedUp } as RootRoutes['MillingForm'], {
-        merge: true,
-      });
-    actions.change(addedUp);
+    change(changeOfUse(tallies, language));
     navigation.goBack();
   }
 
+  usePreventRemove(!entry.isBlank, async ({ data }) => {
+    const mayLeave =
+      wasUsed.current ||
+      (await confirm({
+        title: t('addUp.leaveTitle'),
+        paragraphs: [t('addUp.leaveMessage', { weight: `${entry.weight.typed.text} ${unit}` })],
+        confirmLabel: t('forms.discard'),
+        cancelLabel: t('forms.keepEditing'),
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+
   return {
     weighed,
-    setWeighed(next: Weighed) {
-      if (next !== weighed && addTyped()) setWeighed(next);
-    },
+    setWeighed: (next: typeof weighed) => next !== weighed && addTyped() && setWeighed(next),
     unit,
-    setUnit: (next: Tally['unit']) => changeTally(() => ({ unit: next })),
-    count,
-    weight,
+    setUnit: (next: Tally['unit']) => changeTally({ unit: next }),
+    entry,
     tare,
+    offeredTare: tally.tare.text === '' ? lastTare : undefined,
+    takeLastTare: () => setTare(prefilled(lastTare ?? null, language)),
     total,
-    problem: problemOf(),
-    rows: tally.weighings.map((weighing, index) => ({ ...weighing, number: index + 1 })).reverse(),
+    /** What Use will put in the fields. */
+    totals: totalsOf(tallies, language).flatMap((list) =>
+      list.total ? formats.amount(list.total, list.unit) : [],
+    ),
+    problem,
+    rows: weighings.map((weighing, index) => ({ ...weighing, number: index + 1 })).reverse(),
     removals,
     add: () => void addTyped(),
-    remove,
-    putInField,
+    mend: (number: number) => addTyped() && entry.start(number, counted.weighings[number - 1]),
+    remove(number: number) {
+      changeTally({ weighings: weighings.filter((_, index) => index + 1 !== number) });
+      if (entry.mended !== null) entry.start();
+      setRemovals(removals + 1);
+    },
+    putInFields,
     leave: navigation.goBack,
   };
 }

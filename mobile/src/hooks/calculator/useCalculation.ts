@@ -8,11 +8,11 @@ import {
   type MillingDraft,
 } from '@olive/core/calculator';
 import type { Currency, TypedAmount } from '@olive/core/numbers';
-import { useState } from 'react';
+import { recordOf } from '@olive/core/stored';
 
 import { useSettings } from '../../context/SettingsContext';
 import type { Amount } from '../useAmount';
-import { idOfField, useFieldSpecs } from './useFieldSpecs';
+import { useFieldSpecs } from './useFieldSpecs';
 import { useSpokenResults } from './useSpokenResults';
 
 export type Calculation = ReturnType<typeof useCalculation>;
@@ -20,18 +20,24 @@ export type Calculation = ReturnType<typeof useCalculation>;
 interface DraftOwner {
   change(change: Partial<MillingDraft>): void;
   onLeaveField?(): void;
+  areCostsOpen: boolean;
+  setCostsOpen(areOpen: boolean): void;
+}
+
+/** A hook of its own, so that a keystroke leaves the other fields' setters, and so the fields, alone. */
+function useSetters(change: DraftOwner['change']) {
+  'use memo';
+  return recordOf(DRAFT_FIELDS, (field) => (typed: TypedAmount) => change({ [field]: typed }));
 }
 
 /** Reads a draft, works out its figures, and gives its fields. */
 export function useCalculation(
   draft: MillingDraft,
   currency: Currency,
-  { change, onLeaveField }: DraftOwner,
+  { change, onLeaveField, areCostsOpen, setCostsOpen }: DraftOwner,
 ) {
   const { language } = useSettings();
-  const [costsOpen, setCostsOpen] = useState(false);
-  // Once open, the costs stay open: emptying the last one must not close the field being edited.
-  if (!costsOpen && holdsCosts(draft)) setCostsOpen(true);
+  const costsOpen = areCostsOpen || holdsCosts(draft);
 
   const read = readDraft(draft, language, currency);
   const figures = calculate(read.partialEntry);
@@ -39,16 +45,12 @@ export function useCalculation(
   const specs = useFieldSpecs(read.partialEntry, currency);
   useSpokenResults(figures, currency.code);
 
-  function setTyped(typed: TypedAmount, id: string) {
-    const field = DRAFT_FIELDS.find((each) => idOfField(each) === id);
-    if (field) change({ [field]: typed });
-  }
-
+  const setters = useSetters(change);
   const amountOf = (field: DraftField): Amount => ({
     spec: specs[field],
     typed: draft[field],
     reading: read.readings[field],
-    setTyped,
+    setTyped: setters[field],
     onLeave: onLeaveField,
   });
 

@@ -1,33 +1,31 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect } from 'react';
 
-import { useCounter, useCounterActions } from '../../context/CalculatorDraftContext';
+import { useCalculatorActions, useCalculatorState } from '../../context/CalculatorDraftContext';
 import { useScreenState } from '../../context/LiveScreen';
 import { usePage } from '../../context/PageContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useCalculation } from './useCalculation';
 
-/** The calculator's own draft. Clear closes its costs, and that or a save takes it back to the weights. */
+/** The calculator's own draft. */
 export function useCalculator() {
   const { currency } = useSettings();
   const page = usePage();
   const { isInView } = useScreenState();
-  const { calculatorDraft, cleared, saves, clears } = useCounter();
-  const { change, storeNow, undoClear } = useCounterActions();
-  const calculation = useCalculation(calculatorDraft, currency, { change, onLeaveField: storeNow });
+  const { draft, areCostsOpen, cleared } = useCalculatorState();
+  const { change, storeNow, setCostsOpen, undoClear } = useCalculatorActions();
+  const calculation = useCalculation(draft, currency, {
+    change,
+    onLeaveField: storeNow,
+    areCostsOpen,
+    setCostsOpen,
+  });
 
-  const [clearsSeen, setClearsSeen] = useState(clears);
-  if (clearsSeen !== clears) {
-    setClearsSeen(clears);
-    calculation.setCostsOpen(false);
-  }
-
-  // Only once it is in view: a hidden page cannot scroll.
-  const startsSeen = useRef(saves + clears);
+  // Clear or a save leads back to the weights. Only once in view: a hidden page cannot scroll.
+  const awaitsWeights =
+    isInView && !areCostsOpen && draft.olivesKg.text + draft.oilAmount.text === '';
   useEffect(() => {
-    if (!isInView || startsSeen.current === saves + clears) return;
-    startsSeen.current = saves + clears;
-    page.scrollToTop();
-  }, [page, isInView, saves, clears]);
+    if (awaitsWeights) page.scrollToTop();
+  }, [page, awaitsWeights]);
 
   return { calculation, undoClear: cleared && undoClear };
 }

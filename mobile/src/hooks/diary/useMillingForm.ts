@@ -1,10 +1,10 @@
-import { EMPTY_TALLIES } from '@olive/core/calculator';
+import { changedDraft, draftAfterSave, type MillingDraft } from '@olive/core/calculator';
 import { seasonOf } from '@olive/core/calendar';
 import { isTooLong, TEXT_LIMITS } from '@olive/core/text';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCounterActions } from '../../context/CalculatorDraftContext';
+import { useCalculatorActions } from '../../context/CalculatorDraftContext';
 import { usePrompts } from '../../context/PromptContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
@@ -29,15 +29,20 @@ export function useMillingForm(params: RootRoutes['MillingForm']) {
   const { t } = useTranslation();
   const services = useServices();
   const navigation = useAppNavigation();
-  const { formats } = useSettings();
+  const { language, formats } = useSettings();
   const { confirm } = usePrompts();
-  const counter = useCounterActions();
+  const calculator = useCalculatorActions();
   const wasParked = 'form' in params && params.wasParked === true;
-  const { form, set, changeDraft } = useOpeningForm(params);
+  const { form, set, update } = useOpeningForm(params);
+  const changeDraft = (change: Partial<MillingDraft>) =>
+    update(({ draft }) => ({ draft: changedDraft(draft, change, language) }));
   const parking = useParking();
+  const [areCostsOpen, setCostsOpen] = useState(false);
 
   const calculation = useCalculation(form.draft, formats.currency(form.currency), {
     change: changeDraft,
+    areCostsOpen,
+    setCostsOpen,
   });
   const receipt = useReceiptPicker(form, wasParked, parking, (photo) => set({ photo }));
   const sharing = useShareChoice(form, set);
@@ -71,15 +76,17 @@ export function useMillingForm(params: RootRoutes['MillingForm']) {
     const shareProvince = await sharing.settle({ mayWait: entry === null });
     if (shareProvince === undefined) return false;
 
-    const details = { ...form, photo, shareProvince };
+    const nextDraft = form.fromCalculator ? draftAfterSave(form.draft) : undefined;
+    const details = { ...form, photo, shareProvince, nextDraft };
+    // Now, so that no write of the old draft can follow the save's own.
+    void calculator.storeNow();
     if (entry) {
       const save = (chosen: InflowChoices) =>
         parking.closeBy(() => saveMilling(services, details, entry, chosen));
       if ((await saveAsking(save, choices)) === false) return false;
     }
     if (loadEntry) await parking.closeBy(() => saveWaitingLoad(services, details, loadEntry));
-    if (form.origin === 'calculator') counter.startNextLoad(form.draft);
-    else if (params.addedUp) counter.changeTallies(() => EMPTY_TALLIES);
+    if (nextDraft) calculator.startFrom(nextDraft);
   }
 
   async function confirmAndDeleteLoad() {

@@ -1,8 +1,10 @@
-import { changedDraft, clearedDraft } from '@olive/core/calculator';
+import { clearedDraft } from '@olive/core/calculator';
 import type { MillingForm } from '@olive/core/diary';
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 
-import { useCounter } from '../../context/CalculatorDraftContext';
+import { useCalculatorState } from '../../context/CalculatorDraftContext';
+import { useLaunch } from '../../context/LaunchGate';
+import { useOpenForm } from '../../context/OpenFormContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useToday } from '../../context/TodayContext';
@@ -11,17 +13,23 @@ import type { RootRoutes } from '../routes';
 /** The milling form's state: the form that it was handed, or else a new one. */
 export function useOpeningForm(params: RootRoutes['MillingForm']) {
   const { newId, pool } = useServices();
-  const { settings, currency, language } = useSettings();
-  const { calculatorDraft } = useCounter();
+  const { settings, currency } = useSettings();
+  const { draft } = useCalculatorState();
+  const { stored } = useLaunch();
   const today = useToday();
 
-  const [form, setForm] = useState((): MillingForm => {
-    if ('form' in params) return params.form;
-    const { origin, date = today } = params;
+  const [opening] = useState((): MillingForm => {
+    if ('form' in params) {
+      // Where storage answered late, the calculator may hold another load by now.
+      const isSameLoad = draft === stored?.calculatorDraft;
+      return { ...params.form, fromCalculator: params.form.fromCalculator && isSameLoad };
+    }
+    const { fromCalculator = false, date = today } = params;
     return {
       id: newId(),
-      origin,
-      draft: origin === 'calculator' ? calculatorDraft : clearedDraft(calculatorDraft),
+      origin: 'new',
+      fromCalculator,
+      draft: fromCalculator ? draft : clearedDraft(draft),
       currency: currency.code,
       date,
       oilDate: null,
@@ -34,15 +42,14 @@ export function useOpeningForm(params: RootRoutes['MillingForm']) {
     };
   });
 
-  const set = (change: Partial<MillingForm>) => setForm((current) => ({ ...current, ...change }));
-  const changeDraft = (change: Partial<MillingForm['draft']>) =>
-    setForm((current) => ({ ...current, draft: changedDraft(current.draft, change, language) }));
+  const [form, setForm] = useOpenForm();
+  useLayoutEffect(() => {
+    setForm(opening);
+    return () => setForm(null);
+  }, [opening, setForm]);
 
-  const [addedUp, setAddedUp] = useState(params.addedUp);
-  if (params.addedUp && params.addedUp !== addedUp) {
-    setAddedUp(params.addedUp);
-    changeDraft(params.addedUp);
-  }
-
-  return { form, set, changeDraft };
+  const update = (change: (current: MillingForm) => Partial<MillingForm>) =>
+    setForm((current) => current && { ...current, ...change(current) });
+  const set = (change: Partial<MillingForm>) => update(() => change);
+  return { form: form ?? opening, set, update };
 }

@@ -1,8 +1,9 @@
+import { EMPTY_DRAFT } from '@olive/core/calculator';
 import { BackupRefusal, isPastALimit } from '@olive/core/backup';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCounterActions } from '../../context/CalculatorDraftContext';
+import { useCalculatorActions } from '../../context/CalculatorDraftContext';
 import { usePrompts } from '../../context/PromptContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
@@ -41,7 +42,7 @@ export function useDataTasks() {
   const { t } = useTranslation();
   const { formats } = useSettings();
   const { confirm, choose } = usePrompts();
-  const counter = useCounterActions();
+  const calculator = useCalculatorActions();
   const backups = dataOf(useLiveQuery(loadBackupState));
   const { run, busy, error } = useAction();
   const [task, setTask] = useState<DataTask>();
@@ -113,7 +114,7 @@ export function useDataTasks() {
       if (!(await confirm(deletionPrompt(t, formats, await loadRecordCounts(services), backups))))
         return null;
       begin('deleting');
-      await deleteAllData(services, counter.forget);
+      await deleteAllData(services, () => calculator.startFrom(EMPTY_DRAFT));
       return { done: 'deleteAll' };
     },
   };

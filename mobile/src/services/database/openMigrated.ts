@@ -26,6 +26,8 @@ async function migrate(file: SqliteFile) {
   const version = header?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new StorageError('newerVersion');
   if (version === MIGRATIONS.length) return;
-  const steps = MIGRATIONS.slice(version).join('\n');
+  const steps = MIGRATIONS.slice(version)
+    .map((step) => step())
+    .join('\n');
   await file.execAsync(`begin; ${steps} pragma user_version = ${MIGRATIONS.length}; commit`);
 }

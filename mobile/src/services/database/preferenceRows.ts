@@ -1,11 +1,7 @@
-import {
-  readStoredDraft,
-  readStoredTallies,
-  type MillingDraft,
-  type Tallies,
-} from '@olive/core/calculator';
+import { readStoredDraft, readStoredDecimal, type MillingDraft } from '@olive/core/calculator';
 import { readStoredDay, type Day } from '@olive/core/calendar';
 import { readStoredForm, type BackupState, type MillingForm } from '@olive/core/diary';
+import type { Decimal } from '@olive/core/numbers';
 import { readStoredSettings, type Settings } from '@olive/core/settings';
 import { flag, shape } from '@olive/core/stored';
 import { sql } from 'kysely';
@@ -15,7 +11,9 @@ import type { Database, Tables } from './tables';
 /** What the app remembers besides the grower's settings. */
 interface Remembered extends BackupState {
   calculatorDraft: MillingDraft;
-  tallies: Tallies;
+  /** The last tares used in Add up; empty if there was none. */
+  olivesTare: Decimal;
+  oilTare: Decimal;
   /** A milling form with changes, which the next launch reopens. */
   parkedForm: MillingForm | null;
   notificationsAsked: boolean;
@@ -27,7 +25,8 @@ export interface Preferences extends Remembered {
 
 const readRemembered = shape<Remembered>({
   calculatorDraft: readStoredDraft,
-  tallies: readStoredTallies,
+  olivesTare: readStoredDecimal,
+  oilTare: readStoredDecimal,
   parkedForm: (stored) => (stored ? readStoredForm(stored) : null),
   notificationsAsked: flag(false),
   backupSavedOn: readStoredDay,

@@ -1,3 +1,72 @@
-export const VERSION_3_DIARY = `
+import { deviceLocale } from '../../platform/deviceLocale';
+
+/** Where a draft is stored: its row, and its path in that row's JSON. */
+const DRAFTS = [
+  ['calculatorDraft', '$'],
+  ['parkedForm', '$.draft'],
+] as const;
+
+const AMOUNTS = [
+  'olivesKg',
+  'oilAmount',
+  'millFee',
+  'minimumFee',
+  'millSharePercent',
+  'transport',
+  'otherCosts',
+];
+
+const stored = (key: string, path = '$') =>
+  `(select json_extract(json, '${path}') from preferences where key = '${key}' and json_valid(json))`;
+
+const setJson = (key: string, json: string, where = 'true') =>
+  `update preferences set json = case when ${where} then ${json} else json end
+   where key = '${key}' and json_valid(json);`;
+
+/** Version 1 did not say which language a number was typed in, and so how "1,250" reads. */
+const languageOfDrafts = (language: string) =>
+  DRAFTS.flatMap(([key, draft]) =>
+    AMOUNTS.map((field) =>
+      setJson(
+        key,
+        `json_insert(json, '${draft}.${field}.typedIn', coalesce(${stored('language')}, '${language}'))`,
+        `json_extract(json, '${draft}.${field}.text') != ''`,
+      ),
+    ),
+  ).join('\n');
+
+/** Version 2 had one list for all. It goes to a form from the calculator, or whose field it filled. */
+function weighingsOf(weighed: string, field: string) {
+  const list = `json(${stored('tallies', `$.${weighed}`)})`;
+  const tare = `iif(${stored('tallies', `$.${weighed}.unit`)} = 'L', 0,
+    coalesce(cast(replace(${stored('tallies', `$.${weighed}.tare.text`)}, ',', '.') as real), 0))`;
+  const total = `(select sum(json_extract(value, '$.count') * (json_extract(value, '$.weight') - ${tare}))
+    from json_each(${stored('tallies', `$.${weighed}.weighings`)}) where type = 'object')`;
+  const filledForm = `coalesce(abs(${stored('parkedForm', `$.draft.${field}.chosen`)} - ${total}) < 1e-6, false)`;
+  const isFromCalculator = `${stored('parkedForm', '$.origin')} is 'calculator'`;
+  const isList = `(select json_type(json, '$.${weighed}') from preferences where key = 'tallies' and json_valid(json)) = 'object'`;
+  return (
+    setJson(
+      'calculatorDraft',
+      `json_set(json, '$.tallies.${weighed}', ${list})`,
+      `${isList} and (${isFromCalculator} or not ${filledForm})`,
+    ) +
+    setJson(
+      'parkedForm',
+      `json_set(json, '$.draft.tallies.${weighed}', ${list})`,
+      `${isList} and (${isFromCalculator} or ${filledForm})`,
+    )
+  );
+}
+
+export function version3Diary() {
+  const { language } = deviceLocale();
+  return `
 alter table waitingLoads add column shareProvince text;
+${languageOfDrafts(language)}
+${weighingsOf('olives', 'olivesKg')}
+${weighingsOf('oil', 'oilAmount')}
+delete from preferences where key = 'tallies';
+${setJson('parkedForm', `json_set(json, '$.fromCalculator', json('true'))`, `json_extract(json, '$.origin') = 'calculator'`)}
 `;
+}

@@ -1,0 +1,16 @@
+import { changedDraft, type MillingDraft } from '@olive/core/calculator';
+
+import { useCalculatorActions, useCalculatorState } from '../../context/CalculatorDraftContext';
+import { useOpenForm } from '../../context/OpenFormContext';
+import { useSettings } from '../../context/SettingsContext';
+
+/** The draft that Add up was opened for: the open form's, or the calculator's. */
+export function useWeighedLoad(forForm: boolean) {
+  const { language } = useSettings();
+  const { draft } = useCalculatorState();
+  const { change } = useCalculatorActions();
+  const [form, setForm] = useOpenForm();
+  const changeForm = (fields: Partial<MillingDraft>) =>
+    setForm((open) => open && { ...open, draft: changedDraft(open.draft, fields, language) });
+  return forForm && form ? { draft: form.draft, change: changeForm } : { draft, change };
+}
