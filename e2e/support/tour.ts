@@ -140,9 +140,44 @@ async function cellar(app: App, look: Look) {
   await app.tap('back', 'confirm', 'mark-racked');
   await look('container-racked', 'undo-racked');
   await app.tap('history-transfer', 'delete');
-  await look('movement-refused', 'open-outflow');
-  await app.tap('back', 'back', 'cellar-history');
+  await look('delete-movement', 'prompt');
+  await app.tap('cancel', 'back', 'back', 'cellar-history');
   await look('history', 'history-sale');
+}
+
+async function lateRecords(app: App, look: Look) {
+  await openTab(app, 'Cellar');
+  await app.tap('place-Inox', 'correct-level');
+  await app.fill({ level: '120' });
+  await save(app);
+  await app.tap('hand-out');
+  await app.fill({ litres: '140', date: '2024-12-01' });
+  await app.tap('save');
+  await look('late-gift-refused', 'failure');
+  await app.fill({ date: '2024-12-20' });
+  await look('late-gift', 'measured-later');
+  await app.tap('save');
+  await look('late-gift-question', 'prompt');
+  await app.tap('cancel', 'back', 'confirm');
+
+  await openTab(app, 'Diary');
+  await app.tap('add-milling', 'unit-L');
+  await app.fill({ olives: '360', oil: '60', date: '2024-12-10' });
+  await choose(app, 'destination', 'Inox');
+  await app.tap('save');
+  await look('late-milling-refused', 'went-in-later');
+  await app.fill({ olives: '240', oil: '40' });
+  await app.tap('save');
+  await look('late-milling-question', 'prompt');
+  await app.tap('went-in-later');
+  await app.get('save').waitFor({ state: 'hidden' });
+  await openTab(app, 'Cellar');
+  await app.tap('place-Inox');
+  await look('container-measured', 'history-adjust');
+  await app.get('history-milling').click();
+  await app.tap('edit');
+  await look('milling-oil-day', 'oil-date');
+  await app.tap('back');
 }
 
 async function areaAndSettings(app: App, look: Look) {
@@ -178,6 +213,7 @@ export async function tour(app: App, look: Look) {
     calculatorAndForm,
     diary,
     cellar,
+    lateRecords,
     areaAndSettings,
     backupAndRestore,
   ])
