@@ -44,7 +44,7 @@ async function expectNoAnswerTaken(app: App, open: string | (() => Promise<void>
 
   for (const [index, { x, y }] of answers.entries()) {
     await page.clock.resume();
-    await app.get('tap-shield').waitFor({ state: 'hidden' });
+    await app.waitOutShields();
     // The app's clock stands still from here, so that a slow machine cannot stretch the gap.
     await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
     await first();
@@ -140,13 +140,59 @@ test.describe('offline', () => {
   });
 });
 
-test('a double tap on Save as milling does not also save', async ({ app, page }) => {
-  await app.tap('tab-Calculator');
-  await app.fill({ olives: '500', oil: '80' });
+/** Taps, and once `next` shows in its place, taps the same spot again, which must not leave it. */
+async function expectSecondTapLost(app: App, first: string, next: string) {
+  const { page } = app;
+  await app.get(first).click({ trial: true });
+  await app.waitOutShields();
+  const tapped = await app.get(first).elementHandle();
+  const box = (await tapped!.boundingBox())!;
+  const spot = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+  await page.touchscreen.tap(spot.x, spot.y);
+  await expect(async () => {
+    await page.clock.runFor(1);
+    expect([await tapped!.isVisible(), await app.get(next).count()]).toEqual([false, 1]);
+  }).toPass({ intervals: [20] });
+  await page.clock.runFor(200);
+  const landsOn = ({ x, y }: typeof spot) =>
+    document.elementFromPoint(x, y)!.getAttribute('data-testid');
+  expect(await page.evaluate(landsOn, spot)).toBe('tap-shield');
+  await page.touchscreen.tap(spot.x, spot.y);
+  await page.clock.resume();
+  await app.waitOutShields();
+  await expect(app.get(next)).toBeVisible();
+}
+
+test('a second tap on Use, Save as milling or Save does nothing on the next screen', async ({
+  app,
+}) => {
+  await app.tap('tab-Calculator', 'add-up');
+  await app.fill({ weighing: '500' });
+  await app.tap('weighing-add');
+  await expectSecondTapLost(app, 'weighings-use', 'calculator');
+  await app.fill({ oil: '80' });
+  await expectSecondTapLost(app, 'save-as-milling', 'milling-form');
+  await expectSecondTapLost(app, 'save', 'season');
+});
+
+test('a second tap on Back goes back only once', async ({ app }) => {
+  await app.tap('milling-row');
+  await expectSecondTapLost(app, 'back', 'season');
+});
+
+for (const button of ['backup-later', 'backup-now']) {
+  test(`a second tap on ${button} misses what takes the backup line's place`, async ({ app }) => {
+    await openTab(app, 'Diary');
+    await app.page.clock.fastForward(15 * 86_400_000);
+    await expectSecondTapLost(app, button, 'diary');
+  });
+}
+
+test('the tab bar takes one tap straight after another', async ({ app, page }) => {
+  await app.waitOutShields();
   await page.clock.pauseAt('2025-01-15T11:00');
-  await app.tap('save-as-milling');
-  const { x, y } = (await app.get('save').boundingBox())!;
-  await page.touchscreen.tap(x + 20, y + 20);
-  await page.clock.runFor(2000);
-  await expect(app.get('save')).toBeEnabled();
+  await app.tap('tab-Cellar', 'tab-Settings');
+  await expect(app.get('tab-Settings')).toHaveAttribute('aria-selected', 'true');
 });

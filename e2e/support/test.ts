@@ -6,15 +6,25 @@ import { startServer } from '../../scripts/startServer';
 export function appOn(page: Page) {
   const get = (testId: string) =>
     page.locator(`[data-testid="${testId}"]:not([aria-hidden="true"] *)`).filter({ visible: true });
+  /** Those over one control, or all. A click would wait too, but looks only twice a second. */
+  const waitOutShields = (testId = 'tap-shield') =>
+    page.waitForFunction(
+      (id) => !document.querySelector(`:has(> [data-testid="tap-shield"]) [data-testid="${id}"]`),
+      testId,
+    );
   return {
     page,
     get,
+    waitOutShields,
     async open(address = '/') {
       await page.goto(address);
       await get('olives').waitFor();
     },
     async tap(...testIds: string[]) {
-      for (const testId of testIds) await get(testId).click();
+      for (const testId of testIds) {
+        await waitOutShields(testId);
+        await get(testId).click();
+      }
     },
     async fill(texts: Record<string, string>) {
       for (const [testId, text] of Object.entries(texts)) await get(testId).fill(text);

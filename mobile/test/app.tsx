@@ -41,7 +41,7 @@ export async function remount(now?: string) {
 
 /** As a person does, who reads what has appeared before tapping it. */
 async function waitOutShields() {
-  while (screen.queryAllByTestId('tap-shield').length > 0) await wait(100);
+  while (screen.queryAllByTestId('tap-shield').length > 0) await wait(400);
 }
 
 export async function tap(testID: string) {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTextScale } from '../../theme';
 import { Columns } from './Columns';
+import { useShieldOnLeaving } from './ShieldedScreen';
 
 interface ButtonGridProps {
   children: ReactNode;
@@ -11,6 +12,7 @@ interface ButtonGridProps {
 /** Buttons two to a row, or one to a row at large text sizes. */
 export function ButtonGrid({ children }: ButtonGridProps) {
   const flexBasis = 140 * useTextScale();
+  useShieldOnLeaving();
   return (
     <Columns>
       {Children.map(

@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { extent, gap, palette } from '../../theme';
-import { TapShield } from './TapShield';
 
 interface FootBarProps {
   /** Above the action; it scrolls if it is long. */
@@ -11,7 +10,7 @@ interface FootBarProps {
   children: ReactNode;
 }
 
-/** A page's main action. Shielded at first, because it lies where the button that opened the page did. */
+/** A page's main action. */
 export function FootBar({ notice, children }: FootBarProps) {
   const { bottom } = useSafeAreaInsets();
   return (
@@ -22,7 +21,6 @@ export function FootBar({ notice, children }: FootBarProps) {
         </ScrollView>
       )}
       <View style={styles.content}>{children}</View>
-      <TapShield />
     </View>
   );
 }
@@ -30,6 +28,7 @@ export function FootBar({ notice, children }: FootBarProps) {
 const styles = StyleSheet.create({
   bar: {
     maxHeight: '55%',
+    flexShrink: 1,
     gap: gap.tight,
     paddingTop: gap.snug,
     borderTopWidth: 1,
