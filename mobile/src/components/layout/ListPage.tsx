@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type ScrollView } from 'react-native';
 
-import { usePage } from '../../context/PageContext';
 import { corner, gap, palette } from '../../theme';
-import { PageFrame, pageStyles, usePageScrolling, type PageFrameProps } from './PageFrame';
+import { PageFrame, pageStyles, type PageFrameProps } from './PageFrame';
 import { Revealed } from './Revealed';
+import { useScroller } from './useScroller';
 
 const FIRST_ROWS = 10;
 
@@ -37,12 +37,12 @@ export function RowList<Row>({
   onEndReached,
   revealedKey,
 }: RowListProps<Row>) {
-  const page = usePage();
+  const [attach, scrolling] = useScroller();
   const revealedIndex = revealedKey ? rows.findIndex((row) => keyOf(row) === revealedKey) : -1;
   return (
     <FlatList
-      {...usePageScrolling()}
-      ref={(list) => page.attachScroller((list?.getNativeScrollRef() ?? null) as ScrollView | null)}
+      {...scrolling}
+      ref={(list) => attach((list?.getNativeScrollRef() ?? null) as ScrollView | null)}
       contentContainerStyle={[pageStyles.content, styles.joined]}
       initialNumToRender={Math.max(FIRST_ROWS, revealedIndex + 1)}
       data={rows}

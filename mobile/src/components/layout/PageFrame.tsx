@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useScreenState } from '../../context/LiveScreen';
 import {
@@ -10,11 +11,13 @@ import {
   type Problem,
 } from '../../context/PageContext';
 import { extent, gap, palette } from '../../theme';
+import { useShieldOnLeaving } from './ShieldedScreen';
 import { TopBar, type TopBarProps } from './TopBar';
+import { useKeyboardTop } from './useKeyboardTop';
 
 export interface PageFrameProps extends TopBarProps {
   children: ReactNode;
-  /** Stays at the foot of the page, where the keyboard covers it. */
+  /** Stays at the foot of the page, above the keyboard. */
   footer?: ReactNode;
   /** Takes no taps, so that nothing is entered which a save under way would miss. */
   isLocked?: boolean;
@@ -22,9 +25,6 @@ export interface PageFrameProps extends TopBarProps {
   neverWaits?: boolean;
   testID?: string;
 }
-
-// Edge to edge, Android no longer shrinks the window for the keyboard. iOS insets the scroll view.
-const KEYBOARD_BEHAVIOUR = Platform.OS === 'android' ? 'padding' : undefined;
 
 export function PageFrame({
   children,
@@ -39,21 +39,26 @@ export function PageFrame({
   const [page] = useState(createPage);
   const [problems, setProblems] = useState<Problem[]>([]);
   const isVeiled = useScreenState().isStale && !neverWaits;
+  // Neither phone shrinks the window for the keyboard. A footer's room for the home bar goes under it.
+  const keyboardTop = useKeyboardTop();
+  const { bottom } = useSafeAreaInsets();
+  const maxHeight = keyboardTop && keyboardTop + (footer ? bottom : 0);
+  useShieldOnLeaving(Boolean(keyboardTop && footer));
   return (
     <PageContext value={page}>
       <ReportProblemContext value={setProblems}>
         <View testID={testID} style={styles.frame}>
-          <KeyboardAvoidingView behavior={KEYBOARD_BEHAVIOUR} style={styles.fill}>
+          <View testID="page" style={[styles.fill, { maxHeight }]}>
             <TopBar title={title} onBack={onBack} action={action} />
             <View
               role="main"
               aria-hidden={isVeiled}
-              style={[styles.fill, isVeiled && styles.veiled, isLocked && styles.locked]}
+              style={[styles.main, isVeiled && styles.veiled, isLocked && styles.locked]}
             >
               {children}
             </View>
-          </KeyboardAvoidingView>
-          <ProblemsContext value={problems}>{footer}</ProblemsContext>
+            <ProblemsContext value={problems}>{footer}</ProblemsContext>
+          </View>
         </View>
       </ReportProblemContext>
     </PageContext>
@@ -63,6 +68,8 @@ export function PageFrame({
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: palette.page },
   fill: { flex: 1 },
+  // Room for a field, which a long notice in the footer gives way to.
+  main: { flex: 1, minHeight: extent.touch + 2 * gap.tight },
   // Still mounted, so that it comes back scrolled to where it was.
   veiled: { opacity: 0, pointerEvents: 'none' },
   locked: { pointerEvents: 'none' },
@@ -79,9 +86,4 @@ export const pageStyles = StyleSheet.create({
   },
 });
 
-/** What a page's scroll view or list is given. On iOS the keypad would also scroll a hidden page. */
-export const usePageScrolling = () =>
-  ({
-    automaticallyAdjustKeyboardInsets: useScreenState().isInView,
-    keyboardShouldPersistTaps: 'handled',
-  }) as const;
+export const usePageScrolling = () => ({ keyboardShouldPersistTaps: 'handled' }) as const;

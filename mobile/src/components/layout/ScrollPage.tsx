@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, type StyleProp, type ViewStyle } from 'react-native';
 
-import { usePage } from '../../context/PageContext';
-import { PageFrame, pageStyles, usePageScrolling, type PageFrameProps } from './PageFrame';
+import { PageFrame, pageStyles, type PageFrameProps } from './PageFrame';
+import { useScroller } from './useScroller';
 
 interface PageScrollerProps {
   children: ReactNode;
@@ -12,11 +12,11 @@ interface PageScrollerProps {
 }
 
 export function PageScroller({ children, stickyChildren, style }: PageScrollerProps) {
-  const page = usePage();
+  const [attach, scrolling] = useScroller();
   return (
     <ScrollView
-      {...usePageScrolling()}
-      ref={(node) => page.attachScroller(node)}
+      {...scrolling}
+      ref={attach}
       contentContainerStyle={[pageStyles.content, style]}
       stickyHeaderIndices={stickyChildren}
     >
