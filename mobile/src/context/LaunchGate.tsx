@@ -14,6 +14,8 @@ const PATIENCE_MS = 3000;
 interface Launch {
   stored?: Preferences;
   error?: unknown;
+  /** Comes with the error, whose cause may pass. */
+  retry?(): Promise<void>;
 }
 
 const LaunchContext = createContext<Launch>({});
@@ -30,19 +32,22 @@ export function LaunchGate({ children }: LaunchGateProps) {
   const [launch, setLaunch] = useState<Launch | null>(null);
 
   useEffect(() => {
-    const timer = setTimeout(() => setLaunch({}), PATIENCE_MS);
-    loadPreferences(services)
-      .then((stored) => setLaunch({ stored }))
-      .catch((error: unknown) => setLaunch({ error }))
-      .finally(() => clearTimeout(timer));
-    return () => clearTimeout(timer);
+    const timer = setTimeout(() => setLaunch((known) => known ?? {}), PATIENCE_MS);
+    async function read() {
+      const outcome = await loadPreferences(services).then(
+        (stored): Launch => ({ stored }),
+        (error: unknown): Launch => ({ error, retry: read }),
+      );
+      setLaunch((known) => (known?.stored ? known : outcome));
+    }
+    void read();
+    // A restore, or deleting everything, ends whatever was wrong with the data.
+    const stop = services.store.onReplace(read);
+    return () => {
+      stop();
+      clearTimeout(timer);
+    };
   }, [services]);
-
-  // A restore, or deleting everything, ends whatever was wrong with the data.
-  useEffect(
-    () => services.store.onReplace(() => setLaunch((current) => ({ stored: current?.stored }))),
-    [services],
-  );
 
   if (!launch) return null;
   return (

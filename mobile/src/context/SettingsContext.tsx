@@ -31,12 +31,12 @@ interface SettingsProviderProps {
 
 export function SettingsProvider({ stored, children }: SettingsProviderProps) {
   const services = useServices();
-  const [saved, setSaved] = useState<Settings>();
+  // Kept apart from `stored`, which may arrive after the first change.
+  const [saved, setSaved] = useState<Partial<Settings>>({});
   const [unsaved, setUnsaved] = useState<Partial<Settings>[]>([]);
-  const atLaunch = stored ?? DEFAULT_SETTINGS;
-  const settings = unsaved.reduce<Settings>(
+  const settings = [saved, ...unsaved].reduce<Settings>(
     (all, change) => ({ ...all, ...change }),
-    saved ?? atLaunch,
+    stored ?? DEFAULT_SETTINGS,
   );
 
   useEffect(
@@ -47,7 +47,7 @@ export function SettingsProvider({ stored, children }: SettingsProviderProps) {
   function changeSettings(change: Partial<Settings>) {
     setUnsaved((changes) => [...changes, change]);
     return saveSettings(services, change)
-      .then(() => setSaved((current) => ({ ...(current ?? atLaunch), ...change })))
+      .then(() => setSaved((current) => ({ ...current, ...change })))
       .finally(() => setUnsaved((changes) => changes.filter((each) => each !== change)));
   }
 

@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -15,8 +19,10 @@ import { MillingFormScreen } from '../screens/MillingFormScreen';
 import { ReceiptScreen } from '../screens/ReceiptScreen';
 import { TransferFormScreen } from '../screens/TransferFormScreen';
 import { palette } from '../theme';
+import { AfterStorage } from './AfterStorage';
 import { HomeTabs } from './HomeTabs';
 import { SCREEN_SETUP } from './screenSetup';
+import { useReopenedForm } from './useReopenedForm';
 
 // Phones have this on already. It keeps a browser's Tab key out of screens that are not showing.
 if (Platform.OS === 'web') enableScreens();
@@ -28,24 +34,32 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: p
 // A refusal can lead from one movement's form to another's.
 const movementId = ({ params }: { params: MovementFormParams }) => params.movement?.id ?? 'new';
 
+const afterStorage: typeof SCREEN_SETUP.screenLayout = ({ children }) =>
+  SCREEN_SETUP.screenLayout({ children: <AfterStorage>{children}</AfterStorage> });
+
 /** With `getComponent`, a screen's code is not evaluated until it is first opened. */
 export function RootNavigator() {
   const { t } = useTranslation();
-  const form = useLaunch().stored?.parkedForm;
+  const { retry } = useLaunch();
+  const navigator = useNavigationContainerRef<RootRoutes>();
+  useReopenedForm(navigator);
   useUpkeep();
 
-  const reopenedForm = form && {
-    routes: [{ name: 'Home' }, { name: 'MillingForm', params: { form, wasParked: true } }],
-  };
   return (
     <NavigationContainer
       theme={THEME}
-      initialState={reopenedForm ?? undefined}
+      ref={navigator}
+      // Storage that failed at launch may open for the next screen, which then needs the settings.
+      onStateChange={retry}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <Root.Navigator {...SCREEN_SETUP}>
         <Root.Screen name="Home" component={HomeTabs} />
-        <Root.Screen name="MillingForm" getComponent={() => MillingFormScreen} />
+        <Root.Screen
+          name="MillingForm"
+          layout={afterStorage}
+          getComponent={() => MillingFormScreen}
+        />
         <Root.Screen name="AddUp" getComponent={() => AddUpScreen} />
         <Root.Screen name="Receipt" getComponent={() => ReceiptScreen} />
         <Root.Screen name="ContainerForm" getComponent={() => ContainerFormScreen} />
