@@ -1,3 +1,5 @@
+const BOTH_PHONES = require('./mobile/test/bothPhones');
+
 const babel = (caller) => [
   'babel-jest',
   {
@@ -17,14 +19,14 @@ const onNode = (workspace) => ({
   transform: { [SOURCE]: babel({ platform: 'web', isServer: true }) },
 });
 
-function onPhone(platform) {
+function onPhone(platform, testMatch) {
   const { watchPlugins: _notPerProject, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [ignored, ...alsoIgnored] = preset.transformIgnorePatterns;
   return {
     ...preset,
     displayName: platform,
     roots: ['<rootDir>/mobile'],
-    testMatch: ['**/*.test.ts?(x)'],
+    testMatch,
     transform: { ...preset.transform, [SOURCE]: babel({ platform, supportsReactCompiler: true }) },
     transformIgnorePatterns: [ignored.replace('(?!(', '(?!(@notifee|'), ...alsoIgnored],
     setupFilesAfterEnv: ['<rootDir>/mobile/test/setup.ts'],
@@ -32,6 +34,14 @@ function onPhone(platform) {
 }
 
 module.exports = {
-  projects: [onNode('core'), onNode('backend'), onPhone('ios'), onPhone('android')],
+  projects: [
+    onNode('core'),
+    onNode('backend'),
+    onPhone('android', ['**/*.test.ts?(x)']),
+    onPhone(
+      'ios',
+      BOTH_PHONES.map((file) => `<rootDir>/mobile/${file}`),
+    ),
+  ],
   testTimeout: 60_000,
 };

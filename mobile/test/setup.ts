@@ -4,6 +4,7 @@ import { Dimensions } from 'react-native';
 
 import { installNotifee } from './fakes/notifeeNative';
 import { freshInstall, wipePhone } from './phone';
+import { watchPlatformBranches } from './platformWatch';
 
 jest.mock('expo-sqlite', () => require('./fakes/expoSqlite'));
 jest.mock('expo-file-system', () => require('./fakes/expoFileSystem'));
@@ -65,3 +66,5 @@ afterEach(() => {
 });
 
 afterAll(wipePhone);
+
+watchPlatformBranches();
