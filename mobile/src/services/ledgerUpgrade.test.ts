@@ -92,7 +92,7 @@ function writtenByTheOldRule(drawn) {
 function installDatabase(version, { containers, millings, movements }) {
   freshInstall();
   mkdirSync(path.dirname(databasePath()), { recursive: true });
-  const file = new Sqlite(databasePath()).exec(`begin; ${MIGRATIONS[0]}`);
+  const file = new Sqlite(databasePath()).exec(`begin; ${MIGRATIONS[0]()}`);
   const insert = (table, row) =>
     file
       .prepare(`insert into ${table} (${Object.keys(row)}) values (${Object.keys(row).fill('?')})`)
@@ -108,7 +108,7 @@ function installDatabase(version, { containers, millings, movements }) {
       insert('postings', { place: place ?? '', seq, date, changeCl });
     }
   });
-  file.exec(`${MIGRATIONS.slice(1, version).join('')} pragma user_version = ${version}; commit`);
+  file.exec(`${version === 2 ? MIGRATIONS[1]() : ''} pragma user_version = ${version}; commit`);
   file.close();
   return servicesOn();
 }
