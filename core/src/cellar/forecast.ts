@@ -39,9 +39,12 @@ export const returningIn = (levels: Place[]) =>
 export const needsAsking = ({ doubts, landmark, levels }: Forecast) =>
   doubts.length > 0 || landmark !== undefined || returningIn(levels).length > 0;
 
-/** An edit keeps its turn in the order of entry, unless the oil is new to its destination. */
+/**
+ * An edit keeps its turn in the order of entry, unless the oil is new to its destination. A filling
+ * keeps its turn in any container, so that it stays beside the milling whose oil it takes.
+ */
 export const keptSeq = (before: StoredMovement[], to: Movement['toContainerId']) =>
-  before.find(({ toContainerId }) => toContainerId === to)?.seq;
+  before.find(({ toContainerId, fillsFor }) => toContainerId === to || (fillsFor && to))?.seq;
 
 /**
  * What a change would do, and whether it may. There must be a ledger for each place that it

@@ -232,6 +232,14 @@ describe('a milling that filled its container', () => {
     expect(await levels()).toEqual(['0', '0', '0']);
   });
 
+  test('changes container without touching a rest that was measured since', async () => {
+    await setLevel('unassigned', '33');
+    await editMilling();
+    await choose('destination', 'Tin');
+    await tap('save');
+    expect(await levels()).toEqual(['0', '25', '33']);
+  });
+
   test('leaves less Unassigned when lowered, and needs no transfer once it fits', async () => {
     for (const [oil, expected] of [
       ['60', ['54', '0', '6']],
