@@ -13,7 +13,7 @@ import {
   upload,
   weigh,
 } from './journeys';
-import type { App } from './test';
+import { expect, type App } from './test';
 
 /** Waits for the element that shows the screen is ready, then inspects it under a name. */
 type Look = (name: string, readyTestId: string) => Promise<void>;
@@ -155,6 +155,7 @@ async function lateRecords(app: App, look: Look) {
   await app.tap('save');
   await look('late-gift-refused', 'failure');
   await app.fill({ date: '2024-12-20' });
+  await expect(app.get('measured-later')).toBeInViewport();
   await look('late-gift', 'measured-later');
   await app.tap('save');
   await look('late-gift-question', 'prompt');

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { LaterMeasurements } from '../components/cellar/LaterMeasurements';
+import { MovementDayField } from '../components/cellar/MovementDayField';
 import { MovementPage } from '../components/cellar/MovementPage';
 import { PlaceField } from '../components/cellar/PlaceField';
 import { TakeAllButton } from '../components/cellar/TakeAllButton';
 import { AmountRow } from '../components/forms/AmountRow';
-import { DayField } from '../components/forms/DayField';
 import { NameField } from '../components/forms/NameField';
 import { SegmentedChoice } from '../components/forms/SegmentedChoice';
 import { FigureRow } from '../components/ui/FigureRow';
@@ -48,8 +47,7 @@ export function HandOutFormScreen({ route }: ScreenProps<'HandOutForm'>) {
         pastNames={form.pastRecipients}
         suggestionTestID="recipient-suggestion"
       />
-      <DayField value={basics.date} onChange={basics.setDate} />
-      <LaterMeasurements keptBy={basics.keptBy} />
+      <MovementDayField basics={basics} />
     </MovementPage>
   );
 }

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { LaterMeasurements } from '../components/cellar/LaterMeasurements';
+import { MovementDayField } from '../components/cellar/MovementDayField';
 import { MovementPage } from '../components/cellar/MovementPage';
 import { AmountRow } from '../components/forms/AmountRow';
-import { DayField } from '../components/forms/DayField';
 import { AppText } from '../components/ui/AppText';
 import { FigureRow } from '../components/ui/FigureRow';
 import { Panel } from '../components/ui/Panel';
@@ -23,8 +22,7 @@ export function LevelFormScreen({ route }: ScreenProps<'LevelForm'>) {
         <FigureRow label={placeName(place, t)}>{levelText(place, t, formats)}</FigureRow>
       </Panel>
       <AmountRow amounts={[form.level]} showMissing={form.submission.wasTried} />
-      <DayField value={basics.date} onChange={basics.setDate} />
-      <LaterMeasurements keptBy={basics.keptBy} />
+      <MovementDayField basics={basics} />
       {recordedCl !== undefined && recordedCl !== place.balanceCl && (
         <Panel>
           <FigureRow testID="level-recorded" label={t('cellar.recordedThen')}>

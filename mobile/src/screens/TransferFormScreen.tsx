@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { LaterMeasurements } from '../components/cellar/LaterMeasurements';
+import { MovementDayField } from '../components/cellar/MovementDayField';
 import { MovementPage } from '../components/cellar/MovementPage';
 import { PlaceField } from '../components/cellar/PlaceField';
 import { TakeAllButton } from '../components/cellar/TakeAllButton';
 import { AmountRow } from '../components/forms/AmountRow';
-import { DayField } from '../components/forms/DayField';
 import { FieldProblem } from '../components/forms/FieldProblem';
 import { SwitchRow } from '../components/lists/SwitchRow';
 import { Panel } from '../components/ui/Panel';
@@ -37,8 +36,7 @@ export function TransferFormScreen({ route }: ScreenProps<'TransferForm'>) {
       )}
       <AmountRow amounts={[outflow.litres, form.sediment]} showMissing={form.submission.wasTried} />
       <TakeAllButton {...outflow.all} />
-      <DayField value={basics.date} onChange={basics.setDate} />
-      <LaterMeasurements keptBy={basics.keptBy} />
+      <MovementDayField basics={basics} />
       {form.offersRacking && (
         <Panel flush>
           <SwitchRow
