@@ -193,6 +193,6 @@ for (const button of ['backup-later', 'backup-now']) {
 test('the tab bar takes one tap straight after another', async ({ app, page }) => {
   await app.waitOutShields();
   await page.clock.pauseAt('2025-01-15T11:00');
-  await app.tap('tab-Cellar', 'tab-Settings');
+  for (const tab of ['tab-Cellar', 'tab-Settings']) await app.get(tab).click();
   await expect(app.get('tab-Settings')).toHaveAttribute('aria-selected', 'true');
 });

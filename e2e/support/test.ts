@@ -2,16 +2,20 @@ import { test as base, expect, type Page } from '@playwright/test';
 
 import { startServer } from '../../scripts/startServer';
 
+const SHIELD_MS = 500;
+
 /** The app as a user handles it: only what is on screen can be found. */
 export function appOn(page: Page) {
   const get = (testId: string) =>
     page.locator(`[data-testid="${testId}"]:not([aria-hidden="true"] *)`).filter({ visible: true });
-  /** Those over one control, or all. A click would wait too, but looks only twice a second. */
-  const waitOutShields = (testId = 'tap-shield') =>
-    page.waitForFunction(
-      (id) => !document.querySelector(`:has(> [data-testid="tap-shield"]) [data-testid="${id}"]`),
-      testId,
-    );
+  /** Those over one control, or all. A test that has installed a clock moves it on, which is quicker. */
+  async function waitOutShields(testId = 'tap-shield') {
+    const covered = `:has(> [data-testid="tap-shield"]) [data-testid="${testId}"]`;
+    if ((await page.locator(covered).count()) === 0) return;
+    const hasClock = await page.evaluate(() => !String(setTimeout).includes('[native code]'));
+    if (hasClock) await page.clock.fastForward(SHIELD_MS);
+    await page.waitForFunction((selector) => !document.querySelector(selector), covered);
+  }
   return {
     page,
     get,
