@@ -12,6 +12,7 @@ module.exports = [
   'src/screens/MillingFormScreen.test.tsx',
   'src/screens/ReceiptScreen.test.tsx',
   'src/screens/olderVersions.test.tsx',
+  'src/screens/lateRecords.test.tsx',
   'src/screens/reminders.test.tsx',
   'src/services/backupService.test.ts',
   'src/services/damagedDatabase.test.ts',
