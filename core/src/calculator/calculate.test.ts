@@ -12,9 +12,8 @@ import {
   readStoredDraft,
   unusualFeeOf,
   unusualYieldPercent,
-  draftAfterSave,
+  expectedLitres,
   draftOfEntry,
-  holdsCosts,
   likelyMixUps,
   readDraft,
 } from '.';
@@ -64,7 +63,6 @@ describe('each result needs only its own inputs', () => {
   test.each(['500', 'x'])('a minimum of %s that is not on screen never counts', (minimumFee) => {
     const texts = { oil: '40', unit: 'L', minimumFee };
     expect(figuresOf({ ...texts, millFee: '41' }).costPerLitre).toBe('1.03');
-    expect(holdsCosts(draftOf(texts))).toBe(false);
   });
 });
 
@@ -176,26 +174,24 @@ test('a stored draft keeps what can be read of it, and nothing else', () => {
   for (const odd of [null, 'text', 7, []]) expect(readStoredDraft(odd)).toStrictEqual(EMPTY_DRAFT);
 });
 
-test('Clear keeps only the unit; a save keeps the mill’s terms and the price', () => {
-  const terms = {
-    oilPrice: '9',
+test('Clear keeps only the unit', () => {
+  const draft = draftOf({
+    olives: '500',
     unit: 'L',
     feeBasis: 'perKg',
     millFee: '2',
-    minimumFee: '5',
-    millSharePercent: '9',
-  };
-  const draft = draftOf({
-    ...terms,
-    olives: '500',
-    oil: '80',
-    picking: '3',
-    transport: '1',
-    other: '2',
+    oilPrice: '9',
   });
-  expect(clearedDraft(draft)).toEqual(draftOf({ unit: 'L' }));
-  expect(draftAfterSave(draft)).toEqual(draftOf(terms));
-  expect(draftAfterSave(draftOf({ millFee: '60' }))).toEqual(draftOf({}));
+  const mill = { name: 'Lower mill', terms: 'carried', seasonId: '2024/25', currency: 'EUR' };
+  expect(clearedDraft({ ...draft, mill })).toEqual(draftOf({ unit: 'L' }));
+});
+
+test.each([
+  ['700', null, '153'],
+  ['700', '10', '138'],
+  ['40', '10', '7.9'],
+])('%s kg at 20%%, with %s%% kept, should bring home about %s L', (olivesKg, share, litres) => {
+  expect(expectedLitres(olivesKg, share, { olivesKg: '500', oilKg: '100' })).toBe(litres);
 });
 
 describe('against a BigInt reference', () => {

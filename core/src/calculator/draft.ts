@@ -1,9 +1,9 @@
+import type { SeasonId } from '../calendar';
 import type { Language } from '../locale';
-import { BLANK, prefilled, readStoredAmount, type TypedAmount } from '../numbers';
-import { oneOf, recordOf, shape } from '../stored';
+import { prefilled, readStoredAmount, type TypedAmount } from '../numbers';
+import { oneOf, recordOf, shape, textOr } from '../stored';
 import { FEE_BASES, isRate, type FeeBasis } from './charging';
 import {
-  COST_LINES,
   MEASURES,
   OIL_MEANINGS,
   OIL_UNITS,
@@ -14,13 +14,29 @@ import {
   type YieldBasis,
 } from './entry';
 import { readStoredTallies, WEIGHED, type Tallies } from './tally';
+import { TERM_FIELDS } from './terms';
 
 export const DRAFT_FIELDS = ['olivesKg', 'oilAmount', ...OPTIONAL_AMOUNTS] as const;
 export type DraftField = (typeof DRAFT_FIELDS)[number];
 
+/** The mill that a load's terms began at. */
+export interface DraftMill {
+  /** Empty for terms that were saved without a mill. */
+  name: string;
+  /**
+   * `carried`: the mill's, untouched, so they give way to another mill's. `held`: they began as the
+   * mill's, and have been changed, kept or saved since. `own`: none, or typed for this load.
+   */
+  terms: 'own' | 'carried' | 'held';
+  /** Those of the visit that carried terms come from. */
+  seasonId: SeasonId | null;
+  currency: string | null;
+}
+
 /** A load exactly as typed, under the names of the entry that it becomes, with its weighings. */
 export interface MillingDraft extends EntryChoices, Record<DraftField, TypedAmount> {
   tallies: Tallies;
+  mill: DraftMill;
 }
 
 export const readStoredDraft = shape<MillingDraft>({
@@ -31,6 +47,12 @@ export const readStoredDraft = shape<MillingDraft>({
   feeBasis: oneOf(FEE_BASES, 'total'),
   oilPriceUnit: oneOf(MEASURES, 'L'),
   tallies: readStoredTallies,
+  mill: shape<DraftMill>({
+    name: textOr(''),
+    terms: oneOf(['own', 'carried', 'held'], 'own'),
+    seasonId: textOr(null),
+    currency: textOr(null),
+  }),
 });
 
 export const EMPTY_DRAFT = readStoredDraft({});
@@ -49,12 +71,17 @@ export const isFieldShown = (field: DraftField, feeBasis: FeeBasis) =>
 export const asksWhatOilIs = ({ oilUnit, millSharePercent }: MillingDraft) =>
   oilUnit !== 'percent' && millSharePercent.text.trim() !== '';
 
-export const holdsCosts = (draft: MillingDraft) =>
-  OPTIONAL_AMOUNTS.some((field) => isFieldShown(field, draft.feeBasis) && draft[field].text !== '');
-
 export const holdsInput = (draft: MillingDraft) =>
+  draft.mill.name !== '' ||
   DRAFT_FIELDS.some((field) => draft[field].text !== '') ||
   WEIGHED.some((weighed) => draft.tallies[weighed].weighings.length > 0);
+
+export const hasNoWeights = ({ olivesKg, oilAmount }: MillingDraft) =>
+  olivesKg.text === '' && oilAmount.text === '';
+
+/** Tapping the choice that is already made changes nothing. */
+export const changesTerms = (draft: MillingDraft, change: Partial<MillingDraft>) =>
+  TERM_FIELDS.some((field) => field in change && change[field] !== draft[field]);
 
 /** Applies a change, and fixes what the language decides, so that another language reads the same. */
 export function changedDraft(
@@ -63,6 +90,8 @@ export function changedDraft(
   language: Language,
 ): MillingDraft {
   const draft = { ...before, ...change };
+  if (!change.mill && before.mill.terms === 'carried' && changesTerms(before, change))
+    draft.mill = { ...before.mill, terms: 'held' };
   if (change.oilAmount?.text.includes('%')) draft.oilUnit = 'percent';
   if (draft.oilUnit === 'percent') draft.yieldBasis = yieldBasisOf(draft, language);
   for (const field of DRAFT_FIELDS) {
@@ -76,14 +105,6 @@ export const clearedDraft = ({ oilUnit, yieldBasis }: MillingDraft): MillingDraf
   ...EMPTY_DRAFT,
   oilUnit,
   yieldBasis,
-});
-
-/** Ready for the next load of olives: the mill's rate, minimum and share stay, as does the price. */
-export const draftAfterSave = (draft: MillingDraft): MillingDraft => ({
-  ...draft,
-  ...recordOf(['olivesKg', 'oilAmount', ...COST_LINES], () => BLANK),
-  tallies: EMPTY_DRAFT.tallies,
-  millFee: isRate(draft.feeBasis) ? draft.millFee : BLANK,
 });
 
 export function draftOfEntry(entry: PartialEntry, language: Language): MillingDraft {

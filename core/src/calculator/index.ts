@@ -7,6 +7,7 @@ export * from './mixUps';
 export * from './oil';
 export * from './readDraft';
 export * from './tally';
+export * from './terms';
 export * from './unusualFee';
 export * from './weighedFields';
 export * from './yieldFigures';

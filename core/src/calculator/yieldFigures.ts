@@ -19,10 +19,19 @@ export const perLitre = (amount: Big.BigSource, oilKg: Decimal, places: number) 
 export const worthOf = (oilKg: Decimal, price: Decimal, per: Measure) =>
   quotient(Big(oilKg).times(price), per === 'L' ? OIL_KG_PER_LITRE : 1, 2);
 
-/** To the litre, or to a tenth for a few litres: all that an estimate can claim. */
-export function expectedLitres(olivesKg: Decimal, past: { olivesKg: Decimal; oilKg: Decimal }) {
+/** What would go home: to the litre, or to a tenth for a few, which is all that an estimate can claim. */
+export function expectedLitres(
+  olivesKg: Decimal,
+  millSharePercent: Decimal | null,
+  past: { olivesKg: Decimal; oilKg: Decimal },
+) {
+  const homePercent = Big(100).minus(millSharePercent ?? 0);
   const to = (places: number) =>
-    quotient(Big(olivesKg).times(past.oilKg), OIL_KG_PER_LITRE.times(past.olivesKg), places);
+    quotient(
+      homePercent.times(olivesKg).times(past.oilKg),
+      OIL_KG_PER_LITRE.times(past.olivesKg).times(100),
+      places,
+    );
   return Number(to(0)) < 10 ? to(1) : to(0);
 }
 

@@ -1,4 +1,4 @@
-import { draftOfEntry, readStoredDraft, type MillingDraft } from '../calculator';
+import { draftOfEntry, readStoredDraft, termsOf, type MillingDraft } from '../calculator';
 import { isRealDay, readStoredDay } from '../calendar';
 import type { Language } from '../locale';
 import { CURRENCY_CODE, DEFAULT_CURRENCY } from '../settings';
@@ -57,6 +57,8 @@ export function readStoredForm(stored: unknown): MillingForm | null {
 function formOfVisit(visit: Milling | WaitingLoad, language: Language) {
   const { id, currency, date, millName, notes, containerId, photoName } = visit;
   const photo = photoName === null ? null : { storedName: photoName };
+  const draft = draftOfEntry(visit, language);
+  const mill = { ...draft.mill, name: millName, terms: termsOf(visit) ? 'held' : 'own' } as const;
   return {
     id,
     currency,
@@ -66,7 +68,7 @@ function formOfVisit(visit: Milling | WaitingLoad, language: Language) {
     containerId,
     photo,
     fromCalculator: false,
-    draft: draftOfEntry(visit, language),
+    draft: { ...draft, mill },
   };
 }
 

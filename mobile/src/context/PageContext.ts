@@ -20,11 +20,11 @@ export function createPage() {
     attachScroller: (node: ScrollView | null) => void (scroller = node),
     attachInput: (id: string, input: TextInput | null) => void inputs.set(id, input),
     focus: (id: string) => inputs.get(id)?.focus(),
-    reveal(view: View | null) {
+    reveal(view: View | null, roomAbove = ROOM_ABOVE) {
       const content = scroller?.getInnerViewRef?.();
       if (!content) return;
       view?.measureLayout(content, (_x, y) =>
-        scroller?.scrollTo({ y: Math.max(0, y - ROOM_ABOVE), animated: false }),
+        scroller?.scrollTo({ y: Math.max(0, y - roomAbove), animated: false }),
       );
     },
     scrollToTop: () => scroller?.scrollTo({ y: 0, animated: false }),

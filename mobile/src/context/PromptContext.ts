@@ -19,6 +19,8 @@ interface Choice<Value> {
   value: Value;
   label: string;
   detail?: string;
+  /** Opposite the label. */
+  figure?: string;
 }
 
 export interface ChoicePrompt<Value> {

@@ -1,27 +1,32 @@
 import {
+  millKeepsOil,
   oilKgOf,
   unusualYieldPercent,
   USUAL_YIELD_PERCENT,
   type DraftField,
-  type EntryChoices,
+  type MillingEntry,
   type PartialEntry,
   type UnusualFee,
 } from '@olive/core/calculator';
-import type { MillTerms } from '@olive/core/diary';
-import type { Decimal } from '@olive/core/numbers';
 import type { TFunction } from 'i18next';
 
-import type { Formats } from './formats';
+import { unitSign, type Formats } from './formats';
 
-export function fieldLabel(
-  field: DraftField,
-  { oilUnit, oilIs }: Pick<EntryChoices, 'oilUnit' | 'oilIs'>,
-  t: TFunction,
-) {
+export function fieldLabel(field: DraftField, entry: PartialEntry, t: TFunction) {
   if (field === 'olivesKg') return t('calculator.olives');
   if (field !== 'oilAmount') return t(`calculator.${field}`);
-  if (oilUnit === 'percent') return t('calculator.statedYield');
-  return t(oilIs === 'takenHome' ? 'calculator.oilTakenHome' : 'calculator.oil');
+  if (entry.oilUnit === 'percent') return t('calculator.statedYield');
+  if (entry.oilIs === 'takenHome') return t('calculator.oilTakenHome');
+  return t(millKeepsOil(entry) ? 'calculator.oilIs.all' : 'calculator.oil');
+}
+
+export function enteredOilText(
+  { oilAmount, oilUnit, yieldBasis }: MillingEntry,
+  t: TFunction,
+  formats: Formats,
+) {
+  const oil = formats.amount(oilAmount, unitSign(oilUnit));
+  return yieldBasis ? `${oil} · ${t(`calculator.yieldBasis.${yieldBasis}`)}` : oil;
 }
 
 export const usualYieldText = (t: TFunction, formats: Formats) =>
@@ -48,22 +53,4 @@ export function unusualFeeText(
   if (!latestPerKg) return t(`calculator.unusualFee.${side}`, { rate });
   const latest = formats.money(latestPerKg, currencyCode);
   return t('calculator.unusualFee.unlikeLatest', { rate, latest });
-}
-
-export const feeText = (
-  millFee: Decimal,
-  { feeBasis, currency }: Pick<MillTerms, 'feeBasis' | 'currency'>,
-  t: TFunction,
-  formats: Formats,
-) => t(`calculator.feeUnit.${feeBasis}`, { sign: formats.money(millFee, currency) });
-
-export function termsText(terms: MillTerms, t: TFunction, formats: Formats, separator = ' · ') {
-  const { millFee, minimumFee, millSharePercent, currency } = terms;
-  const parts = [
-    millFee && formats.labelled(t('calculator.millFee'), feeText(millFee, terms, t, formats)),
-    minimumFee && formats.labelled(t('calculator.minimumFee'), formats.money(minimumFee, currency)),
-    millSharePercent &&
-      formats.labelled(t('calculator.millSharePercent'), formats.exactPercent(millSharePercent)),
-  ];
-  return parts.filter(Boolean).join(separator);
 }

@@ -95,6 +95,7 @@ test.each([16, 19])('receipt case %i is saved, and reads the same on edit', asyn
   await enter(given);
   await tapAll('save-as-milling', 'save');
   await restart();
+  await tap('add-costs');
   expect([typedIn('picking'), typedIn('oilPrice')]).toEqual(['', given.oilPrice]);
   await openMilling();
   for (const step of ['milling', 'milling-form']) {
@@ -102,7 +103,7 @@ test.each([16, 19])('receipt case %i is saved, and reads the same on edit', asyn
     for (const key of ['oilL', 'takeHomeL', 'costPerLitre', 'takeHomeValue']) {
       expect(textOf(`result-${key}`).replace(/[^\d.]/g, '')).toBe(shown[key]);
     }
-    if (step === 'milling') await tap('edit');
+    if (step === 'milling') await tapAll('edit', 'add-costs');
   }
   expect([typedIn('oil'), typedIn('picking')]).toEqual([given.oil, given.picking]);
 });
@@ -133,7 +134,8 @@ test('where the cost per litre would be, it says what is missing or what was pai
   await fill({ olives: '1240', transport: '-2' });
   expect(textOf('cost-missing')).toBe('Check: Transport');
   await fill({ millFee: '', transport: '', millSharePercent: '9' });
-  expect(textOf('paid-in-oil')).toBe('Paid in oil: 24.4 L');
+  expect(textOf('paid-in-oil')).toBe('24.4 L');
+  expect(textOf('calculator')).not.toContain('Cost per litre');
 });
 
 test('an unusual fee gets a note, the other bases as one tap, and a question', async () => {
@@ -180,6 +182,7 @@ test('a change of language keeps every reading', async () => {
   await tap('tab-Settings');
   await choose('setting-language', 'English');
   await restart();
+  await tap('add-costs');
   expect(textOf('result-totalCost')).toBe('€1,480.00');
 });
 
@@ -195,11 +198,11 @@ test('with a diary, olives alone give the litres to expect, and both weights the
   expect([textOf('season-average'), isShown('expected-litres')]).toEqual(['15.4%', false]);
 });
 
-test('Clear can be undone, also after a second tap, until something else is typed', async () => {
+test('Clear can be undone, also after taps that enter nothing, until something else is typed', async () => {
   await launch();
   await tap('add-costs');
   await fill({ olives: '500', oil: '80', millFee: '60' });
-  await tapAll('clear', 'clear', 'undo-clear');
+  await tapAll('clear', 'clear', 'unit-kg', 'unit-L', 'add-costs', 'feeBasis-total', 'undo-clear');
   expect(textOf('result-costPerLitre')).toBe('€0.69');
   await tap('clear');
   await fill({ olives: '1' });
@@ -347,6 +350,7 @@ test('what was typed survives a tab change and a restart; Clear keeps only the u
 
   await restart();
   expect(textOf('result-costPerLitre')).toBe('€0.69');
+  await tap('add-costs');
   await fill({ transport: '' });
   expect(isShown('transport')).toBe(true);
 

@@ -63,9 +63,9 @@ export function MillingFormScreen({ route }: ScreenProps<'MillingForm'>) {
           showMissing={submission.wasTried}
           oilMayWait={origin !== 'edit'}
           startsAtOil={origin === 'waiting'}
-          closing={deleteLoad}
         >
           {details}
+          {deleteLoad}
         </CalculationBody>
       ) : (
         <PageScroller>

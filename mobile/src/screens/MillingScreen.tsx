@@ -29,9 +29,9 @@ export function MillingScreen({ route }: ScreenProps<'Milling'>) {
       testID="milling"
       action={{ label: t('common.edit'), testID: 'edit', onPress: () => edit(milling) }}
     >
-      <MillingFacts milling={milling} containerName={containerName} />
       <YieldReadout figures={figures} />
       <MillingCosts milling={milling} figures={figures} />
+      <MillingFacts milling={milling} containerName={containerName} />
       {milling.notes !== '' && (
         <>
           <SectionTitle title={t('diary.notes')} />

@@ -62,6 +62,8 @@ test('the app shows a version 1 draft and parked form, and sends its pending sha
   expect(textOf('backup')).toContain('15 Jan 2025');
   await choose('setting-language', 'Italiano');
   await restart();
+  expect(textOf('costs-summary')).toMatch(/^L’ultima volta: 18,00 €\/q e 10% dell’olio/);
+  await tap('add-costs');
   expect(['olives', 'oil', 'other'].map(typedIn)).toEqual(['1,250', '187.5', '1,480']);
   expect(textOf('result-costPerLitre')).toBe('10,22 €');
   expect(network.pool.records).toEqual([

@@ -1,19 +1,26 @@
 import type { SeasonId } from '@olive/core/calendar';
 
 import { selectContainers } from './database/containerRows';
-import {
-  selectMilling,
-  selectMillings,
-  selectMills,
-  selectSeasonTotals,
-} from './database/millingRows';
+import { selectMilling, selectMillings, selectSeasonTotals } from './database/millingRows';
+import type { Database } from './database/tables';
+import { selectLatestVisits } from './database/visitRows';
 import { selectWaitingLoads } from './database/waitingLoadRows';
 import type { Services } from './services';
+
+/** A load whose container has been deleted meanwhile goes to Unassigned, and does not bring it back. */
+async function waitingLoadsIn(db: Database) {
+  const loads = await selectWaitingLoads(db);
+  const containers = loads.some(({ containerId }) => containerId) ? await selectContainers(db) : [];
+  const isGone = (id: string | null) => containers.some((each) => each.id === id && each.archived);
+  return loads.map((load) => (isGone(load.containerId) ? { ...load, containerId: null } : load));
+}
+
+export const loadWaitingLoads = ({ store }: Services) => store.read(waitingLoadsIn);
 
 export const loadDiary = ({ store }: Services) =>
   store.read(async (db) => ({
     seasons: await selectSeasonTotals(db),
-    waitingLoads: await selectWaitingLoads(db),
+    waitingLoads: await waitingLoadsIn(db),
   }));
 
 export const loadSeason = ({ store }: Services, seasonId: SeasonId) =>
@@ -31,4 +38,5 @@ export const loadMilling = ({ store }: Services, id: string) =>
     return milling && { milling, containerName };
   });
 
-export const loadMills = ({ store }: Services, exceptId: string) => selectMills(store.db, exceptId);
+export const loadLatestVisits = ({ store }: Services, exceptId: string) =>
+  selectLatestVisits(store.db, exceptId);

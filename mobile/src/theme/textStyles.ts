@@ -13,6 +13,7 @@ export const textStyles = StyleSheet.create({
   headlineLong: face(24, 40, '700'),
   figure: face(24, 32, '700'),
   title: face(20, 28, '700'),
+  lead: face(18, 24, '700'),
   body: face(16, 24, '400'),
   strong: face(16, 24, '600'),
   small: face(14, 20, '400'),

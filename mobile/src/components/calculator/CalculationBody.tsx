@@ -1,15 +1,21 @@
+import type { MillingDraft } from '@olive/core/calculator';
 import type { SeasonTotals } from '@olive/core/diary';
-import { useDeferredValue, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { useCostTexts } from '../../hooks/calculator/useCostTexts';
 import type { Calculation } from '../../hooks/calculator/useCalculation';
 import { gap, useTextScale } from '../../theme';
 import { PageScroller } from '../layout/ScrollPage';
 import { Stack } from '../layout/Stack';
+import { ActionButton } from '../ui/ActionButton';
 import { CostAnswer } from './CostAnswer';
 import { CostFields } from './CostFields';
+import { CostSummary } from './CostSummary';
 import { PastSeason } from './PastSeason';
 import { StrayTotals } from './StrayTotals';
+import { UnusualFeeNote } from './UnusualFeeNote';
 import { UnusualYieldNote } from './UnusualYieldNote';
 import { WeightFields, type WeightOptions } from './WeightFields';
 import { YieldReadout } from './YieldReadout';
@@ -17,10 +23,9 @@ import { YieldReadout } from './YieldReadout';
 interface CalculationBodyProps extends WeightOptions {
   calculation: Calculation;
   latestSeason?: SeasonTotals;
-  /** Between the yield and the costs. */
-  children?: ReactNode;
+  onChooseMill?(draft: MillingDraft): void;
   /** After the costs. */
-  closing?: ReactNode;
+  children: ReactNode;
 }
 
 /** Cost per litre stays in view above whichever cost is being typed. */
@@ -32,14 +37,24 @@ const LARGEST_PINNED_SCALE = 1.2;
 export function CalculationBody({
   calculation,
   latestSeason,
+  onChooseMill,
   children,
-  closing,
   ...options
 }: CalculationBodyProps) {
-  const isPinned = useTextScale() <= LARGEST_PINNED_SCALE;
-  const { figures, partialEntry, readings, costsOpen } = calculation;
-  // The cost fields start below the fold, so opening the page need not wait for them.
-  const isOpened = useDeferredValue(true, false);
+  const { t } = useTranslation();
+  const { draft, figures, partialEntry, millName, areCostsOpen, setCostsOpen } = calculation;
+  const isPinned = useTextScale() <= LARGEST_PINNED_SCALE && areCostsOpen;
+  const costs = useCostTexts(calculation).join(' · ');
+  const hasSummary = costs !== '' || onChooseMill !== undefined;
+  const opener = (
+    <ActionButton
+      look="link"
+      testID="add-costs"
+      label={t(costs ? 'terms.change' : 'calculator.addCosts')}
+      onPress={() => setCostsOpen(true)}
+    />
+  );
+
   return (
     <PageScroller
       stickyChildren={isPinned ? COST_HEADLINE_POSITION : undefined}
@@ -52,22 +67,34 @@ export function CalculationBody({
           isStated={partialEntry.oilUnit === 'percent'}
           note={<UnusualYieldNote calculation={calculation} />}
         >
-          {latestSeason && partialEntry.olivesKg && (
-            <PastSeason
-              season={latestSeason}
-              olivesKg={partialEntry.olivesKg}
-              oil={readings.oilAmount.state}
-            />
-          )}
+          {latestSeason && <PastSeason season={latestSeason} calculation={calculation} />}
         </YieldReadout>
         <StrayTotals calculation={calculation} />
-        {children}
       </Stack>
-      <CostAnswer calculation={calculation} />
-      {costsOpen && isOpened && <CostFields calculation={calculation} />}
-      {closing}
+      <CostAnswer calculation={calculation}>{!areCostsOpen && !hasSummary && opener}</CostAnswer>
+      {areCostsOpen ? (
+        <CostFields calculation={calculation} />
+      ) : (
+        hasSummary && (
+          <>
+            <CostSummary
+              costs={costs}
+              millName={millName}
+              onChooseMill={onChooseMill && (() => onChooseMill(draft))}
+            >
+              {opener}
+            </CostSummary>
+            <UnusualFeeNote calculation={calculation} />
+          </>
+        )
+      )}
+      <View style={styles.closing}>{children}</View>
     </PageScroller>
   );
 }
 
-const styles = StyleSheet.create({ page: { paddingTop: gap.tight } });
+// Close together, so that a later load fits a small phone down to its Save.
+const styles = StyleSheet.create({
+  page: { paddingTop: gap.tight, gap: gap.hair },
+  closing: { paddingTop: gap.hair, gap: gap.snug },
+});

@@ -1,4 +1,5 @@
-import { missingForCost } from '@olive/core/calculator';
+import { hasNoWeights, missingForCost } from '@olive/core/calculator';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Calculation } from '../../hooks/calculator/useCalculation';
@@ -7,26 +8,28 @@ import { CostHeadline } from './CostHeadline';
 
 interface CostAnswerProps {
   calculation: Calculation;
+  children?: ReactNode;
 }
 
 /** The headline of costs that are still being typed. */
-export function CostAnswer({ calculation }: CostAnswerProps) {
+export function CostAnswer({ calculation, children }: CostAnswerProps) {
   const { t } = useTranslation();
-  const { figures, partialEntry, readings, currency, costsOpen, setCostsOpen } = calculation;
-  const field = missingForCost(partialEntry);
+  const { draft, figures, partialEntry, readings, currency, areCostsOpen } = calculation;
+  const isUntouched = hasNoWeights(draft) && !areCostsOpen;
+  const field = isUntouched ? undefined : missingForCost(partialEntry);
   const obstacle =
     field &&
     t(readings[field].state === 'empty' ? 'calculator.needs' : 'forms.invalid', {
       fields: fieldLabel(field, partialEntry, t),
     });
-  const open = () => setCostsOpen(true);
   return (
     <CostHeadline
       costPerLitre={figures.costPerLitre}
       keptL={figures.keptL}
       currencyCode={currency.code}
       obstacle={obstacle}
-      onOpen={costsOpen ? undefined : open}
-    />
+    >
+      {children}
+    </CostHeadline>
   );
 }

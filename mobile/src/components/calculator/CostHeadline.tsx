@@ -1,4 +1,5 @@
 import type { MillingFigures } from '@olive/core/calculator';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -6,65 +7,53 @@ import { useSettings } from '../../context/SettingsContext';
 import { withUnit } from '../../i18n/formats';
 import { useTextScale } from '../../theme';
 import { SectionTitle } from '../layout/SectionTitle';
-import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 
 interface CostHeadlineProps extends Pick<MillingFigures, 'costPerLitre' | 'keptL'> {
   currencyCode: string;
   /** Why there is no figure, where costs have been typed. */
   obstacle?: string;
-  /** Given while the costs are closed. */
-  onOpen?(): void;
+  /** An action, for a load that has no costs. */
+  children?: ReactNode;
 }
 
-/** The cost per litre or, where that would stand, what is missing or what was paid in oil. */
+/** The cost per litre or what it lacks; where no money is paid, the oil that is. */
 export function CostHeadline({
   costPerLitre,
   keptL,
   currencyCode,
   obstacle,
-  onOpen,
+  children,
 }: CostHeadlineProps) {
   const { t } = useTranslation();
   const { formats } = useSettings();
   const flexBasis = 96 * useTextScale();
-  const cost = costPerLitre && formats.money(costPerLitre, currencyCode);
-  const paidInOilL = costPerLitre ? undefined : keptL;
-  const words =
-    obstacle ??
-    (paidInOilL &&
-      t('calculator.paidInOil', { litres: withUnit(formats.tenths(paidInOilL), 'L') }));
+  const paidInOil = !costPerLitre && !obstacle && keptL && withUnit(formats.tenths(keptL), 'L');
+  const figure = costPerLitre ? formats.money(costPerLitre, currencyCode) : paidInOil;
   return (
-    <SectionTitle title={t('figures.costPerLitre')}>
-      {onOpen && (
-        <ActionButton
-          look="link"
-          testID="add-costs"
-          label={t('calculator.addCosts')}
-          onPress={onOpen}
-        />
-      )}
-      {cost ? (
+    <SectionTitle title={t(paidInOil ? 'figures.paidInOil' : 'figures.costPerLitre')}>
+      {figure ? (
         <AppText
-          testID="result-costPerLitre"
-          variant={cost.length > 10 ? 'title' : 'figure'}
+          testID={paidInOil ? 'paid-in-oil' : 'result-costPerLitre'}
+          variant={figure.length > 10 ? 'title' : 'figure'}
           tone="olive"
           style={styles.cost}
         >
-          {cost}
+          {figure}
         </AppText>
       ) : (
-        words && (
+        obstacle && (
           <AppText
-            testID={obstacle ? 'cost-missing' : 'paid-in-oil'}
+            testID="cost-missing"
             variant="label"
-            tone={obstacle ? 'warning' : 'olive'}
+            tone="warning"
             style={[styles.words, { flexBasis }]}
           >
-            {words}
+            {obstacle}
           </AppText>
         )
       )}
+      {children}
     </SectionTitle>
   );
 }

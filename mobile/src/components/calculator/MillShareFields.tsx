@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Calculation } from '../../hooks/calculator/useCalculation';
 import { AmountRow } from '../forms/AmountRow';
 import { SegmentedChoice } from '../forms/SegmentedChoice';
-import { ShareOfOilRows } from './ShareOfOilRows';
+import { OilRow } from './OilRow';
 
 interface MillShareFieldsProps {
   calculation: Calculation;
@@ -30,7 +30,7 @@ export function MillShareFields({ calculation, nextId }: MillShareFieldsProps) {
           onSelect={setOilIs}
         />
       )}
-      <ShareOfOilRows figures={figures} />
+      <OilRow name="kept" label={t('figures.kept')} kg={figures.keptKg} litres={figures.keptL} />
     </>
   );
 }

@@ -11,14 +11,15 @@ interface OilRowProps {
   name: 'oil' | 'kept' | 'takeHome';
   kg: Decimal | undefined;
   litres: Decimal | undefined;
+  leading?: boolean;
 }
 
 /** An amount of oil in both units, if there is one. */
-export function OilRow({ label, name, kg, litres }: OilRowProps) {
+export function OilRow({ label, name, kg, litres, leading }: OilRowProps) {
   const { formats } = useSettings();
   if (!kg || !litres) return null;
   return (
-    <FigureRow label={label}>
+    <FigureRow label={label} leading={leading}>
       <Text testID={`result-${name}Kg`}>{withUnit(formats.tenths(kg), 'kg')}</Text>
       {' · '}
       <Text testID={`result-${name}L`}>{withUnit(formats.tenths(litres), 'L')}</Text>

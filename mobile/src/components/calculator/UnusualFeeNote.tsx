@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useSettings } from '../../context/SettingsContext';
 import type { Calculation } from '../../hooks/calculator/useCalculation';
 import { useSettled } from '../../hooks/useSettled';
-import { feeText, unusualFeeText } from '../../i18n/calculatorText';
+import { unusualFeeText } from '../../i18n/calculatorText';
+import { feeText } from '../../i18n/termsText';
 import { ActionButton } from '../ui/ActionButton';
 import { Notice } from '../ui/Notice';
 
@@ -24,7 +25,7 @@ export function UnusualFeeNote({
   if (!isSettled || !unusualFee) return null;
 
   function labelOf({ millFee, feeBasis, paid }: FeeFix) {
-    const fee = feeText(millFee, { feeBasis, currency: currency.code }, t, formats);
+    const fee = feeText(millFee, feeBasis, currency.code, t, formats);
     if (!isRate(feeBasis)) return formats.labelled(t('calculator.feeBasis.total'), fee);
     return paid ? t('calculator.fix.fee', { fee, paid: formats.money(paid, currency.code) }) : fee;
   }

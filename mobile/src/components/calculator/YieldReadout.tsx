@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '../../context/SettingsContext';
-import { withUnit } from '../../i18n/formats';
 import { Columns } from '../layout/Columns';
 import { AppText } from '../ui/AppText';
-import { FigureRow } from '../ui/FigureRow';
 import { FigureTile } from '../ui/FigureTile';
 import { Panel } from '../ui/Panel';
 import { OilRow } from './OilRow';
+import { RatiosRow } from './RatiosRow';
 
 interface YieldReadoutProps {
   figures: MillingFigures;
@@ -24,7 +23,7 @@ interface YieldReadoutProps {
 export function YieldReadout({ figures, isStated, note, children }: YieldReadoutProps) {
   const { t } = useTranslation();
   const { formats } = useSettings();
-  const { yieldPercent, litresPer100Kg } = figures;
+  const { yieldPercent, litresPer100Kg, takeHomeKg, takeHomeL } = figures;
   return (
     <Panel snug>
       <Columns>
@@ -41,28 +40,27 @@ export function YieldReadout({ figures, isStated, note, children }: YieldReadout
         />
       </Columns>
       {note}
+      <OilRow
+        leading
+        name="takeHome"
+        label={t('figures.takeHomeL')}
+        kg={takeHomeKg}
+        litres={takeHomeL}
+      />
+      <OilRow
+        leading={!takeHomeL}
+        name="oil"
+        label={t(takeHomeL ? 'calculator.oilIs.all' : 'figures.oil')}
+        kg={figures.oilKg}
+        litres={figures.oilL}
+      />
+      <RatiosRow perKg={figures.olivesKgPerOilKg} perLitre={figures.olivesKgPerLitre} />
       {isStated && (
         <AppText testID="industrial-hint" variant="small" tone="soft">
           {t('calculator.industrialHint')}
         </AppText>
       )}
-      <OilRow name="oil" label={t('figures.oil')} kg={figures.oilKg} litres={figures.oilL} />
-      <RatioRow
-        testID="result-olivesKgPerLitre"
-        label={t('figures.olivesKgPerLitre')}
-        kg={figures.olivesKgPerLitre}
-      />
-      <RatioRow
-        testID="result-olivesKgPerOilKg"
-        label={t('figures.olivesKgPerOilKg')}
-        kg={figures.olivesKgPerOilKg}
-      />
       {children}
     </Panel>
   );
-}
-
-function RatioRow({ kg, ...row }: { kg: string | undefined; label: string; testID: string }) {
-  const { formats } = useSettings();
-  return kg && <FigureRow {...row}>{withUnit(formats.tenths(kg), 'kg')}</FigureRow>;
 }

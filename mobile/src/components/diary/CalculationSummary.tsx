@@ -1,9 +1,11 @@
+import { toCentilitres } from '@olive/core/cellar';
+import { litresTakenHome } from '@olive/core/diary';
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '../../context/SettingsContext';
 import type { Calculation } from '../../hooks/calculator/useCalculation';
-import { fieldLabel, termsText } from '../../i18n/calculatorText';
-import { unitSign } from '../../i18n/formats';
+import { useCostTexts } from '../../hooks/calculator/useCostTexts';
+import { enteredOilText, fieldLabel } from '../../i18n/calculatorText';
 import { TapRow } from '../lists/TapRow';
 import { AppText } from '../ui/AppText';
 import { Panel } from '../ui/Panel';
@@ -14,35 +16,18 @@ interface CalculationSummaryProps {
 }
 
 /** What was worked out in the calculator, in a few lines that open for editing. */
-export function CalculationSummary({
-  calculation: { partialEntry, figures, currency },
-  onOpen,
-}: CalculationSummaryProps) {
+export function CalculationSummary({ calculation, onOpen }: CalculationSummaryProps) {
   const { t } = useTranslation();
   const { formats } = useSettings();
-  const {
-    olivesKg,
-    oilAmount,
-    oilUnit,
-    feeBasis,
-    millFee = null,
-    minimumFee = null,
-    millSharePercent = null,
-  } = partialEntry;
+  const { entry, partialEntry, figures, currency } = calculation;
+  const { olivesKg } = partialEntry;
   const { yieldPercent, costPerLitre } = figures;
   const lines = [
-    oilAmount &&
-      formats.labelled(
-        fieldLabel('oilAmount', partialEntry, t),
-        formats.amount(oilAmount, unitSign(oilUnit)),
-      ),
+    entry && formats.labelled(fieldLabel('oilAmount', entry, t), enteredOilText(entry, t, formats)),
     yieldPercent && formats.labelled(t('figures.yieldPercent'), formats.percent(yieldPercent)),
-    termsText(
-      { feeBasis, millFee, minimumFee, millSharePercent, currency: currency.code },
-      t,
-      formats,
-      '\n',
-    ),
+    entry &&
+      formats.labelled(t('diary.toCellar'), formats.litres(toCentilitres(litresTakenHome(entry)))),
+    useCostTexts(calculation).join(' · '),
     costPerLitre &&
       formats.labelled(t('figures.costPerLitre'), formats.money(costPerLitre, currency.code)),
   ];

@@ -1,13 +1,13 @@
-import { OPTIONAL_AMOUNTS, type MillingFigures, type OptionalAmount } from '@olive/core/calculator';
+import type { MillingFigures } from '@olive/core/calculator';
 import type { Milling } from '@olive/core/diary';
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '../../context/SettingsContext';
-import { feeText } from '../../i18n/calculatorText';
+import { costTexts } from '../../i18n/termsText';
 import { CostHeadline } from '../calculator/CostHeadline';
 import { MoneyRow } from '../calculator/MoneyRow';
-import { ShareOfOilRows } from '../calculator/ShareOfOilRows';
-import { FigureRow } from '../ui/FigureRow';
+import { OilRow } from '../calculator/OilRow';
+import { AppText } from '../ui/AppText';
 import { Panel } from '../ui/Panel';
 
 const WORKED_OUT = [
@@ -23,42 +23,28 @@ interface MillingCostsProps {
   figures: MillingFigures;
 }
 
-/** The costs that were entered, in the currency that they were entered in. */
+/** The costs as they were entered and in their own currency, then what follows from them. */
 export function MillingCosts({ milling, figures }: MillingCostsProps) {
   const { t } = useTranslation();
   const { formats } = useSettings();
   const { currency } = milling;
-
-  function textOf(field: OptionalAmount) {
-    const amount = milling[field];
-    if (amount === null) return null;
-    if (field === 'millFee') return feeText(amount, milling, t, formats);
-    if (field === 'millSharePercent') return formats.exactPercent(amount);
-    return (
-      formats.money(amount, currency) + (field === 'oilPrice' ? `/${milling.oilPriceUnit}` : '')
-    );
-  }
-
-  const entered = OPTIONAL_AMOUNTS.filter((field) => milling[field] !== null);
+  const { costPerLitre, keptKg, keptL } = figures;
+  const entered = costTexts(milling, currency, t, formats);
   if (entered.length === 0) return null;
   return (
     <>
-      <CostHeadline
-        costPerLitre={figures.costPerLitre}
-        keptL={figures.keptL}
-        currencyCode={currency}
-      />
-      <Panel testID="milling-costs">
-        {entered.map((field) => (
-          <FigureRow key={field} label={t(`calculator.${field}`)}>
-            {textOf(field)}
-          </FigureRow>
-        ))}
-        <ShareOfOilRows figures={figures} />
-        {WORKED_OUT.map((name) => (
-          <MoneyRow key={name} name={name} value={figures[name]} currencyCode={currency} />
-        ))}
-      </Panel>
+      <CostHeadline costPerLitre={costPerLitre} keptL={keptL} currencyCode={currency} />
+      <AppText testID="milling-costs" tone="soft">
+        {entered.join(' · ')}
+      </AppText>
+      {(keptL || WORKED_OUT.some((name) => figures[name])) && (
+        <Panel>
+          <OilRow name="kept" label={t('figures.kept')} kg={keptKg} litres={keptL} />
+          {WORKED_OUT.map((name) => (
+            <MoneyRow key={name} name={name} value={figures[name]} currencyCode={currency} />
+          ))}
+        </Panel>
+      )}
     </>
   );
 }

@@ -19,7 +19,7 @@ interface MillingDetailFieldsProps {
 
 /** All of the milling form but its figures. */
 export function MillingDetailFields({
-  state: { form, set, calculation, cellar, oilEntry, receipt, sharing },
+  state: { form, set, calculation, terms, cellar, oilEntry, receipt, sharing },
 }: MillingDetailFieldsProps) {
   const { t } = useTranslation();
   const season = seasonOf(form.date);
@@ -31,7 +31,7 @@ export function MillingDetailFields({
         onChange={(date) => set({ date })}
         hint={isPastSeason && t('diary.season', { season })}
       />
-      <MillField form={form} calculation={calculation} set={set} />
+      <MillField form={form} calculation={calculation} terms={terms} set={set} />
       {cellar && (
         <PlaceField
           id="destination"

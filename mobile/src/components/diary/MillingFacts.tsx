@@ -2,9 +2,8 @@ import { shownShareState, type Milling } from '@olive/core/diary';
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '../../context/SettingsContext';
-import { fieldLabel } from '../../i18n/calculatorText';
+import { enteredOilText, fieldLabel } from '../../i18n/calculatorText';
 import { placeName } from '../../i18n/cellarText';
-import { unitSign } from '../../i18n/formats';
 import { provinceName } from '../../i18n/provinceName';
 import { FigureRow } from '../ui/FigureRow';
 import { Notice } from '../ui/Notice';
@@ -18,15 +17,14 @@ interface MillingFactsProps {
 export function MillingFacts({ milling, containerName }: MillingFactsProps) {
   const { t } = useTranslation();
   const { language, formats } = useSettings();
-  const { yieldBasis, shareProvince, shareRefusal } = milling;
-  const oil = formats.amount(milling.oilAmount, unitSign(milling.oilUnit));
+  const { shareProvince, shareRefusal } = milling;
   return (
     <Panel testID="milling-facts">
       <FigureRow label={t('forms.date')}>{formats.day(milling.date)}</FigureRow>
       <FigureRow label={t('diary.mill')}>{milling.millName}</FigureRow>
       <FigureRow label={t('calculator.olives')}>{formats.kilograms(milling.olivesKg)}</FigureRow>
       <FigureRow label={fieldLabel('oilAmount', milling, t)}>
-        {yieldBasis ? `${oil} · ${t(`calculator.yieldBasis.${yieldBasis}`)}` : oil}
+        {enteredOilText(milling, t, formats)}
       </FigureRow>
       <FigureRow label={t('diary.destination')}>{placeName({ name: containerName }, t)}</FigureRow>
       {milling.oilDate && (

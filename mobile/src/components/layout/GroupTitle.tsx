@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { AppText } from '../ui/AppText';
 
 interface GroupTitleProps {
@@ -7,8 +9,10 @@ interface GroupTitleProps {
 /** A heading inside a section. */
 export function GroupTitle({ title }: GroupTitleProps) {
   return (
-    <AppText role="heading" aria-level={3} variant="strong" tone="olive">
+    <AppText role="heading" aria-level={3} variant="strong" tone="olive" style={styles.title}>
       {title}
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({ title: { maxWidth: '100%' } });

@@ -57,6 +57,7 @@ export function ChoiceList<Value>({
             testID={`choice-${String(item.value)}`}
             title={item.label}
             detail={item.detail}
+            value={item.figure}
             role="radio"
             checked={item.value === selected}
             glyph={item.value === selected ? 'checkmark-circle' : null}

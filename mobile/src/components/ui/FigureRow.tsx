@@ -8,16 +8,27 @@ interface FigureRowProps {
   label: string;
   /** A dash stands in while there is none. */
   children?: ReactNode;
+  /** The row that matters most in its card. */
+  leading?: boolean;
   testID?: string;
 }
 
-export function FigureRow({ label, children, testID }: FigureRowProps) {
+export function FigureRow({ label, children, leading, testID }: FigureRowProps) {
   return (
     <View accessible style={styles.row}>
-      <AppText tone="soft" style={styles.label}>
+      <AppText
+        variant={leading ? 'strong' : 'body'}
+        tone={leading ? 'ink' : 'soft'}
+        style={styles.label}
+      >
         {label}
       </AppText>
-      <AppText variant="strong" testID={children ? testID : undefined} style={styles.figure}>
+      <AppText
+        variant={leading ? 'lead' : 'strong'}
+        tone={leading ? 'olive' : 'ink'}
+        testID={children ? testID : undefined}
+        style={styles.figure}
+      >
         {children || '–'}
       </AppText>
     </View>
@@ -25,7 +36,12 @@ export function FigureRow({ label, children, testID }: FigureRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: gap.snug, paddingHorizontal: gap.hair },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: gap.tight,
+    paddingHorizontal: gap.hair,
+  },
   label: { flexShrink: 1 },
   figure: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

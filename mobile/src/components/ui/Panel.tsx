@@ -32,6 +32,6 @@ const styles = StyleSheet.create({
     boxShadow: SOFT_SHADOW,
   },
   padded: { padding: gap.snug, gap: gap.tight },
-  snug: { padding: gap.tight },
+  snug: { padding: gap.tight, gap: gap.hair },
   flush: { overflow: 'hidden' },
 });

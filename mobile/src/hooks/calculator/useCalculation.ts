@@ -1,13 +1,14 @@
 import {
   calculate,
   DRAFT_FIELDS,
-  holdsCosts,
+  OPTIONAL_AMOUNTS,
   readDraft,
   unusualFeeOf,
   type DraftField,
   type MillingDraft,
+  type PartialEntry,
 } from '@olive/core/calculator';
-import type { Currency, TypedAmount } from '@olive/core/numbers';
+import { isRefused, type Currency, type TypedAmount } from '@olive/core/numbers';
 import { recordOf } from '@olive/core/stored';
 
 import { useSettings } from '../../context/SettingsContext';
@@ -18,6 +19,11 @@ import { useSpokenResults } from './useSpokenResults';
 export type Calculation = ReturnType<typeof useCalculation>;
 
 interface DraftOwner {
+  draft: MillingDraft;
+  currency: Currency;
+  millName: string;
+  /** The grower's latest load with a fee in this currency. */
+  latestFee: PartialEntry | undefined;
   change(change: Partial<MillingDraft>): void;
   onLeaveField?(): void;
   areCostsOpen: boolean;
@@ -31,17 +37,25 @@ function useSetters(change: DraftOwner['change']) {
 }
 
 /** Reads a draft, works out its figures, and gives its fields. */
-export function useCalculation(
-  draft: MillingDraft,
-  currency: Currency,
-  { change, onLeaveField, areCostsOpen, setCostsOpen }: DraftOwner,
-) {
+export function useCalculation(owner: DraftOwner) {
+  const { draft, currency, millName, latestFee, onLeaveField, setCostsOpen } = owner;
   const { language } = useSettings();
-  const costsOpen = areCostsOpen || holdsCosts(draft);
-
   const read = readDraft(draft, language, currency);
   const figures = calculate(read.partialEntry);
-  const unusualFee = unusualFeeOf(read.partialEntry, { currencyCode: currency.code });
+  const unusualFee = unusualFeeOf(read.partialEntry, {
+    currencyCode: currency.code,
+    latest: latestFee,
+  });
+
+  const refusedCost = OPTIONAL_AMOUNTS.find((field) => isRefused(read.readings[field]));
+  const areCostsOpen = owner.areCostsOpen || refusedCost !== undefined;
+  const changeDraft = owner.change;
+  function change(fields: Partial<MillingDraft>) {
+    // Costs that a refusal opened must not fold under the hand that mends it.
+    if (areCostsOpen) setCostsOpen(true);
+    changeDraft(fields);
+  }
+
   const specs = useFieldSpecs(read.partialEntry, currency);
   useSpokenResults(figures, currency.code);
 
@@ -62,7 +76,9 @@ export function useCalculation(
     unusualFee,
     amountOf,
     change,
-    costsOpen,
+    millName,
+    refusedCost,
+    areCostsOpen,
     setCostsOpen,
   };
 }

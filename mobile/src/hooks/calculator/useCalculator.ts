@@ -1,3 +1,5 @@
+import { hasNoWeights } from '@olive/core/calculator';
+import { caughtUpDraft } from '@olive/core/diary';
 import { useEffect } from 'react';
 
 import { useCalculatorActions, useCalculatorState } from '../../context/CalculatorDraftContext';
@@ -5,27 +7,49 @@ import { useScreenState } from '../../context/LiveScreen';
 import { usePage } from '../../context/PageContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useCalculation } from './useCalculation';
+import { useMillChoice } from './useMillChoice';
+import { useMills } from './useMills';
 
-/** The calculator's own draft. */
+/** The calculator's own draft, and its mill. */
 export function useCalculator() {
-  const { currency } = useSettings();
+  const { currency, language } = useSettings();
   const page = usePage();
-  const { isInView } = useScreenState();
+  const { isInView, isStale } = useScreenState();
   const { draft, areCostsOpen, cleared } = useCalculatorState();
   const { change, storeNow, setCostsOpen, undoClear } = useCalculatorActions();
-  const calculation = useCalculation(draft, currency, {
+  const { mills, isLoaded, latestFee } = useMills(currency.code);
+  const chooseMill = useMillChoice(mills);
+  const calculation = useCalculation({
+    draft,
+    currency,
+    millName: draft.mill.name,
+    latestFee,
     change,
     onLeaveField: storeNow,
     areCostsOpen,
     setCostsOpen,
   });
 
+  const areMillsCurrent = isLoaded && !isStale && !areCostsOpen;
+  const caughtUp = caughtUpDraft(
+    draft,
+    areMillsCurrent ? mills : undefined,
+    currency.code,
+    language,
+  );
+  useEffect(() => {
+    if (caughtUp) change(caughtUp);
+  }, [caughtUp, change]);
+
   // Clear or a save leads back to the weights. Only once in view: a hidden page cannot scroll.
-  const awaitsWeights =
-    isInView && !areCostsOpen && draft.olivesKg.text + draft.oilAmount.text === '';
+  const awaitsWeights = isInView && !areCostsOpen && hasNoWeights(draft);
   useEffect(() => {
     if (awaitsWeights) page.scrollToTop();
   }, [page, awaitsWeights]);
 
-  return { calculation, undoClear: cleared && undoClear };
+  return {
+    calculation,
+    undoClear: cleared && undoClear,
+    chooseMill: mills.length > 0 || draft.mill.name ? chooseMill : undefined,
+  };
 }

@@ -2,7 +2,7 @@ import {
   DRAFT_FIELDS,
   kindOfField,
   type DraftField,
-  type EntryChoices,
+  type PartialEntry,
 } from '@olive/core/calculator';
 import type { Currency } from '@olive/core/numbers';
 import { recordOf } from '@olive/core/stored';
@@ -21,8 +21,10 @@ const SHORT_IDS: Partial<Record<DraftField, string>> = {
 export const idOfField = (field: DraftField) => SHORT_IDS[field] ?? field;
 
 /** All about the calculator's fields that a keystroke does not change. */
-export function useFieldSpecs({ oilUnit, oilIs, feeBasis }: EntryChoices, currency: Currency) {
+export function useFieldSpecs(entry: PartialEntry, currency: Currency) {
+  const { oilUnit, feeBasis } = entry;
   const { t } = useTranslation();
+  const oilLabel = fieldLabel('oilAmount', entry, t);
   function unitOf(field: DraftField) {
     if (field === 'olivesKg') return 'kg';
     if (field === 'oilAmount') return unitSign(oilUnit);
@@ -34,7 +36,8 @@ export function useFieldSpecs({ oilUnit, oilIs, feeBasis }: EntryChoices, curren
 
   return recordOf(DRAFT_FIELDS, (field): AmountSpec => ({
     id: idOfField(field),
-    label: fieldLabel(field, { oilUnit, oilIs }, t),
+    label:
+      field === 'oilAmount' ? oilLabel : t(`calculator.${field === 'olivesKg' ? 'olives' : field}`),
     unit: unitOf(field),
     kind: kindOfField(field, { oilUnit, feeBasis }),
     required: field === 'olivesKg' || field === 'oilAmount',

@@ -1,5 +1,5 @@
-import { changedDraft, draftAfterSave, type MillingDraft } from '@olive/core/calculator';
 import { seasonOf } from '@olive/core/calendar';
+import { draftAfterSave } from '@olive/core/diary';
 import { isTooLong, TEXT_LIMITS } from '@olive/core/text';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,11 +17,12 @@ import { useCellarQuestion } from '../cellar/useCellarQuestion';
 import { atDiary, useAppNavigation, type RootRoutes } from '../routes';
 import { dataOf, useLiveQuery } from '../useLiveQuery';
 import { useSubmission } from '../useSubmission';
+import { useFormTerms } from './useFormTerms';
 import { useOilEntry } from './useOilEntry';
 import { useOpeningForm } from './useOpeningForm';
 import { useParking } from './useParking';
 import { useReceiptPicker } from './useReceiptPicker';
-import { useUnusualQuestions } from './useUnusualQuestions';
+import { useSaveQuestions } from './useSaveQuestions';
 
 export type MillingFormState = ReturnType<typeof useMillingForm>;
 
@@ -34,19 +35,22 @@ export function useMillingForm(params: RootRoutes['MillingForm']) {
   const calculator = useCalculatorActions();
   const wasParked = 'form' in params && params.wasParked === true;
   const { form, set, update } = useOpeningForm(params);
-  const changeDraft = (change: Partial<MillingDraft>) =>
-    update(({ draft }) => ({ draft: changedDraft(draft, change, language) }));
+  const terms = useFormTerms(form, update);
   const parking = useParking();
   const [areCostsOpen, setCostsOpen] = useState(false);
 
-  const calculation = useCalculation(form.draft, formats.currency(form.currency), {
-    change: changeDraft,
+  const calculation = useCalculation({
+    draft: terms.draft,
+    currency: formats.currency(form.currency),
+    millName: form.millName.trim(),
+    latestFee: terms.latestFee,
+    change: terms.change,
     areCostsOpen,
     setCostsOpen,
   });
   const receipt = useReceiptPicker(form, wasParked, parking, (photo) => set({ photo }));
   const sharing = useShareChoice(form, set);
-  const areFiguresAccepted = useUnusualQuestions(calculation);
+  const areFiguresAccepted = useSaveQuestions(calculation, terms.mills);
   const { entry } = calculation;
   const loadEntry = form.origin === 'edit' ? null : calculation.loadEntry;
   const cellar = dataOf(useLiveQuery(loadCellar));
@@ -76,7 +80,9 @@ export function useMillingForm(params: RootRoutes['MillingForm']) {
     const shareProvince = await sharing.settle({ mayWait: entry === null });
     if (shareProvince === undefined) return false;
 
-    const nextDraft = form.fromCalculator ? draftAfterSave(form.draft) : undefined;
+    const nextDraft = form.fromCalculator
+      ? draftAfterSave({ ...form, draft: terms.draft }, calculation.partialEntry, language)
+      : undefined;
     const details = { ...form, photo, shareProvince, nextDraft };
     // Now, so that no write of the old draft can follow the save's own.
     void calculator.storeNow();
@@ -112,6 +118,7 @@ export function useMillingForm(params: RootRoutes['MillingForm']) {
     form,
     set,
     calculation,
+    terms,
     receipt,
     sharing,
     submission,

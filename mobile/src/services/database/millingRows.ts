@@ -7,7 +7,7 @@ import {
   type Measure,
 } from '@olive/core/calculator';
 import { seasonOf } from '@olive/core/calendar';
-import type { Milling, MillTerms, SeasonTotals } from '@olive/core/diary';
+import type { Milling, SeasonTotals } from '@olive/core/diary';
 import { MAX_DECIMALS, shifted } from '@olive/core/numbers';
 import { sql } from 'kysely';
 
@@ -110,36 +110,4 @@ export async function selectSeasonTotals(db: Database): Promise<SeasonTotals[]> 
     shownOilKg: shifted(row.shownOilKg, -1),
     shownOilL: shifted(row.shownOilL, -1),
   }));
-}
-
-const TERM_COLUMNS = [
-  'millName',
-  'date',
-  'createdAt',
-  'feeBasis',
-  'millFee',
-  'minimumFee',
-  'millSharePercent',
-  'currency',
-] as const;
-
-/** Each mill with the terms of its latest visit but one, most recently used first. */
-export async function selectMills(
-  db: Database,
-  exceptId: string,
-): Promise<(MillTerms & { millName: string })[]> {
-  const visitsIn = (table: 'millings' | 'waitingLoads') =>
-    db
-      .selectFrom(table)
-      .select(TERM_COLUMNS)
-      .where('millName', '!=', '')
-      .where('id', '!=', exceptId);
-  // Beside max(), SQLite takes the other columns from the row that holds the maximum.
-  return db
-    .selectFrom(visitsIn('millings').unionAll(visitsIn('waitingLoads')).as('visits'))
-    .selectAll()
-    .select(sql`max(date || createdAt)`.as('latest'))
-    .groupBy('millName')
-    .orderBy('latest', 'desc')
-    .execute();
 }

@@ -59,11 +59,25 @@ function weighingsOf(weighed: string, field: string) {
   );
 }
 
+/** A rate or a share stayed in the calculator from load to load, and belonged to no mill. */
+function carriedTerms(currency: string) {
+  const holds = (field: string) => `json_extract(json, '$.${field}.text') != ''`;
+  return setJson(
+    'calculatorDraft',
+    `json_set(json, '$.mill', json_object(
+      'terms', iif(json_extract(json, '$.feeBasis') = 'total' and ${holds('millFee')}, 'held', 'carried'),
+      'currency', coalesce(${stored('currency')}, '${currency}')))`,
+    `${holds('millSharePercent')} or
+      (json_extract(json, '$.feeBasis') != 'total' and (${holds('millFee')} or ${holds('minimumFee')}))`,
+  );
+}
+
 export function version3Diary() {
-  const { language } = deviceLocale();
+  const { language, currency } = deviceLocale();
   return `
 alter table waitingLoads add column shareProvince text;
 ${languageOfDrafts(language)}
+${carriedTerms(currency)}
 ${weighingsOf('olives', 'olivesKg')}
 ${weighingsOf('oil', 'oilAmount')}
 delete from preferences where key = 'tallies';

@@ -1,0 +1,49 @@
+import {
+  isOnTerms,
+  readDraft,
+  termsOf,
+  type MillingDraft,
+  type PartialEntry,
+} from '@olive/core/calculator';
+import {
+  atChosenMill,
+  changedFormDraft,
+  draftAtNamedMill,
+  withTermsHeld,
+  type Mill,
+  type MillingForm,
+} from '@olive/core/diary';
+
+import { useSettings } from '../../context/SettingsContext';
+import { useMills } from '../calculator/useMills';
+
+export type FormTerms = ReturnType<typeof useFormTerms>;
+
+/** The form's draft as its mill's name leaves it, and the ways to change that draft. */
+export function useFormTerms(
+  form: MillingForm,
+  update: (change: (current: MillingForm) => Partial<MillingForm>) => void,
+) {
+  const { language, formats } = useSettings();
+  const { mills, latestFee } = useMills(form.currency, form.id);
+  const draft = draftAtNamedMill(form, mills, language);
+
+  return {
+    draft,
+    mills,
+    latestFee,
+    change: (change: Partial<MillingDraft>) =>
+      update((current) => ({ draft: changedFormDraft(current, change, mills, language) })),
+    take: (mill: Mill) =>
+      update((current) => ({ draft: atChosenMill(current.draft, mill, language) })),
+    /** The terms that the name has replaced, if they were other than the load's now. */
+    replacedFor(entry: PartialEntry) {
+      if (draft === form.draft) return null;
+      const carried = termsOf(
+        readDraft(form.draft, language, formats.currency(form.currency)).partialEntry,
+      );
+      return isOnTerms(entry, carried) ? null : carried;
+    },
+    undoReplacing: () => update((current) => ({ draft: withTermsHeld(current.draft) })),
+  };
+}
