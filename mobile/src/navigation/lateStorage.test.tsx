@@ -53,7 +53,7 @@ test('a new form waits for storage, gives way to the one left open, and loses no
   expect(['olives', 'oil'].map(typedIn)).toEqual(['500', '80']);
 });
 
-test.failing('saving a form reopened late keeps the next load, typed meanwhile', async () => {
+test('saving a form reopened late keeps the next load, typed meanwhile', async () => {
   await fill({ olives: '288', oil: '40' });
   await tap('save-as-milling');
   await fill({ millName: 'Rossi' });

@@ -34,7 +34,6 @@ export function AreaScreen() {
       <PageFrame testID="area" title={picker.prompt.title}>
         <FailureNotice error={picker.error} during="save" />
         <ChoiceList {...picker.prompt} cancelLabel={t('area.notNow')} onAnswer={answer} />
-        <TapShield />
       </PageFrame>
     );
   }

@@ -85,5 +85,3 @@ export const pageStyles = StyleSheet.create({
     gap: gap.snug,
   },
 });
-
-export const usePageScrolling = () => ({ keyboardShouldPersistTaps: 'handled' }) as const;

@@ -90,6 +90,7 @@ test.each([
     measureLayout: (_content, answer) => answer(0, top, 100, 48),
   });
   await act(async () => scroller.props.onScroll({ nativeEvent: { contentOffset: { y: offset } } }));
+  scrollTo.mockClear();
   await fireEventAsync(scroller, 'layout', { nativeEvent: { layout: { height: room } } });
   expect(scrollTo.mock.calls.map(([{ y }]) => y)).toEqual(expected);
 });

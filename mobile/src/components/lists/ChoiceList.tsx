@@ -6,7 +6,6 @@ import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import type { ChoicePrompt } from '../../context/PromptContext';
 import { gap } from '../../theme';
 import { TextField } from '../forms/TextField';
-import { usePageScrolling } from '../layout/PageFrame';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { TapRow } from './TapRow';
@@ -43,7 +42,7 @@ export function ChoiceList<Value>({
         </View>
       )}
       <FlatList
-        {...usePageScrolling()}
+        keyboardShouldPersistTaps="handled"
         role="radiogroup"
         aria-label={title}
         data={isSearchable ? choices(query) : choices}
