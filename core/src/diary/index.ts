@@ -1,4 +1,5 @@
 export * from './backupReminder';
+export * from './finishing';
 export * from './knownMills';
 export * from './loadTerms';
 export * from './milling';

@@ -6,14 +6,17 @@ import { StrayTotals } from '../components/calculator/StrayTotals';
 import { UnusualFeeNote } from '../components/calculator/UnusualFeeNote';
 import { UnusualYieldNote } from '../components/calculator/UnusualYieldNote';
 import { CalculationSummary } from '../components/diary/CalculationSummary';
+import { FinishOffer } from '../components/diary/FinishOffer';
 import { MillingDetailFields } from '../components/diary/MillingDetailFields';
 import { MillingRemedies } from '../components/diary/MillingRemedies';
 import { DeleteButton } from '../components/forms/DeleteButton';
 import { FormFooter } from '../components/forms/FormFooter';
 import { PageFrame } from '../components/layout/PageFrame';
 import { PageScroller } from '../components/layout/ScrollPage';
+import { useSettings } from '../context/SettingsContext';
 import { useMillingForm } from '../hooks/diary/useMillingForm';
 import { useAppNavigation, type ScreenProps } from '../hooks/routes';
+import { provinceName } from '../i18n/provinceName';
 
 const TITLES = {
   new: 'diary.newMilling',
@@ -23,13 +26,16 @@ const TITLES = {
 
 export function MillingFormScreen({ route }: ScreenProps<'MillingForm'>) {
   const { t } = useTranslation();
+  const { language } = useSettings();
   const navigation = useAppNavigation();
   const state = useMillingForm(route.params);
   const {
     form: { origin, fromCalculator },
     calculation,
     submission,
+    sharing,
     awaitsOil,
+    finishable,
   } = state;
 
   const [isOpen, setOpen] = useState(!fromCalculator);
@@ -37,6 +43,8 @@ export function MillingFormScreen({ route }: ScreenProps<'MillingForm'>) {
   if (!isOpen && !calculation.entry && !awaitsOil) setOpen(true);
 
   const details = <MillingDetailFields state={state} />;
+  const mayFinish = finishable.length > 0;
+  const sharedUnder = calculation.entry && sharing.savedUnder;
   const deleteLoad = origin === 'waiting' && (
     <DeleteButton label={t('diary.deleteLoad')} onPress={state.deleteLoad} />
   );
@@ -51,7 +59,15 @@ export function MillingFormScreen({ route }: ScreenProps<'MillingForm'>) {
         <FormFooter
           submission={submission}
           onSave={state.save}
-          saveLabel={awaitsOil ? t('diary.saveWaiting') : undefined}
+          saveLabel={t(
+            awaitsOil ? 'diary.saveWaiting' : mayFinish ? 'diary.saveAsNew' : 'forms.save',
+          )}
+          offer={mayFinish && <FinishOffer loads={finishable} onFinish={state.finish} />}
+          caption={
+            sharedUnder
+              ? t('diary.willShare', { province: provinceName(sharedUnder, language) })
+              : undefined
+          }
           remedy={<MillingRemedies state={state} />}
         />
       }
@@ -62,7 +78,7 @@ export function MillingFormScreen({ route }: ScreenProps<'MillingForm'>) {
           calculation={calculation}
           showMissing={submission.wasTried}
           oilMayWait={origin !== 'edit'}
-          startsAtOil={origin === 'waiting'}
+          startsAtOil={origin === 'waiting' && !fromCalculator}
         >
           {details}
           {deleteLoad}

@@ -1,10 +1,12 @@
 import { formOfWaitingLoad, type WaitingLoad } from '@olive/core/diary';
+import { sumOf } from '@olive/core/numbers';
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '../../context/SettingsContext';
 import { useAppNavigation } from '../../hooks/routes';
 import { SectionTitle } from '../layout/SectionTitle';
 import { TapRow } from '../lists/TapRow';
+import { FigureRow } from '../ui/FigureRow';
 import { Panel } from '../ui/Panel';
 
 interface WaitingLoadsProps {
@@ -33,6 +35,9 @@ export function WaitingLoads({ loads }: WaitingLoadsProps) {
           />
         ))}
       </Panel>
+      <FigureRow testID="waiting-total" label={t('diary.waitingTotal')}>
+        {formats.kilograms(sumOf(loads.map(({ olivesKg }) => olivesKg)))}
+      </FigureRow>
     </>
   );
 }

@@ -1,10 +1,13 @@
 import { use, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ProblemsContext, usePage } from '../../context/PageContext';
 import type { Submission } from '../../hooks/useSubmission';
+import { gap } from '../../theme';
 import { FootBar } from '../layout/FootBar';
 import { ActionButton } from '../ui/ActionButton';
+import { AppText } from '../ui/AppText';
 import { FailureNotice } from '../ui/FailureNotice';
 import { Notice } from '../ui/Notice';
 
@@ -17,10 +20,21 @@ interface FormFooterProps {
   saveLabel?: string;
   /** A way round the failure, shown with it. */
   remedy?: ReactNode;
+  /** Another way to save, shown while there is no failure. */
+  offer?: ReactNode;
+  /** What saving will do beyond the phone. */
+  caption?: string;
 }
 
 /** Save, and beside it the reason why the last try did not go through. */
-export function FormFooter({ submission, onSave, saveLabel, remedy }: FormFooterProps) {
+export function FormFooter({
+  submission,
+  onSave,
+  saveLabel,
+  remedy,
+  offer,
+  caption,
+}: FormFooterProps) {
   const { t } = useTranslation();
   const page = usePage();
   const problems = use(ProblemsContext);
@@ -44,9 +58,15 @@ export function FormFooter({ submission, onSave, saveLabel, remedy }: FormFooter
   );
 
   return (
-    <FootBar notice={notice}>
+    <FootBar notice={notice || offer}>
+      {caption && (
+        <AppText testID="save-caption" variant="label" style={styles.caption}>
+          {caption}
+        </AppText>
+      )}
       <ActionButton
         testID="save"
+        look={offer ? 'outlined' : 'filled'}
         label={saveLabel ?? t('forms.save')}
         disabled={busy}
         onPress={onSave}
@@ -54,3 +74,5 @@ export function FormFooter({ submission, onSave, saveLabel, remedy }: FormFooter
     </FootBar>
   );
 }
+
+const styles = StyleSheet.create({ caption: { textAlign: 'center', marginBottom: gap.hair } });

@@ -29,6 +29,8 @@ export function useShareChoice(form: MillingForm, set: (change: Partial<MillingF
     isOn: form.share,
     setOn: (share: boolean) => set({ share }),
     province,
+    /** The province that saving the milling will share it under, if any. */
+    savedUnder: form.share && stored?.shareState !== 'sent' ? province : null,
     /** For this milling alone, unless the grower has no province yet. */
     async pickProvince() {
       const picked = await (settings.province

@@ -1,5 +1,5 @@
 import { seasonOf } from '@olive/core/calendar';
-import { draftAfterSave } from '@olive/core/diary';
+import { draftAfterSave, formFinishing, loadsToFinish, type WaitingLoad } from '@olive/core/diary';
 import { isTooLong, TEXT_LIMITS } from '@olive/core/text';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { usePrompts } from '../../context/PromptContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { loadCellar } from '../../services/cellarService';
+import { loadWaitingLoads } from '../../services/diaryService';
 import type { InflowChoices } from '../../services/millingInflow';
 import { deleteMilling, saveMilling, saveWaitingLoad } from '../../services/millingService';
 import { useShareChoice } from '../area/useShareChoice';
@@ -55,6 +56,7 @@ export function useMillingForm(params: RootRoutes['MillingForm']) {
   const loadEntry = form.origin === 'edit' ? null : calculation.loadEntry;
   const cellar = dataOf(useLiveQuery(loadCellar));
   const oilEntry = useOilEntry(form, entry !== null, cellar);
+  const waitingLoads = dataOf(useLiveQuery(form.origin === 'new' ? loadWaitingLoads : null));
   const saveAsking = useCellarQuestion();
 
   const submission = useSubmission({
@@ -125,6 +127,10 @@ export function useMillingForm(params: RootRoutes['MillingForm']) {
     awaitsOil: loadEntry !== null,
     cellar,
     oilEntry,
+    finishable:
+      form.origin === 'new' ? loadsToFinish(calculation.partialEntry, waitingLoads ?? []) : [],
+    finish: (load: WaitingLoad) =>
+      set(formFinishing(load, { ...form, draft: terms.draft }, language)),
     save: () => submission.save(() => store(), showSaved),
     saveWith: (choices: InflowChoices) => submission.save(() => store(choices), showSaved),
     deleteLoad: () => submission.finish(confirmAndDeleteLoad),

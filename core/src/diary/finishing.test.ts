@@ -1,0 +1,79 @@
+import { draftOf, EURO } from '../../test/sharedCases';
+import { visitOf } from '../../test/visits';
+import { calculate, readDraft } from '../calculator';
+import { formFinishing, loadsToFinish } from '.';
+
+const entryOf = (draft) => readDraft(draft, 'en', EURO).partialEntry;
+const waiting = (texts) => ({
+  ...visitOf({ millName: 'Upper', oil: '', ...texts }),
+  id: 'load',
+  notes: 'Early pick',
+  containerId: 'drum',
+  photoName: 'ticket.jpg',
+  share: true,
+  shareProvince: 'IT-PZ',
+});
+const typed = (texts, terms = 'own') => ({
+  draft: draftOf({ olives: '500', oil: '90', unit: 'L', ...texts, mill: { name: 'Lower', terms } }),
+  fromCalculator: true,
+  currency: 'EUR',
+  millName: 'Lower',
+  notes: '',
+  containerId: null,
+  photo: null,
+});
+
+test.each([
+  [{ olives: '500,0', oil: '80' }, 1],
+  [{ olives: '5 q', oil: '16', unit: 'percent' }, 1],
+  [{ olives: '500' }, 0],
+  [{ olives: '501', oil: '80' }, 0],
+])('%j may finish %i of the loads', (texts, count) => {
+  expect(
+    loadsToFinish(entryOf(draftOf(texts)), [waiting({}), waiting({ olives: '300' })]),
+  ).toHaveLength(count);
+});
+
+const RATE = { feeBasis: 'per100Kg', millFee: '18' };
+const CARRIED = { feeBasis: 'perKg', millFee: '0.1', millSharePercent: '10' };
+
+test.each([
+  [
+    'the load’s terms outrank carried ones',
+    waiting(RATE),
+    typed(CARRIED, 'carried'),
+    '90.00 Upper',
+  ],
+  ['typed terms outrank the load’s', waiting(RATE), typed({ millFee: '75' }), '75.00 Lower'],
+  ['carried ones stay carried', waiting({}), typed(CARRIED, 'carried'), '50.00 Lower'],
+  [
+    'costs are each taken once',
+    waiting({ picking: '100', transport: '5' }),
+    typed({ transport: '8' }),
+    '108.00 Lower',
+  ],
+  [
+    'money in another currency is left out',
+    waiting({ ...RATE, currency: 'TRY' }),
+    typed({ millFee: '75', picking: '9' }),
+    '90.00 Upper',
+  ],
+])('%s', (_rule, load, form, expected) => {
+  const { draft } = formFinishing(load, form, 'en');
+  expect(`${calculate(entryOf(draft)).totalCost} ${draft.mill.name}`).toBe(expected);
+  expect(entryOf(draft)).toMatchObject({ oilAmount: '90', oilUnit: 'L' });
+});
+
+test('the load keeps all that it held, and gains what was entered', () => {
+  expect(formFinishing(waiting({}), { ...typed({}), notes: 'Peppery' }, 'en')).toMatchObject({
+    id: 'load',
+    origin: 'waiting',
+    fromCalculator: true,
+    date: '2024-11-10',
+    millName: 'Upper',
+    notes: 'Early pick\nPeppery',
+    containerId: 'drum',
+    photo: { storedName: 'ticket.jpg' },
+    shareProvince: 'IT-PZ',
+  });
+});
