@@ -11,6 +11,7 @@ module.exports = [
   'src/screens/DiaryScreen.test.tsx',
   'src/screens/MillingFormScreen.test.tsx',
   'src/screens/ReceiptScreen.test.tsx',
+  'src/screens/millTerms.test.tsx',
   'src/screens/olderVersions.test.tsx',
   'src/screens/lateRecords.test.tsx',
   'src/screens/reminders.test.tsx',

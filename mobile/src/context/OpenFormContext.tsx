@@ -1,11 +1,23 @@
 import type { MillingForm } from '@olive/core/diary';
-import { createContext, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
+import { createContext, useState, type ReactNode } from 'react';
 
 import { useRequired } from './requiredContext';
 
-type OpenForm = [MillingForm | null, Dispatch<SetStateAction<MillingForm | null>>];
+interface OpenForm {
+  /** As it opened, which tells it from a form that it takes the place of. */
+  opening: MillingForm;
+  form: MillingForm;
+}
 
-const OpenFormContext = createContext<OpenForm | null>(null);
+export type UpdateForm = (change: (current: MillingForm) => Partial<MillingForm>) => void;
+
+interface OpenFormValue {
+  open: OpenForm | null;
+  setOpen(open: OpenForm | null): void;
+  update: UpdateForm;
+}
+
+const OpenFormContext = createContext<OpenFormValue | null>(null);
 
 /** The milling form's state, held above the screens because Add up writes to it too. */
 export const useOpenForm = () => useRequired(OpenFormContext);
@@ -15,6 +27,8 @@ interface OpenFormProviderProps {
 }
 
 export function OpenFormProvider({ children }: OpenFormProviderProps) {
-  const [form, setForm] = useState<MillingForm | null>(null);
-  return <OpenFormContext value={[form, setForm]}>{children}</OpenFormContext>;
+  const [open, setOpen] = useState<OpenForm | null>(null);
+  const update: UpdateForm = (change) =>
+    setOpen((latest) => latest && { ...latest, form: { ...latest.form, ...change(latest.form) } });
+  return <OpenFormContext value={{ open, setOpen, update }}>{children}</OpenFormContext>;
 }

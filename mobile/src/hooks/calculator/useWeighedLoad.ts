@@ -9,8 +9,8 @@ export function useWeighedLoad(forForm: boolean) {
   const { language } = useSettings();
   const { draft } = useCalculatorState();
   const { change } = useCalculatorActions();
-  const [form, setForm] = useOpenForm();
+  const { open, update } = useOpenForm();
   const changeForm = (fields: Partial<MillingDraft>) =>
-    setForm((open) => open && { ...open, draft: changedDraft(open.draft, fields, language) });
-  return forForm && form ? { draft: form.draft, change: changeForm } : { draft, change };
+    update((form) => ({ draft: changedDraft(form.draft, fields, language) }));
+  return forForm && open ? { draft: open.form.draft, change: changeForm } : { draft, change };
 }

@@ -14,16 +14,14 @@ import {
   type MillingForm,
 } from '@olive/core/diary';
 
+import type { UpdateForm } from '../../context/OpenFormContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useMills } from '../calculator/useMills';
 
 export type FormTerms = ReturnType<typeof useFormTerms>;
 
 /** The form's draft as its mill's name leaves it, and the ways to change that draft. */
-export function useFormTerms(
-  form: MillingForm,
-  update: (change: (current: MillingForm) => Partial<MillingForm>) => void,
-) {
+export function useFormTerms(form: MillingForm, update: UpdateForm) {
   const { language, formats } = useSettings();
   const { mills, latestFee } = useMills(form.currency, form.id);
   const draft = draftAtNamedMill(form, mills, language);

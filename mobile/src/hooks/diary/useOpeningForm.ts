@@ -33,7 +33,7 @@ export function useOpeningForm(params: RootRoutes['MillingForm']) {
       currency: currency.code,
       date,
       oilDate: null,
-      millName: '',
+      millName: fromCalculator ? draft.mill.name : '',
       notes: '',
       containerId: null,
       photo: null,
@@ -42,14 +42,12 @@ export function useOpeningForm(params: RootRoutes['MillingForm']) {
     };
   });
 
-  const [form, setForm] = useOpenForm();
+  const { open, setOpen, update } = useOpenForm();
   useLayoutEffect(() => {
-    setForm(opening);
-    return () => setForm(null);
-  }, [opening, setForm]);
+    setOpen({ opening, form: opening });
+    return () => setOpen(null);
+  }, [opening, setOpen]);
 
-  const update = (change: (current: MillingForm) => Partial<MillingForm>) =>
-    setForm((current) => current && { ...current, ...change(current) });
   const set = (change: Partial<MillingForm>) => update(() => change);
-  return { form: form ?? opening, set, update };
+  return { form: open?.opening === opening ? open.form : opening, set, update };
 }
