@@ -79,7 +79,7 @@ export function costTexts(
   const terms = termsText(entry, currency, t, formats);
   const named = (field: (typeof COST_LINES)[number] | 'oilPrice', unit = '') => {
     const amount = entry[field];
-    return amount && `${t(`calculator.${field}`)} ${formats.money(amount, currency)}${unit}`;
+    return amount && `${t(`calculator.${field}`)}\u00a0${formats.money(amount, currency)}${unit}`;
   };
   return [
     terms && carried?.mill.terms === 'carried'

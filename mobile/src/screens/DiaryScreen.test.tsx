@@ -104,7 +104,7 @@ test('an edit shows all that was entered, in its own currency; the calculator ke
   await openMilling();
   expect(textOf('milling-notes')).toBe('<b>=1+1</b>');
   expect(textOf('milling-costs')).toBe(
-    '€0.125/kg olives, at least €50.00 and 10% of the oil · Picking €0.00 · Transport €20.00 · Other costs €1.50',
+    '€0.125/kg olives, at least €50.00 and 10% of the oil Picking €0.00 Transport €20.00 Other costs €1.50',
   );
   await tapAll('edit', 'add-costs');
   expect(inFields()).toEqual(entered);

@@ -97,19 +97,20 @@ test('a later load is folded, names all that counts, and is saved at its mill wi
 
   await tap('costs-done');
   const costs = '€10.00/q and 10% of the oil · Picking €160.00 · Price of oil €12.00/L';
+  const inLines = costs.replaceAll(' · ', ' ');
   const card =
     '21.8 L/q You take home 126.0 kg · 137.6 L All the oil 140.0 kg · 152.8 L Kg of olives 5.0 per kg · 4.6 per L Cost per litre €1.67';
   expect(textOf('calculator')).toContain(`${card} Lower mill ${costs} Change Save as milling`);
   await tap('save-as-milling');
   expect([typedIn('millName'), isShown('mill-terms')]).toEqual(['Lower mill', false]);
-  expect(textOf('calculation-summary')).toContain(`To the cellar: 137.6 L ${costs}`);
+  expect(textOf('calculation-summary')).toContain(`To the cellar: 137.6 L ${inLines}`);
   expect(await savedCosts()).toBe('Lower mill €10.00/q and 10% of the oil · Price of oil €12.00/L');
 
   await tap('tab-Diary');
   await tapText(/15 Jan 2025/);
   expect(textOf('milling')).toMatch(/^Milling Edit Yield by weight 20\.0%/);
   expect(textOf('milling')).toContain(card);
-  expect(textOf('milling-costs')).toBe(costs);
+  expect(textOf('milling-costs')).toBe(inLines);
 });
 
 test('an invalid cost keeps the costs open, also after a restart and while it is mended', async () => {

@@ -22,12 +22,13 @@ export function CalculationSummary({ calculation, onOpen }: CalculationSummaryPr
   const { entry, partialEntry, figures, currency } = calculation;
   const { olivesKg } = partialEntry;
   const { yieldPercent, costPerLitre } = figures;
+  const costs = useCostTexts(calculation);
   const lines = [
     entry && formats.labelled(fieldLabel('oilAmount', entry, t), enteredOilText(entry, t, formats)),
     yieldPercent && formats.labelled(t('figures.yieldPercent'), formats.percent(yieldPercent)),
     entry &&
       formats.labelled(t('diary.toCellar'), formats.litres(toCentilitres(litresTakenHome(entry)))),
-    useCostTexts(calculation).join(' · '),
+    ...costs,
     costPerLitre &&
       formats.labelled(t('figures.costPerLitre'), formats.money(costPerLitre, currency.code)),
   ];

@@ -35,7 +35,7 @@ export function MillingCosts({ milling, figures }: MillingCostsProps) {
     <>
       <CostHeadline costPerLitre={costPerLitre} keptL={keptL} currencyCode={currency} />
       <AppText testID="milling-costs" tone="soft">
-        {entered.join(' · ')}
+        {entered.join('\n')}
       </AppText>
       {(keptL || WORKED_OUT.some((name) => figures[name])) && (
         <Panel>

@@ -41,11 +41,14 @@ export function SeasonTable({ millings, totals, savedId, below }: SeasonTablePro
     t('diary.columns.yield'),
     t('figures.litresPer100KgUnit'),
   ];
-  // The totals are the widest figures, so every row takes its layout from them.
+  // Every row takes its layout from the widest figure: a total, or olives with many decimals.
   const totalCells = cellsOf(totals.olivesKg, seasonFigures(totals), formats);
+  const widths = [...totalCells, ...millings.map(({ olivesKg }) => olivesKg)].map(
+    ({ length }) => length,
+  );
   const table = {
     columns,
-    isStacked: !useColumnsFit(columns.length, Math.max(...totalCells.map(({ length }) => length))),
+    isStacked: !useColumnsFit(columns.length, Math.max(...widths)),
   };
 
   function renderRow(row: Row) {
