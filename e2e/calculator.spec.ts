@@ -1,4 +1,5 @@
 import cases from '../core/test/calculator-cases.json' with { type: 'json' };
+import fees from '../core/test/fee-cases.json' with { type: 'json' };
 import receipts from '../core/test/receipt-cases.json' with { type: 'json' };
 import { expectNothingClipped, setTextSize } from './support/inspect';
 import { choose, save } from './support/journeys';
@@ -26,7 +27,7 @@ test('acceptance 2, 3 and 4: yield, litres per quintal and cost per litre', asyn
 
 const CHOICES = ['unit', 'yieldBasis', 'feeBasis', 'oilPriceUnit'];
 
-for (const [file, { results }] of Object.entries({ cases, receipts })) {
+for (const [file, { results }] of Object.entries({ cases, receipts, fees })) {
   test(`all the shared ${file} show their figures`, async ({ app }) => {
     await app.open();
     for (const { given, shown } of results) {

@@ -38,13 +38,18 @@ async function receipts(app: App, look: Look) {
   await weigh(app, '22', '21,5', '23');
   await app.fill({ tare: '1,8' });
   await look('add-up', 'weighing-row');
+  await app.get('weighing-mend').first().click();
+  await look('add-up-mending', 'weighing-row');
   await app.tap('weighings-use', 'unit-percent');
   await app.fill({ oil: '21,4' });
   await look('calculator-stated', 'industrial-hint');
   await app.tap('unit-kg', 'add-costs');
   await app.fill({ olives: '1240', oil: '225,7', millSharePercent: '9', oilPrice: '4,80' });
   await app.tap('oilIs-takenHome');
-  await look('calculator-paid-in-oil', 'paid-in-oil');
+  await look('calculator-paid-in-oil', 'stray-olives');
+  await app.tap('feeBasis-perOilKg');
+  await app.fill({ millFee: '0,6' });
+  await look('calculator-fee-on-oil', 'billed-fee');
   await app.tap('feeBasis-perKg');
   await app.fill({ millFee: '46' });
   // A fee in lira is never judged.
@@ -69,6 +74,8 @@ async function calculatorAndForm(app: App, look: Look) {
   await look('calculator-problem', 'problem-transport');
   await app.fill({ picking: '400', transport: '20', oilPrice: '12,5' });
   await look('calculator-costs', 'result-costPerLitre');
+  await app.tap('costs-done');
+  await look('calculator-folded', 'costs-summary');
 
   await app.tap('save-as-milling');
   await app.fill({
@@ -100,16 +107,32 @@ async function diary(app: App, look: Look) {
   await app.tap('tab-Calculator');
   await app.fill({ olives: '288' });
   await look('calculator-expected', 'expected-litres');
-  await app.tap('save-as-milling');
-
-  await look('waiting-form', 'mill-suggestion');
+  await app.tap('choose-mill');
+  await look('mills', 'prompt');
+  await app.tap('cancel', 'save-as-milling');
+  await app.fill({ millName: 'Oleificio' });
+  await look('waiting-form', 'terms-undo');
   await save(app);
   await look('diary', 'waiting-load');
   await app.page.clock.fastForward(15 * 86_400_000);
   await look('diary-backup-due', 'backup-nudge');
-  await app.tap('waiting-load', 'mill-suggestion');
-  await look('waiting-load', 'delete');
-  await app.tap('back', 'confirm');
+  await app.tap('waiting-load', 'share');
+  await app.fill({ oil: '45', millName: 'Frantoio Sociale Cooperativo' });
+  await look('waiting-load', 'mill-terms');
+  await app.tap('mill-terms', 'add-costs');
+  await app.fill({ millFee: '19', millName: 'Oleificio' });
+  await app.tap('save');
+  await look('another-mills-terms', 'prompt');
+  await app.tap('cancel', 'back', 'confirm', 'tab-Calculator', 'add-up');
+  await app.fill({ weighing: '288' });
+  await look('add-up-last-tare', 'last-tare');
+  await app.tap('back');
+  await look('add-up-leave', 'prompt');
+  await app.tap('cancel', 'weighings-use');
+  await app.fill({ oil: '45' });
+  await app.tap('save-as-milling');
+  await look('finish-offer', 'finish-waiting');
+  await app.tap('back');
 }
 
 async function cellar(app: App, look: Look) {
