@@ -8,30 +8,54 @@ import { closeSheet, nativeDelay, phone, whenAppIsKilled, whenPhoneIsWiped } fro
 
 // expo-file-system on real files, refusing what its native side refuses.
 
+export const PICKED_FOLDER = 'picked';
+/** Where the user keeps the file that they pick. */
+export const DOWNLOADS_FOLDER = 'downloads';
+
+/** On Android the user's own files and folders have content:// addresses. */
+const isContent = (filePath: string) =>
+  Platform.OS === 'android' &&
+  [PICKED_FOLDER, DOWNLOADS_FOLDER].some((name) =>
+    filePath.startsWith(path.join(phone.folder, name)),
+  );
+
+export const addressOf = (filePath: string) =>
+  pathToFileURL(filePath).href.replace('file://', isContent(filePath) ? 'content://' : '$&');
+
+const pathOf = (uri: string) => fileURLToPath(uri.replace('content://', 'file://'));
+
+const defaults = () => ({
+  isCancelled: false,
+  /** As some of Android's providers: files are read through a pipe, and addresses hold no names. */
+  isCloud: false,
+});
+export const folderPicker = defaults();
+whenPhoneIsWiped(() => Object.assign(folderPicker, defaults()));
+
 abstract class Entry {
-  readonly path: string;
+  path: string;
 
   constructor(base: string | Entry, ...names: string[]) {
-    this.path = path.join(typeof base === 'string' ? fileURLToPath(base) : base.path, ...names);
+    const basePath = typeof base === 'string' ? pathOf(base) : base.path;
+    if (isContent(basePath) && names.length > 0)
+      throw new Error('A name added to a content:// address leads nowhere');
+    this.path = path.join(basePath, ...names);
   }
 
   get uri() {
-    return pathToFileURL(this.path).href;
+    return addressOf(this.path);
   }
 
   get name() {
-    return path.basename(this.path);
+    return this.isInCloud ? 'acc=1;doc=7' : path.basename(this.path);
   }
 
   get parentDirectory() {
     return new Directory(this, '..');
   }
 
-  /** On Android a picked folder, and all in it, has a content:// address. */
-  protected get isContentAddress() {
-    return (
-      Platform.OS === 'android' && this.path.startsWith(path.join(phone.folder, PICKED_FOLDER))
-    );
+  protected get isInCloud() {
+    return isContent(this.path) && folderPicker.isCloud;
   }
 
   protected stat() {
@@ -43,10 +67,6 @@ abstract class Entry {
     fs.rmSync(this.path, { recursive: true });
   }
 }
-
-export const PICKED_FOLDER = 'picked';
-export const folderPicker = { isCancelled: false };
-whenPhoneIsWiped(() => (folderPicker.isCancelled = false));
 
 export class Directory extends Entry {
   static async pickDirectoryAsync() {
@@ -61,17 +81,12 @@ export class Directory extends Entry {
   list() {
     return fs
       .readdirSync(this.path, { withFileTypes: true })
-      .map((entry) => new (entry.isFile() ? File : Directory)(this, entry.name));
+      .map(
+        (entry) =>
+          new (entry.isFile() ? File : Directory)(addressOf(path.join(this.path, entry.name))),
+      );
   }
 
-  /** Given a name in use, Android's provider numbers the new file, and iOS throws. */
-  createFile(name: string) {
-    const isNumbered = this.isContentAddress && new File(this, name).exists;
-    const file = new File(this, isNumbered ? name.replace(/\.\w+$/, ' (1)$&') : name);
-    phone.beforeFileChange('create', file.path);
-    fs.writeFileSync(file.path, '', { flag: 'wx' });
-    return file;
-  }
   override get uri() {
     return `${super.uri}/`;
   }
@@ -128,13 +143,14 @@ export class File extends Entry {
   }
 
   create({ intermediates = false, overwrite = false } = {}) {
-    if (this.isContentAddress) throw new Error('Use Directory.createFile for a content:// address');
+    if (isContent(this.path)) throw new Error('Use Directory.createFile for a content:// address');
     phone.beforeFileChange('create', this.path);
     if (intermediates) fs.mkdirSync(path.dirname(this.path), { recursive: true });
     fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
   }
 
   open(mode: string) {
+    if (isContent(this.path)) throw new Error('A garbage collection has closed the descriptor');
     return new FileHandle(this.path, mode);
   }
 
@@ -147,24 +163,44 @@ export class File extends Entry {
     return this.stat()?.isFile() ?? false;
   }
 
-  async move(destination: File) {
-    await null;
-    phone.beforeFileChange('move', destination.path);
-    if (destination.exists) throw new Error('The destination already exists');
-    fs.renameSync(this.path, destination.path);
+  private targetIn(destination: File | Directory) {
+    const name = destination instanceof Directory ? path.basename(this.path) : '';
+    const target = path.join(destination.path, name);
+    if (!fs.existsSync(target)) return target;
+    const code = Platform.OS === 'android' ? 'ERR_DESTINATION_ALREADY_EXISTS' : 'ERR_UNEXPECTED';
+    throw Object.assign(new Error('The destination already exists'), { code });
   }
 
-  async copy(destination: File) {
+  /** Into a picked folder this is a copy, and then a deletion. */
+  async move(destination: File | Directory) {
+    await null;
+    const target = this.targetIn(destination);
+    if (target.startsWith(path.join(phone.folder, PICKED_FOLDER))) {
+      await this.copy(destination);
+      fs.rmSync(this.path);
+    } else {
+      phone.beforeFileChange('move', target);
+      fs.renameSync(this.path, target);
+    }
+    this.path = target;
+  }
+
+  /** One that fails leaves what it had begun. */
+  async copy(destination: File | Directory) {
+    const target = this.targetIn(destination);
+    fs.accessSync(this.path);
+    fs.writeFileSync(target, '');
     await nativeDelay('copy');
-    phone.beforeFileChange('copy', destination.path);
-    fs.copyFileSync(this.path, destination.path, fs.constants.COPYFILE_EXCL);
+    phone.beforeFileChange('copy', target);
+    // A pipe has no size, so Android's copy by channel finds nothing to do.
+    if (!this.isInCloud) fs.copyFileSync(this.path, target);
   }
 }
 
 function sandboxFolder(name: string) {
   const folder = path.join(phone.folder, name);
   fs.mkdirSync(folder, { recursive: true });
-  return new Directory(pathToFileURL(folder).href);
+  return new Directory(addressOf(folder));
 }
 
 export const Paths = {

@@ -17,7 +17,7 @@ import {
   wait,
 } from '../../../test/app';
 import { documentPicker } from '../../../test/fakes/expoDocumentPicker';
-import { File, folderPicker, PICKED_FOLDER } from '../../../test/fakes/expoFileSystem';
+import { folderPicker, PICKED_FOLDER } from '../../../test/fakes/expoFileSystem';
 import { shareSheet } from '../../../test/fakes/expoSharing';
 import { scheduled } from '../../../test/fakes/notifeeNative';
 import { filesIn, lastSharedBytes, phonePath, pickedCopies } from '../../../test/household';
@@ -110,32 +110,58 @@ test('a backup that was only sent is never called saved', async () => {
   }
 });
 
-test('saving to a folder never overwrites, and a cancelled or spoilt save leaves nothing', async () => {
+describe.each([false, true])('saving to a folder (on a cloud drive: %s)', (isCloud) => {
+  beforeEach(async () => {
+    folderPicker.isCloud = isCloud;
+    await launch();
+    await enterHarvest();
+  });
+
+  test('never overwrites, names the file that it wrote, and leaves nothing in the cache', async () => {
+    const names = ['', ' (1)', ' (2)'].map(
+      (number) => `olive-yield-backup-2025-01-15${number}.zip`,
+    );
+    const saved = [];
+    for (const name of names) {
+      await run('backup', 'choice-folder');
+      expect(textOf('data-outcome')).toBe(`${name} was saved in the folder, and checked.`);
+      saved.push(readFileSync(phonePath(PICKED_FOLDER, name)));
+    }
+    await run('export', 'choice-folder');
+    expect(names.map((name) => readFileSync(phonePath(PICKED_FOLDER, name)))).toEqual(saved);
+    expect(filesIn(PICKED_FOLDER)).toEqual(['olive-yield-2025-01-15.xlsx', ...names].sort());
+    expect(filesIn('cache', 'outgoing')).toEqual([]);
+  });
+
+  test('leaves nothing when it is cancelled, or the folder spoils the file', async () => {
+    folderPicker.isCancelled = true;
+    await run('backup', 'choice-folder');
+    expect(isShown('data-outcome')).toBe(false);
+
+    folderPicker.isCancelled = false;
+    phone.beforeFileChange = (_change, file) => {
+      if (file.endsWith('read-back'))
+        truncateSync(phonePath(PICKED_FOLDER, filesIn(PICKED_FOLDER)[0]), 10);
+    };
+    for (const task of ['backup', 'export']) {
+      await run(task, 'choice-folder');
+      expect(textOf('data-outcome')).toMatch(/No backup was made|could not be made/);
+    }
+    expect([filesIn(PICKED_FOLDER), filesIn('cache', 'outgoing')]).toEqual([[], []]);
+    expect(textOf('backup')).toContain('No backup made yet');
+  });
+});
+
+test('a folder that fills up keeps the earlier backup, and no half of the new one', async () => {
   await launch();
-  await enterHarvest();
-  folderPicker.isCancelled = true;
   await run('backup', 'choice-folder');
-  expect(isShown('data-outcome')).toBe(false);
-
-  folderPicker.isCancelled = false;
-  for (const task of ['backup', 'export']) {
-    // The folder takes every write, and keeps only ten bytes.
-    const open = jest.spyOn(File.prototype, 'size', 'get').mockReturnValue(10);
-    await run(task, 'choice-folder');
-    open.mockRestore();
-    expect(textOf('data-outcome')).toMatch(/No backup was made|could not be made/);
-  }
-  expect([filesIn(PICKED_FOLDER), textOf('backup')]).toEqual([
-    [],
-    expect.stringContaining('No backup made yet'),
-  ]);
-
-  await run('backup', 'choice-folder', 'backup', 'choice-folder', 'export', 'choice-folder');
-  expect(filesIn(PICKED_FOLDER)).toEqual([
-    'olive-yield-2025-01-15.xlsx',
-    'olive-yield-backup-2025-01-15 (1).zip',
-    'olive-yield-backup-2025-01-15.zip',
-  ]);
+  const earlier = savedFile();
+  phone.beforeFileChange = (change) => {
+    if (change === 'copy') throw new Error('No space left');
+  };
+  await run('backup', 'choice-folder');
+  expect(textOf('data-outcome')).toMatch(/^No backup was made/);
+  expect([filesIn(PICKED_FOLDER).length, savedFile()]).toEqual([1, earlier]);
 });
 
 test('past the size limit, the records are offered without the photos', async () => {

@@ -1,7 +1,8 @@
-import { FileMode, type File, type FileHandle } from 'expo-file-system';
+import { FileMode, type Directory, type File, type FileHandle } from 'expo-file-system';
 
 import type { FillFile, ReadableFile } from './fileTypes';
 
+/** Only for the app's own files: on a content:// address, a garbage collection closes the handle. */
 async function withHandle<Result>(
   file: File,
   mode: FileMode,
@@ -25,10 +26,31 @@ export const readable = (file: File): ReadableFile => ({
 });
 
 /** Through a handle, because Android's File.write can stop short on a full disk with no error. */
-export const fillExisting = (file: File, fill: FillFile) =>
-  withHandle(file, FileMode.WriteOnly, (handle) => fill(async (bytes) => handle.writeBytes(bytes)));
-
 export async function writeWhole(file: File, fill: FillFile) {
   file.create({ intermediates: true, overwrite: true });
-  await fillExisting(file, fill);
+  await withHandle(file, FileMode.WriteOnly, (handle) =>
+    fill(async (bytes) => handle.writeBytes(bytes)),
+  );
 }
+
+/** Copies a file of the user's into the app's own storage, off the thread that draws. */
+export async function copyIn(source: File, copy: File) {
+  await source.copy(copy);
+  // From a provider that hands out a pipe, Android copies nothing and reports success.
+  if (copy.size === 0) await writeWhole(copy, async (append) => append(await source.bytes()));
+}
+
+export function discard(entry: File | Directory) {
+  try {
+    entry.delete();
+  } catch {
+    // It may never have been made, and a later launch clears what is left in the cache.
+  }
+}
+
+/** Half a file must not be left where it could pass for a whole one. */
+export const orRemoved = <Result>(entry: File | Directory, work: () => Promise<Result>) =>
+  work().catch((error: unknown) => {
+    discard(entry);
+    throw error;
+  });

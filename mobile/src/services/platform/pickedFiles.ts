@@ -1,16 +1,8 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 
-import { readable } from './fileHandles';
+import { discard, readable } from './fileHandles';
 import type { PickedFile } from './fileTypes';
-
-function discard(file: File) {
-  try {
-    file.delete();
-  } catch {
-    // It has served its purpose, and a later launch clears the pickers' folders.
-  }
-}
 
 /** Deletes a picker's own copy of a photo. Anything outside the app's cache is not ours to touch. */
 export function discardCachedCopy(uri: string) {
