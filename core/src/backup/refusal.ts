@@ -1,4 +1,5 @@
 export type BackupFault =
+  | 'notCopied'
   | 'notAZip'
   | 'incomplete'
   | 'foreign'

@@ -9,6 +9,7 @@ import { pacing, stretchOf, type Advance, type OnProgress } from './progress';
 import type { Services } from './services';
 
 interface RestoreDialogue {
+  onCopying?: OnProgress;
   onChecking: OnProgress;
   /** Asked once the whole file has been checked, and before anything changes. */
   mayRestore(summary: BackupSummary): Promise<boolean>;
@@ -18,9 +19,9 @@ interface RestoreDialogue {
 /** Null if the user backs out of the picker or the question. */
 export async function pickAndRestore(
   services: Services,
-  { onChecking, mayRestore, onRestoring }: RestoreDialogue,
+  { onChecking, onCopying = onChecking, mayRestore, onRestoring }: RestoreDialogue,
 ) {
-  const file = await pickDocument();
+  const file = await pickDocument(onCopying);
   if (!file) return null;
   try {
     const backup = await checkArchive(file, pacing(services, onChecking));

@@ -30,7 +30,7 @@ import { dataOf, useLiveQuery } from '../useLiveQuery';
 const PHONE_DESTINATIONS = ['folder', 'send'] as const;
 
 interface DataProgress {
-  step: 'writing' | 'checking' | 'restoring' | 'deleting';
+  step: 'writing' | 'copying' | 'checking' | 'restoring' | 'deleting';
   fraction: number;
 }
 
@@ -99,6 +99,7 @@ export function useDataTasks() {
 
     restore: async () => {
       const restored = await pickAndRestore(services, {
+        onCopying: reporter('copying'),
         onChecking: reporter('checking'),
         mayRestore: async (summary) => {
           const onPhone = await loadRecordCounts(services);

@@ -2,6 +2,7 @@ import { Directory, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 export const OUTGOING_FOLDER = 'outgoing';
+export const INCOMING_FOLDER = 'DocumentPicker';
 
 function removeFolders(...names: string[]) {
   for (const name of names) {
@@ -17,9 +18,9 @@ function removeInboxes() {
   for (const entry of temporary.list()) if (entry.name.endsWith('-Inbox')) entry.delete();
 }
 
-/** Exports, backups, and the picker's copy of a backup whose restore was cut off. */
+/** Exports, backups, and the copy of a backup whose restore was cut off. */
 export async function removeLeftoverFiles() {
-  removeFolders(OUTGOING_FOLDER, 'DocumentPicker');
+  removeFolders(OUTGOING_FOLDER, INCOMING_FOLDER);
   if (Platform.OS === 'ios') removeInboxes();
 }
 
