@@ -13,12 +13,16 @@ export function checkEntrySize(bytes: number) {
   if (bytes > BACKUP_LIMITS.entryMb * MB) throw new BackupRefusal('entryTooLarge');
 }
 
+export function checkEntryCount(entries: number) {
+  if (entries > BACKUP_LIMITS.entries) throw new BackupRefusal('tooManyEntries');
+}
+
 /** Give the result each entry's unpacked size: it throws at the first one past a limit. */
 export function entryTally() {
   let entries = 0;
   let totalBytes = 0;
   return (bytes: number) => {
-    if (++entries > BACKUP_LIMITS.entries) throw new BackupRefusal('tooManyEntries');
+    checkEntryCount(++entries);
     checkArchiveSize((totalBytes += bytes));
     checkEntrySize(bytes);
   };
