@@ -1,6 +1,6 @@
 import { dayOf, type Day } from '../calendar';
 import type { Container, Movement } from '../cellar';
-import type { Milling, WaitingLoad } from '../diary';
+import type { Departure, Milling, WaitingLoad } from '../diary';
 import type { Settings } from '../settings';
 
 /** All that the grower has entered, and nothing that is derived from it. */
@@ -24,6 +24,8 @@ export interface PhotoRecord {
 export interface BackupContents extends Records {
   createdAt: string;
   settings: Settings;
+  /** Of millings that it does not hold. */
+  departures: Departure[];
   /** A record's photo that is not listed was missing or left out when the backup was made. */
   photos: PhotoRecord[];
 }
@@ -34,10 +36,6 @@ export const photoNamesIn = ({ millings, waitingLoads }: Records) =>
 export interface BackupSummary {
   madeOn: Day;
   counts: RecordCounts;
-  /** Never in the backup. */
-  missingPhotos: number;
-  /** Put in the backup, but damaged or taken out since. */
-  damagedPhotos: number;
 }
 
 export const summaryOf = (
@@ -52,6 +50,4 @@ export const summaryOf = (
     containers: contents.containers.filter(({ archived }) => !archived).length,
     movements: contents.movements.length,
   },
-  missingPhotos: photoNamesIn(contents).length - contents.photos.length,
-  damagedPhotos: contents.photos.length - soundPhotos.length,
 });

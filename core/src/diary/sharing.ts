@@ -59,19 +59,12 @@ export function sharingAfterSave(before: Sharing | null, province: string | null
 export const unconfirmedAfterFailure = (before: Sharing, sent: SharedRecord, error: unknown) =>
   error instanceof PoolRefusal || error instanceof PoolDeferral ? before.unconfirmedShare : sent;
 
-/** A restore sends nothing, and forgets nothing that either side knows to have left. */
-export function sharingAfterRestore(inBackup: Sharing, onPhone: Sharing | undefined): Sharing {
-  const sent = [onPhone, inBackup].find((each) => each?.shareState === 'sent');
-  if (sent) return asSent(sent);
-  return {
-    ...NOT_SHARED,
-    unconfirmedShare: onPhone?.unconfirmedShare ?? inBackup.unconfirmedShare,
-  };
-}
-
-/** `off` would be untrue of a share that may have gone before a restore switched it off. */
+/** Whether it is waiting, refused or switched off matters less than that the pool may hold it. */
 export const shownShareState = ({ shareState, unconfirmedShare }: Sharing) =>
-  shareState === 'off' && unconfirmedShare ? 'unconfirmed' : shareState;
+  unconfirmedShare ? 'unconfirmed' : shareState;
+
+export const shownProvince = ({ shareProvince, unconfirmedShare }: Sharing) =>
+  unconfirmedShare?.province ?? shareProvince;
 
 const CAUSE_OF_FIELD = new Map<string | undefined, RefusalCause>([
   ['date', 'date'],

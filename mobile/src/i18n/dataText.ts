@@ -2,8 +2,8 @@ import {
   BACKUP_LIMITS,
   BackupRefusal,
   type BackupFault,
-  type BackupSummary,
   type RecordCounts,
+  type RestoreSummary,
 } from '@olive/core/backup';
 import type { BackupState, Destination } from '@olive/core/diary';
 import { StorageError } from '@olive/core/stored';
@@ -21,8 +21,8 @@ interface Delivery {
 /** Kept as facts, not words, because a restore can change the language. */
 export type DataOutcome =
   | ({ done: 'export' } & Delivery)
-  | ({ done: 'backup' } & Delivery & BackupSummary)
-  | ({ done: 'restore'; sharesSwitchedOff: number } & BackupSummary)
+  | ({ done: 'backup'; missingPhotos: number } & Delivery)
+  | ({ done: 'restore'; sharesSwitchedOff: number; sharesUnconfirmed: number } & RestoreSummary)
   | { done: 'deleteAll' };
 
 const COUNTED = ['millings', 'waitingLoads', 'photos', 'containers', 'movements'] as const;
@@ -35,17 +35,27 @@ const countsText = (t: TFunction, formats: Formats, counts: RecordCounts | null)
         .join('\n')
     : t('data.uncountable');
 
-const SHORTFALLS = ['missingPhotos', 'damagedPhotos', 'sharesSwitchedOff'] as const;
-
-/** What a backup lacks, or a restore did not bring back as it was. */
-export const shortfallsText = (
+const countedText = (
   t: TFunction,
   formats: Formats,
-  facts: Partial<Record<(typeof SHORTFALLS)[number], number>>,
-) =>
-  SHORTFALLS.flatMap((what) =>
-    facts[what] ? t(`data.${what}`, { total: formats.exact(facts[what]) }) : [],
-  );
+  what: 'missingPhotos' | 'withoutPhoto' | 'sharesSwitchedOff' | 'sharesUnconfirmed',
+  total: number,
+) => (total > 0 ? [t(`data.${what}`, { total: formats.exact(total) })] : []);
+
+/** What a backup lacks, or a restore did not bring back as it was. */
+export function shortfallsText(t: TFunction, formats: Formats, outcome: DataOutcome) {
+  if (outcome.done === 'backup')
+    return countedText(t, formats, 'missingPhotos', outcome.missingPhotos);
+  if (outcome.done !== 'restore') return [];
+  return [
+    ...countedText(t, formats, 'sharesSwitchedOff', outcome.sharesSwitchedOff),
+    ...countedText(t, formats, 'sharesUnconfirmed', outcome.sharesUnconfirmed),
+    ...countedText(t, formats, 'withoutPhoto', outcome.withoutPhoto.length),
+    ...outcome.withoutPhoto.map(({ date, millName, olivesKg }) =>
+      [formats.day(date), millName, formats.kilograms(olivesKg)].filter(Boolean).join(' · '),
+    ),
+  ];
+}
 
 export function lastBackupText(
   t: TFunction,
@@ -64,13 +74,13 @@ export function lastBackupText(
 export const restorePrompt = (
   t: TFunction,
   formats: Formats,
-  backup: BackupSummary,
+  backup: RestoreSummary,
   onPhone: RecordCounts | null,
 ) => ({
   title: t('data.restore.question'),
   paragraphs: [
     `${t('data.restore.holds', { day: formats.day(backup.madeOn) })}\n${countsText(t, formats, backup.counts)}`,
-    ...shortfallsText(t, formats, backup),
+    ...countedText(t, formats, 'withoutPhoto', backup.withoutPhoto.length),
     `${t('data.restore.replaces')}\n${countsText(t, formats, onPhone)}`,
   ],
   confirmLabel: t('data.restore.confirm'),

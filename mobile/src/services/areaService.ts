@@ -15,5 +15,7 @@ export async function refreshStats(
   if (!pool) return;
   const stats = await pool.stats(selection.province, selection.seasonId);
   if (!isLatest()) return;
-  await store.write((tx) => putAreaStats(tx, { ...stats, ...selection, fetchedOn: dayOf(now()) }));
+  await store.write((tx) =>
+    putAreaStats(tx, [{ ...stats, ...selection, fetchedOn: dayOf(now()) }]),
+  );
 }

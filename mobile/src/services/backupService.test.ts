@@ -83,9 +83,8 @@ test('a photo that is gone is reported, and the rest restores', async () => {
   const made = await sendBackup(services);
   const restored = await restoreFrom(services, lastSharedBytes());
 
-  for (const summary of [made, restored]) {
-    expect(summary).toMatchObject({ missingPhotos: 1, counts: { millings: 3, photos: 1 } });
-  }
+  expect(made).toMatchObject({ missingPhotos: 1, counts: { millings: 3, photos: 1 } });
+  expect(restored).toMatchObject({ withoutPhoto: [{}], counts: { millings: 3, photos: 1 } });
   const { millings } = await everythingIn(services);
   expect(millings.filter(({ photo }) => photo)).toHaveLength(1);
 });
@@ -104,7 +103,7 @@ test('changes made while it is being written do not tear the backup', async () =
 
   expect((await everythingIn(services)).millings).toHaveLength(2);
   await restoreFrom(services, archive);
-  expect(await everythingIn(services)).toEqual(asRestored(before));
+  expect(await everythingIn(services)).toEqual(asRestored(before, { wasMadeHere: true }));
 });
 
 test.each([

@@ -1,10 +1,11 @@
-import { BackupRefusal, summaryOf } from '@olive/core/backup';
+import { BackupRefusal, photoNamesIn, summaryOf } from '@olive/core/backup';
 import { dayOf } from '@olive/core/calendar';
 import { stateAfterBackup, type BackupState, type Destination } from '@olive/core/diary';
-import { isDamage } from '@olive/core/stored';
+import { StorageError } from '@olive/core/stored';
 
 import { checkArchive } from './backup/checkArchive';
 import { planArchive } from './backup/writeArchive';
+import { putBackupsMade, selectStrayDepartures } from './database/departureRows';
 import { putPreferences, selectPreferences } from './database/preferenceRows';
 import { selectRecordCounts, selectRecords } from './database/recordRows';
 import { withPhotos } from './photoService';
@@ -17,10 +18,12 @@ export const loadBackupState = ({ store }: Services): Promise<BackupState> => st
 export const putOffBackup = ({ store, now }: Services) =>
   store.write((tx) => putPreferences(tx, { backupPutOffOn: dayOf(now()) }));
 
-/** Null where the data is too damaged to count. */
+/** Null where the data cannot be read, which must not stand in the way of replacing it. */
 export const loadRecordCounts = ({ store }: Services) =>
   selectRecordCounts(store.db).catch((error: unknown) =>
-    isDamage(error) ? null : Promise.reject(error),
+    error instanceof StorageError && ['needsHttps', 'openElsewhere'].includes(error.trouble)
+      ? Promise.reject(error)
+      : null,
   );
 
 export interface BackupOrder {
@@ -53,6 +56,7 @@ export async function createBackup(
       const snapshot = await store.read(async (db) => ({
         settings: (await selectPreferences(db)).settings,
         ...(await selectRecords(db)),
+        departures: await selectStrayDepartures(db),
       }));
       const { contents, fill } = await planArchive(
         snapshot,
@@ -71,9 +75,13 @@ export async function createBackup(
     const summary = summaryOf(contents);
     // The backup exists whether or not its date can be noted.
     await store
-      .write((tx) => putPreferences(tx, stateAfterBackup(destination, summary.madeOn, wasChanged)))
+      .write(async (tx) => {
+        await putPreferences(tx, stateAfterBackup(destination, summary.madeOn, wasChanged));
+        await putBackupsMade(tx, [contents.createdAt]);
+      })
       .catch(() => {});
-    return { fileName, ...summary };
+    const missingPhotos = photoNamesIn(contents).length - contents.photos.length;
+    return { fileName, missingPhotos, ...summary };
   } finally {
     stopWatching();
   }

@@ -9,15 +9,25 @@ import {
   everythingIn,
   filesIn,
   phonePath,
+  restoreFrom,
   servicesOn,
 } from '../../test/household';
-import { phone } from '../../test/phone';
+import { databasePath, phone } from '../../test/phone';
 import { loadBackupState } from './backupService';
 import { keepDrafts } from './draftService';
 import { deleteAllData } from './erasureService';
 import { saveSettings } from './settingsService';
 
-const WORDS = ['Village mill', 'Steel drum', 'Neighbour', 'IT-BA', 'firstPK', '4321.5', 'unsaved'];
+const WORDS = [
+  'Village mill',
+  'Steel drum',
+  'Neighbour',
+  'IT-BA',
+  'firstPK',
+  '4321.5',
+  'unsaved',
+  'remote-first',
+];
 
 function wordsOnThePhone() {
   const files = ['documents', 'cache']
@@ -42,7 +52,9 @@ test('nothing is left readable on the phone but the language and currency', asyn
     .insertInto('areaStats')
     .values({ province: 'IT-BA', seasonId: '2024/25', count: 3, fetchedOn: '2025-01-15' })
     .execute();
-  await backUp(services);
+  // A restore leaves the database that it replaced, and so could release 1.1.
+  await restoreFrom(services, await backUp(services));
+  writeFileSync(databasePath('olive-yield-damaged.db'), 'Steel drum');
   mkdirSync(phonePath('cache', 'ImageManipulator'));
   writeFileSync(phonePath('cache', 'ImageManipulator', 'receipt.jpg'), 'unsaved');
   expect(wordsOnThePhone()).toEqual(WORDS);
@@ -68,15 +80,15 @@ test('nothing is left readable on the phone but the language and currency', asyn
 test('a failure before the commit deletes nothing', async () => {
   const before = await everythingIn(services);
   phone.beforeSql = (sql) => {
-    if (sql.startsWith('delete from "preferences"')) throw new Error('Disk error');
+    if (sql === 'commit') throw new Error('Disk error');
   };
   await expect(deleteAllData(services)).rejects.toThrow('Disk error');
   expect(await everythingIn(services)).toEqual(before);
 });
 
 test('a photo that cannot be deleted is reported, and a second try removes it', async () => {
-  phone.beforeFileChange = () => {
-    throw new Error('Disk error');
+  phone.beforeFileChange = (_change, file) => {
+    if (file.endsWith('.jpg')) throw new Error('Disk error');
   };
   await expect(deleteAllData(services)).rejects.toThrow('photos could not be deleted');
 

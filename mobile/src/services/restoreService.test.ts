@@ -1,9 +1,11 @@
 import { appendFileSync, truncateSync, writeFileSync } from 'node:fs';
 
 import { BackupRefusal } from '@olive/core/backup';
+import { EMPTY_DRAFT } from '@olive/core/calculator';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
+import { createInMemoryPool } from '../../../core/test/inMemoryPool';
 import { File } from '../../test/fakes/expoFileSystem';
 import {
   backUp,
@@ -11,17 +13,21 @@ import {
   enterMilling,
   everythingIn,
   filesIn,
+  lastSharedBytes,
   photoBytes,
   pickedCopies,
   sendBackup,
   restoreFrom,
   servicesOn,
-  settleShare,
 } from '../../test/household';
 import { freshInstall, killApp, phone } from '../../test/phone';
 import { asRestored } from '../../test/restored';
+import { loadCachedStats, refreshStats } from './areaService';
 import { loadBackupState } from './backupService';
+import { keepDrafts } from './draftService';
 import { sweepPhotos } from './photoService';
+import { saveSettings } from './settingsService';
+import { sendPendingShares } from './shareService';
 
 const MB = 1024 * 1024;
 
@@ -50,9 +56,9 @@ test('a restore replaces everything, under fresh photo names, and leaves no file
   expect(summary).toEqual({
     madeOn: '2025-01-15',
     counts: { millings: 3, photos: 2, containers: 3, movements: 8, waitingLoads: 0 },
-    missingPhotos: 0,
-    damagedPhotos: 0,
-    sharesSwitchedOff: 2,
+    withoutPhoto: [],
+    sharesSwitchedOff: 0,
+    sharesUnconfirmed: 2,
   });
   expect(await everythingIn(services)).toEqual(backedUp);
   expect(backedUp.places.find(({ id }) => id === 'tin').balanceCl).toBe(-500);
@@ -71,7 +77,8 @@ test('checking a backup, or backing out of the picker, changes nothing', async (
 
 test('a share sent since the backup was made stays sent', async () => {
   await restoreFrom(services, archive);
-  await settleShare(services, 'second', 'sent');
+  await enterMilling(services, 'second', { date: '2024-11-24', shareProvince: 'IT-BA' });
+  await sendPendingShares({ ...services, pool: createInMemoryPool() });
 
   await restoreFrom(services, archive);
 
@@ -79,7 +86,7 @@ test('a share sent since the backup was made stays sent', async () => {
   expect(millings.map((each) => [each.id, each.shareState, each.shareRemoteId])).toEqual([
     ['earlier', 'off', null],
     ['first', 'sent', 'remote-first'],
-    ['second', 'sent', 'remote-second'],
+    ['second', 'sent', 'share-1'],
   ]);
 });
 
@@ -140,12 +147,56 @@ test.each([
   ['a flipped bit', () => flippedAt('firstPK')],
   ['a broken header', () => flippedAt('PK\x03\x04')],
   ['been taken out', () => rezipped((entries, photo) => delete entries[photo])],
-])('a photo that has %s is counted before asking, and the rest restores', async (_, file) => {
+])('a photo that has %s is named before asking, and the rest restores', async (_, file) => {
   const mayRestore = jest.fn(async () => true);
   await restoreFrom(services, file(), { mayRestore });
-  expect(mayRestore.mock.lastCall).toMatchObject([{ damagedPhotos: 1, counts: { photos: 1 } }]);
+  expect(mayRestore.mock.lastCall).toMatchObject([
+    {
+      withoutPhoto: [{ date: '2024-11-10', millName: 'Village mill', olivesKg: '500' }],
+      counts: { photos: 1 },
+    },
+  ]);
   const restored = await everythingIn(services);
   expect(restored).toEqual({ ...withPhotosOf(restored), photoFiles: 1 });
+});
+
+test('where the backup’s photo is damaged or left out, the phone keeps its own', async () => {
+  await restoreFrom(services, archive);
+  await sendBackup(services, () => {}, false);
+  // The first names the phone's files. The second was made before a restore renamed them.
+  for (const file of [lastSharedBytes(), flippedAt('firstPK')]) {
+    expect(await restoreFrom(services, file)).toMatchObject({ withoutPhoto: [] });
+    expect(await everythingIn(services)).toEqual(backedUp);
+  }
+});
+
+test('what no backup holds stays as it was', async () => {
+  const selection = { province: 'IT-BA', seasonId: '2024/25' };
+  const pool = { stats: async () => ({ count: 5, median: 16, q1: 14, q3: 18 }) };
+  await refreshStats({ ...services, pool }, selection, () => true);
+  await keepDrafts(services, { calculatorDraft: { ...EMPTY_DRAFT, olivesKg: { text: '4321' } } });
+  await saveSettings(services, { notificationsAsked: true });
+  const { calculatorDraft, tallies } = await services.store.preferences();
+
+  await restoreFrom(services, archive);
+
+  expect(await services.store.preferences()).toMatchObject({
+    calculatorDraft: { ...calculatorDraft, olivesKg: { text: '4321' } },
+    tallies,
+    notificationsAsked: true,
+  });
+  expect(await loadCachedStats(services, selection)).toMatchObject({ median: 16 });
+});
+
+test('a write made while the new database is being built lands in it', async () => {
+  let write;
+  phone.beforeSql = (sql) => {
+    if (sql.startsWith('insert into "millings"'))
+      write ??= saveSettings(services, { language: 'hr' });
+  };
+  await restoreFrom(services, archive);
+  await write;
+  expect((await everythingIn(services)).settings.language).toBe('hr');
 });
 
 test('a 500 MB video is refused after reading a small part of it', async () => {
@@ -267,10 +318,13 @@ test('a mutated archive ends in whole records and no wrong photo, or in an untou
     if (outcome instanceof BackupRefusal) {
       expect(after).toEqual(current);
     } else {
-      expect(after).toEqual({ ...withPhotosOf(after), photoFiles: 2 - outcome.damagedPhotos });
+      expect(after).toEqual({
+        ...withPhotosOf(after),
+        photoFiles: 2 - outcome.withoutPhoto.length,
+      });
       await anotherPhone();
     }
-    outcomes.add(outcome.fault ?? (outcome.damagedPhotos ? 'partly' : 'restored'));
+    outcomes.add(outcome.fault ?? (outcome.withoutPhoto.length ? 'partly' : 'restored'));
   }
   expect([...outcomes]).toEqual(
     expect.arrayContaining(['restored', 'partly', 'incomplete', 'damaged', 'invalidValue']),

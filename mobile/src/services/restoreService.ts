@@ -1,10 +1,11 @@
-import { photoPath, summaryOf, type BackupSummary } from '@olive/core/backup';
+import { photoPath, standInPhotos, summaryOf, type RestoreSummary } from '@olive/core/backup';
 
 import { checkArchive, type CheckedBackup } from './backup/checkArchive';
-import { swapRecords } from './backup/swapRecords';
+import { refillFrom } from './backup/refillFrom';
+import { selectAttachedPhotos } from './database/recordRows';
 import { freshPhotoNames, withPhotos } from './photoService';
 import { pickDocument } from './platform/documentPicker';
-import { removePhoto, writePhoto } from './platform/photoFiles';
+import { listPhotos, removePhoto, writePhoto } from './platform/photoFiles';
 import { pacing, stretchOf, type Advance, type OnProgress } from './progress';
 import type { Services } from './services';
 
@@ -12,7 +13,7 @@ interface RestoreDialogue {
   onCopying?: OnProgress;
   onChecking: OnProgress;
   /** Asked once the whole file has been checked, and before anything changes. */
-  mayRestore(summary: BackupSummary): Promise<boolean>;
+  mayRestore(summary: RestoreSummary): Promise<boolean>;
   onRestoring: OnProgress;
 }
 
@@ -26,45 +27,43 @@ export async function pickAndRestore(
   try {
     const backup = await checkArchive(file, pacing(services, onChecking));
     const summary = summaryOf(backup.contents, backup.soundPhotos);
-    if (!(await mayRestore(summary))) return null;
+    const { withoutPhoto } = await standInsFor(services, backup);
+    if (!(await mayRestore({ ...summary, withoutPhoto }))) return null;
     return { ...summary, ...(await restore(services, backup, pacing(services, onRestoring))) };
   } finally {
     file.discard();
   }
 }
 
-/** New photos first, then the rows in one transaction; `withPhotos` removes whichever files lost. */
-function restore(
-  services: Services,
-  { contents, soundPhotos, zip }: CheckedBackup,
-  advance: Advance,
-) {
-  const { store } = services;
-  return withPhotos(services, async (reserveNames) => {
+const standInsFor = async ({ store }: Services, { contents, soundPhotos }: CheckedBackup) =>
+  standInPhotos(contents, soundPhotos, {
+    files: await listPhotos(),
+    attached: await selectAttachedPhotos(store.db).catch(() => new Map<string, string>()),
+  });
+
+/** New photos first, then a new database; `withPhotos` removes whichever files lost. */
+const restore = (services: Services, backup: CheckedBackup, advance: Advance) =>
+  withPhotos(services, async (reserveNames) => {
+    const { contents, soundPhotos, zip } = backup;
     await advance(0);
-    const isDamaged = await store.isDamaged();
-    const names = isDamaged
-      ? freshPhotoNames(services, soundPhotos.length)
-      : await reserveNames(soundPhotos.length);
-    const storedNames = new Map<string | null, string>();
+    const { standIns, withoutPhoto } = await standInsFor(services, backup);
+    const storedNames = new Map<string | null, string>(standIns);
+    // A damaged database may fail to note them as loose.
+    const names = await reserveNames(soundPhotos.length).catch(() =>
+      freshPhotoNames(services, soundPhotos.length),
+    );
     try {
       for (const [index, { name }] of soundPhotos.entries()) {
         const [bytes, storedName] = [await zip.read(photoPath(name)), names[index]];
         if (!bytes || !storedName) throw new Error('The backup changed while it was being read');
         await writePhoto(storedName, bytes);
         storedNames.set(name, storedName);
-        await advance((0.7 * storedNames.size) / soundPhotos.length);
+        await advance((0.7 * (index + 1)) / soundPhotos.length);
       }
-      return await store.replace(
-        (tx) => swapRecords(tx, contents, storedNames, stretchOf(advance, 0.7, 0.95)),
-        {
-          inNewFile: isDamaged,
-        },
-      );
+      const refill = refillFrom(contents, storedNames, stretchOf(advance, 0.7, 0.95));
+      return { withoutPhoto, ...(await services.store.replace(refill)) };
     } catch (error) {
-      // A damaged database could not note them as loose.
-      if (isDamaged) for (const name of names) await removePhoto(name);
+      for (const name of names) await removePhoto(name);
       throw error;
     }
   });
-}

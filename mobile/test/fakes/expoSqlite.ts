@@ -22,6 +22,8 @@ export async function openDatabaseAsync(name: string, { useNewConnection = false
   await phone.beforeOpen();
   mkdirSync(path.dirname(databasePath(name)), { recursive: true });
   const connection = new Database(databasePath(name), { timeout: 0 });
+  // Unlike better-sqlite3, expo-sqlite leaves SQLite's defensive mode off.
+  connection.unsafeMode();
   connection.pragma('foreign_keys = off');
   connections.add(connection);
 

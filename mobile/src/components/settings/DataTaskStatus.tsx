@@ -17,8 +17,7 @@ interface DataTaskStatusProps {
 export function DataTaskStatus({ tasks: { task, progress, outcome, error } }: DataTaskStatusProps) {
   const { t } = useTranslation();
   const { formats } = useSettings();
-  const shortfalls =
-    outcome && 'missingPhotos' in outcome ? shortfallsText(t, formats, outcome) : [];
+  const shortfalls = outcome ? shortfallsText(t, formats, outcome) : [];
   const report = outcome && [outcomeText(t, formats, outcome), ...shortfalls].join('\n');
   // A Notice announces only errors by itself.
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { inBatches } from './inBatches';
 import type { Database, Tables } from './tables';
 
 type CachedStats = Tables['areaStats'];
@@ -11,5 +12,8 @@ export const selectAreaStats = (db: Database, { province, seasonId }: AreaSelect
     .where('seasonId', '=', seasonId)
     .executeTakeFirst();
 
-export const putAreaStats = (tx: Database, stats: CachedStats) =>
-  tx.replaceInto('areaStats').values(stats).execute();
+export const selectAllAreaStats = (db: Database) =>
+  db.selectFrom('areaStats').selectAll().execute();
+
+export const putAreaStats = (tx: Database, stats: CachedStats[]) =>
+  inBatches(stats, (batch) => tx.replaceInto('areaStats').values(batch).execute());

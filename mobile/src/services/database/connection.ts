@@ -14,11 +14,11 @@ export function queuedConnection() {
   let file: SqliteFile | undefined;
   const borrow: Borrow = (work) =>
     inTurn(async () => work((file ??= await openMigrated('current'))));
-  const whileClosed = (work: () => Promise<void>) =>
+  const whileClosed = <Result>(work: () => Promise<Result>) =>
     inTurn(async () => {
       await file?.closeAsync();
       file = undefined;
-      await work();
+      return work();
     });
   return { borrow, whileClosed };
 }

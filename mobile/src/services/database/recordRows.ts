@@ -34,15 +34,10 @@ export const selectRecordCounts = (db: Database): Promise<RecordCounts> =>
     ])
     .executeTakeFirstOrThrow();
 
-/** Postings go with their movements, and the records' photos become loose. */
-export async function deleteRecords(tx: Database) {
-  for (const table of [
-    'movements',
-    'millings',
-    'waitingLoads',
-    'containers',
-    'balances',
-  ] as const) {
-    await tx.deleteFrom(table).execute();
-  }
+/** The name of each record's photo, by the record's id. */
+export async function selectAttachedPhotos(db: Database) {
+  const { rows } = await sql<{ id: string; photoName: string }>`
+    select id, photoName from millings where photoName is not null
+    union all select id, photoName from waitingLoads where photoName is not null`.execute(db);
+  return new Map(rows.map(({ id, photoName }) => [id, photoName]));
 }

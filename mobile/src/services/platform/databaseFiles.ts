@@ -1,21 +1,17 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
-// A damaged database is replaced by building a spare beside it, and then exchanging their names.
+// A database is replaced by building a spare beside it, and then exchanging their names.
 const NAMES = {
   current: 'olive-yield.db',
   spare: 'olive-yield-new.db',
-  setAside: 'olive-yield-damaged.db',
+  setAside: 'olive-yield-old.db',
 };
 const COMPANIONS = ['-wal', '-shm', '-journal'];
 
-const fileOf = (which: keyof typeof NAMES, companion = '') =>
-  new File(Paths.document, 'SQLite', NAMES[which] + companion);
+const folder = () => new Directory(Paths.document, 'SQLite');
 
-function remove(which: keyof typeof NAMES) {
-  for (const file of ['', ...COMPANIONS].map((companion) => fileOf(which, companion))) {
-    if (file.exists) file.delete();
-  }
-}
+const fileOf = (which: keyof typeof NAMES, companion = '') =>
+  new File(folder(), NAMES[which] + companion);
 
 /** A log left under the old name would be replayed into the new database. */
 async function finishAdoption() {
@@ -34,12 +30,11 @@ export async function databaseName(which: 'current' | 'spare') {
 
 /** The first move decides it: from there on, the spare is what opens. */
 export async function adoptSpareDatabase() {
-  remove('setAside');
   await fileOf('current').move(fileOf('setAside'));
   await finishAdoption().catch(() => {});
 }
 
-export async function removeOtherDatabases(which: 'spare' | 'all') {
-  remove('spare');
-  if (which === 'all') remove('setAside');
+export async function removeOtherDatabases() {
+  const current = await databaseName('current');
+  for (const file of folder().list()) if (!file.name.startsWith(current)) file.delete();
 }

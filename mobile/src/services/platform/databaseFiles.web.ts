@@ -1,7 +1,7 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
 
 // The browser's SQLite cannot rename a file. Two names take turns, and the one out of use holds
-// the spare while it is being built, and the damaged database afterwards.
+// the spare while it is being built, and the replaced database afterwards.
 const KEY = 'olive-yield-database';
 const [FIRST, SECOND] = ['olive-yield.db', 'olive-yield-2.db'];
 
@@ -13,7 +13,7 @@ export async function databaseName(which: 'current' | 'spare') {
 export const adoptSpareDatabase = async () =>
   localStorage.setItem(KEY, await databaseName('spare'));
 
-export async function removeOtherDatabases(_which: 'spare' | 'all') {
+export async function removeOtherDatabases() {
   const name = await databaseName('spare');
   for (const file of [name, `${name}-journal`]) await deleteDatabaseAsync(file);
 }
