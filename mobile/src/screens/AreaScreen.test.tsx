@@ -5,6 +5,7 @@ import {
   fill,
   isShown,
   launch,
+  leaveApp,
   restart,
   tap,
   textOf,
@@ -169,6 +170,23 @@ describe('sharing', () => {
     await tap('save');
     expect(await shareState()).toBe('Sent');
     expect(network.pool.records).toMatchObject([{ oilKg: 70 }]);
+  });
+
+  test.each([
+    [['save'], 78],
+    [['back', 'confirm'], 80],
+  ])('a share waits at launch for its changed form, until %j', async (taps, oilKg) => {
+    await setProvince();
+    network.pool.failWith('offline');
+    await shareMilling();
+    await tapAll('milling-row', 'edit');
+    await fill({ oil: '78' });
+    await leaveApp();
+    network.pool.failWith(null);
+    await restart();
+    expect([typedIn('oil'), network.pool.records]).toEqual(['78', []]);
+    await tapAll(...taps);
+    expect(network.pool.records).toMatchObject([{ oilKg }]);
   });
 
   test('a share that never left goes as it was last edited, to the province in its form', async () => {

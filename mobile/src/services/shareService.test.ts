@@ -75,3 +75,25 @@ test.each([new PoolDeferral('Later', 60), new PoolRefusal('No')])(
     expect([await sharing(), pool.records]).toMatchObject([['sent'], [{ oilKg: 80 }]]);
   },
 );
+
+test.each(['share', 'stats'])(
+  'a share whose %s keeps getting a 500 holds back no other',
+  async (call) => {
+    await enterMilling(offline, 'a', { shareProvince: 'IT-LE', date: '2024-11-01' });
+    await enterMilling(offline, 'b', { shareProvince: call === 'share' ? 'IT-LE' : 'IT-BA' });
+    jest.spyOn(pool, call).mockRejectedValueOnce(new Error('The pool answered 500'));
+    expect(await sendPendingShares(services)).toBe('unreachable');
+    expect(await sharing()).toEqual(['pending', 'sent']);
+  },
+);
+
+test('with no signal the pool is tried once, however many shares wait', async () => {
+  pool.failWith('loseAnswer');
+  for (const oilAmount of ['70', '80', '90'])
+    await enterMilling(offline, oilAmount, { ...SHARED, oilAmount });
+  await sendPendingShares(services);
+  pool.failWith('offline');
+  const calls = [jest.spyOn(pool, 'stats'), jest.spyOn(pool, 'share')];
+  await sendPendingShares(services);
+  expect(calls.map(({ mock }) => mock.calls.length)).toEqual([1, 0]);
+});

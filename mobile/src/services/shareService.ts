@@ -1,4 +1,4 @@
-import { causeOfRefusal, unconfirmedAfterFailure, type Milling } from '@olive/core/diary';
+import { causeOfRefusal, unconfirmedAfterFailure } from '@olive/core/diary';
 import {
   PoolDeferral,
   PoolRefusal,
@@ -8,6 +8,7 @@ import {
 } from '@olive/core/pool';
 
 import { selectMilling } from './database/millingRows';
+import { selectPreferences } from './database/preferenceRows';
 import {
   countMovable,
   countShares,
@@ -19,6 +20,7 @@ import {
   selectRefusalCauses,
   setUnconfirmed,
 } from './database/shareRows';
+import type { Database } from './database/tables';
 import type { Services } from './services';
 
 /** Why a share is still pending. */
@@ -30,9 +32,13 @@ export const loadShareCounts = ({ store }: Services) =>
     refusals: await selectRefusalCauses(db),
   }));
 
-function pendingRecordOf(milling: Milling | null) {
+/** Null unless it is pending. One whose changed form is still open, or parked, waits for that. */
+async function dueShare(db: Database, id: string) {
+  const milling = await selectMilling(db, id);
   if (milling?.shareState !== 'pending' || !milling.shareProvince) return null;
-  return milling.unconfirmedShare ?? sharedRecordOf(milling.shareProvince, milling);
+  if ((await selectPreferences(db)).parkedForm?.id === id) return null;
+  const record = milling.unconfirmedShare ?? sharedRecordOf(milling.shareProvince, milling);
+  return { milling, record };
 }
 
 /** A harmless question. If it cannot get through, the share certainly never leaves, and stays free to change. */
@@ -45,10 +51,9 @@ const isReachable = (pool: PoolApi, { province, season }: SharedRecord) =>
 async function send({ store }: Services, pool: PoolApi, id: string): Promise<ShareDelay | null> {
   // Fixed on disk before it leaves, so that neither an edit nor a kill can come between.
   const fixed = await store.write(async (tx) => {
-    const milling = await selectMilling(tx, id);
-    const record = pendingRecordOf(milling);
-    if (record) await setUnconfirmed(tx, id, record);
-    return milling && record && { milling, record };
+    const due = await dueShare(tx, id);
+    if (due) await setUnconfirmed(tx, id, due.record);
+    return due;
   });
   if (!fixed) return null;
 
@@ -68,22 +73,25 @@ async function send({ store }: Services, pool: PoolApi, id: string): Promise<Sha
   return error instanceof PoolDeferral ? 'putOff' : 'unreachable';
 }
 
-/** One at a time, oldest first. A share that is put off holds back only its own province and season. */
+/**
+ * One at a time, oldest first. A share that fails holds back no other. One that is put off, or
+ * cannot get its question through, holds back only its own province and season.
+ */
 export const sendPendingShares = (services: Services) =>
-  services.inTurn.shares(async (): Promise<ShareDelay | null> => {
+  services.inTurn.shares(async () => {
     const { store, pool } = services;
     if (!pool) return null;
-    const putOff = new Set<string>();
+    const heldBack = new Set<string>();
+    let firstDelay: ShareDelay | null = null;
     for (const id of await selectPendingIds(store.db)) {
-      const milling = await selectMilling(store.db, id);
-      const record = pendingRecordOf(milling);
-      if (!record || putOff.has(record.province + record.season)) continue;
-      if (!milling?.unconfirmedShare && !(await isReachable(pool, record))) return 'unreachable';
-      const delay = await send(services, pool, id);
-      if (delay === 'unreachable') return delay;
-      if (delay) putOff.add(record.province + record.season);
+      const record = (await dueShare(store.db, id))?.record;
+      if (!record || heldBack.has(record.province + record.season)) continue;
+      const isThrough = await isReachable(pool, record);
+      const delay = isThrough ? await send(services, pool, id) : 'unreachable';
+      if (!isThrough || delay === 'putOff') heldBack.add(record.province + record.season);
+      firstDelay ??= delay;
     }
-    return putOff.size > 0 ? 'putOff' : null;
+    return firstDelay;
   });
 
 /** For callers that never wait for the network. A share that does not go out stays pending. */

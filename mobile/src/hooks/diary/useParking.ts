@@ -1,12 +1,15 @@
 import type { MillingForm } from '@olive/core/diary';
 import { useRef } from 'react';
 
+import { useServices } from '../../context/ServicesContext';
 import { useKeeper } from '../../context/useKeeper';
+import { startSendingShares } from '../../services/shareService';
 
 export type Parking = ReturnType<typeof useParking>;
 
 /** Keeps a form for the next launch, in case the app is closed under it. */
 export function useParking() {
+  const services = useServices();
   const keeper = useKeeper();
   const state = useRef<'idle' | 'parked' | 'closed'>('idle');
 
@@ -26,7 +29,8 @@ export function useParking() {
     discard() {
       state.current = 'closed';
       keeper.keepSoon({ parkedForm: null });
-      void keeper.flush();
+      // Its milling's share was waiting for the form.
+      void keeper.flush().then(() => startSendingShares(services));
     },
     /** `save` drops the parked form in its own transaction, so nothing may be parked once it starts. */
     closeBy(save: () => Promise<unknown>) {
