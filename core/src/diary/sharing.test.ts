@@ -1,5 +1,5 @@
 import { PoolDeferral, PoolRefusal } from '../pool';
-import { causeOfRefusal, NOT_SHARED, unconfirmedAfterFailure } from '.';
+import { causeOfRefusal, NOT_SHARED, shownShareState, unconfirmedAfterFailure } from '.';
 
 const RECORD = {
   province: 'IT-BA',
@@ -30,4 +30,14 @@ test.each([
   ['a retry gets no answer', RECORD, new Error('Timed out'), RECORD],
 ])('what the pool may hold after %s', (_case, unconfirmedShare, error, held) =>
   expect(unconfirmedAfterFailure({ ...NOT_SHARED, unconfirmedShare }, RECORD, error)).toBe(held),
+);
+
+test.each(['off', 'pending', 'failed'])(
+  '%s is shown only of a share that never left',
+  (shareState) => {
+    expect(shownShareState({ ...NOT_SHARED, shareState })).toBe(shareState);
+    expect(shownShareState({ ...NOT_SHARED, shareState, unconfirmedShare: RECORD })).toBe(
+      'unconfirmed',
+    );
+  },
 );

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { strFromU8, unzipSync } from 'fflate';
 
 import {
   comeBack,
@@ -121,10 +122,12 @@ describe('sharing', () => {
     network.pool.failWith('loseAnswer');
     await shareMilling();
     await setProvince('lecce', 'IT-LE');
-    expect(textOf('pending-count')).toBe('1');
+    expect(['pending-count', 'unconfirmed-count'].map(textOf)).toEqual(['0', '1']);
+    await tap('retry');
+    expect(textOf('retry-outcome')).not.toMatch(/not sent/i);
     network.pool.failWith(null);
     await comeBack();
-    expect(textOf('pending-count')).toBe('0');
+    expect(['pending-count', 'unconfirmed-count'].map(textOf)).toEqual(['0', null]);
     expect(network.pool.records).toMatchObject([{ province: 'IT-BA' }]);
   });
 
@@ -162,7 +165,7 @@ describe('sharing', () => {
     network.pool.failWith('loseAnswer');
     await shareMilling({ olives: '502', oil: '70' });
     await tap('milling-row');
-    expect([textOf('share-state'), isShown('may-have-gone')]).toEqual(['Pending', true]);
+    expect([textOf('share-state'), isShown('may-have-gone')]).toEqual(['May have been sent', true]);
     await tap('edit');
     expect([isShown('share'), isShown('may-have-gone')]).toEqual([false, true]);
     await fill({ oil: '78' });
@@ -235,6 +238,32 @@ describe('sharing', () => {
     expect(textOf('data-outcome')).toContain('Unsent shares that were switched off: 1.');
     await restart();
     expect([await shareState(), network.pool.records]).toEqual(['Not shared', []]);
+  });
+
+  test('a share that was pending in a backup may have gone, and only that record is ever sent', async () => {
+    await setProvince('lecce', 'IT-LE');
+    network.pool.failWith('offline');
+    await shareMilling();
+    await setProvince();
+    await tap('cancel');
+    await runInSettings('backup', 'choice-send');
+    documentPicker.file = lastSharedBytes();
+    network.pool.failWith(null);
+    await tap('retry');
+    await runInSettings('delete-all', 'safeguard', 'confirm', 'restore', 'confirm');
+    expect(textOf('data-outcome')).toMatch(
+      /restored\. Shares that may have been sent: 1\. [^.]*\.$/,
+    );
+    await runInSettings('export', 'choice-send');
+    const strings = strFromU8(unzipSync(lastSharedBytes())['xl/sharedStrings.xml']);
+    expect(strings).toMatch(/May have been sent.*Lecce/);
+    expect([await shareState(), textOf('share-province')]).toEqual(['May have been sent', 'Lecce']);
+
+    await tapAll('edit', 'share');
+    await fill({ oil: '78' });
+    await tap('save');
+    expect(await shareState()).toBe('Sent');
+    expect(network.pool.records).toMatchObject([{ province: 'IT-LE', oilKg: 80 }]);
   });
 
   test('a sent milling is never resent; editing or deleting it says that the pool keeps it', async () => {

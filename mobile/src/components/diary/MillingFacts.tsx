@@ -1,4 +1,4 @@
-import { shownShareState, type Milling } from '@olive/core/diary';
+import { shownProvince, shownShareState, type Milling } from '@olive/core/diary';
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '../../context/SettingsContext';
@@ -17,7 +17,8 @@ interface MillingFactsProps {
 export function MillingFacts({ milling, containerName }: MillingFactsProps) {
   const { t } = useTranslation();
   const { language, formats } = useSettings();
-  const { shareProvince, shareRefusal } = milling;
+  const { shareRefusal } = milling;
+  const shareProvince = shownProvince(milling);
   return (
     <Panel testID="milling-facts">
       <FigureRow label={t('forms.date')}>{formats.day(milling.date)}</FigureRow>

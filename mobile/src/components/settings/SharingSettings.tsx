@@ -14,7 +14,7 @@ import { Panel } from '../ui/Panel';
 export function SharingSettings() {
   const { t } = useTranslation();
   const province = useProvincePicker();
-  const { isSetUp, shareDefault, setShareDefault, unsent, delay, retry, isRetrying, error } =
+  const { isSetUp, shareDefault, setShareDefault, counts, delay, retry, isRetrying, error } =
     useSharingSettings();
   const title = <SectionTitle title={t('sharing.title')} />;
   if (!isSetUp) {
@@ -43,17 +43,22 @@ export function SharingSettings() {
           onChange={setShareDefault}
         />
       </Panel>
-      {unsent && (
+      {counts && (
         <Panel>
           <FigureRow testID="pending-count" label={t('sharing.pendingCount')}>
-            {String(unsent.pending)}
+            {String(counts.pending)}
           </FigureRow>
-          {unsent.failed > 0 && (
-            <FigureRow testID="failed-count" label={t('sharing.failedCount')}>
-              {String(unsent.failed)}
+          {counts.unconfirmed > 0 && (
+            <FigureRow testID="unconfirmed-count" label={t('shareStates.unconfirmed')}>
+              {String(counts.unconfirmed)}
             </FigureRow>
           )}
-          {unsent.refusals.map((cause) => (
+          {counts.failed > 0 && (
+            <FigureRow testID="failed-count" label={t('sharing.failedCount')}>
+              {String(counts.failed)}
+            </FigureRow>
+          )}
+          {counts.refusals.map((cause) => (
             <Notice
               key={cause}
               kind="warning"
@@ -66,7 +71,7 @@ export function SharingSettings() {
             look="outlined"
             testID="retry"
             label={t(isRetrying ? 'sharing.sending' : 'sharing.retry')}
-            disabled={isRetrying || unsent.pending + unsent.failed === 0}
+            disabled={isRetrying || counts.retriable === 0}
             onPress={retry}
           />
         </Panel>

@@ -13,13 +13,13 @@ export function useSharingSettings() {
   const { change, error } = useSettingsChange();
   const retrying = useAction();
   const [delay, setDelay] = useState<ShareDelay | null>(null);
-  const unsent = dataOf(useLiveQuery(loadShareCounts));
+  const counts = dataOf(useLiveQuery(loadShareCounts));
   return {
     isSetUp: services.pool !== null,
     shareDefault,
     setShareDefault: (isOn: boolean) => change({ shareDefault: isOn }),
-    unsent,
-    delay: unsent?.pending && !retrying.busy ? delay : null,
+    counts,
+    delay: counts?.retriable && !retrying.busy ? delay : null,
     retry: () => retrying.run(async () => setDelay(await retryShares(services))),
     isRetrying: retrying.busy,
     error: error ?? retrying.error,

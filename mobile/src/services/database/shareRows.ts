@@ -18,15 +18,19 @@ export const selectPendingIds = async (db: Database) =>
       .execute()
   ).map(({ id }) => id);
 
+const countOf = (condition: string) => sql<number>`count(*) filter (where ${sql.raw(condition)})`;
+
+/** By the state that is shown. `retriable` is all that Retry would send. */
 export const countShares = (db: Database) =>
   db
     .selectFrom('millings')
     .select([
-      sql<number>`count(*) filter (where shareState = 'pending')`.as('pending'),
-      sql<number>`count(*) filter (where shareState = 'failed')`.as('failed'),
-      sql<number>`count(*) filter (where shareState = 'sent')`.as('sent'),
+      countOf(`shareState = 'pending' and unconfirmedShare is null`).as('pending'),
+      countOf(`shareState = 'failed' and unconfirmedShare is null`).as('failed'),
+      countOf(`unconfirmedShare is not null`).as('unconfirmed'),
+      countOf(`shareState = 'sent'`).as('sent'),
+      countOf(`shareState in ('pending', 'failed')`).as('retriable'),
     ])
-    .where('shareState', 'in', ['pending', 'failed', 'sent'])
     .executeTakeFirstOrThrow();
 
 export const selectRefusalCauses = async (db: Database) =>

@@ -3,6 +3,7 @@ import { dayOf, seasonOf } from '@olive/core/calendar';
 import {
   seasonCosts,
   seasonFigures,
+  shownProvince,
   shownShareState,
   type Milling,
   type MillVisit,
@@ -89,6 +90,7 @@ const closingColumns = ({ t }: Wording): Column<Visit>[] => [
 
 export function millingsTable(millings: Milling[], wording: Wording) {
   const { t, language } = wording;
+  const provinceCell = (key: string | null) => text(key && provinceName(key, language));
   function meaningOf({ yieldBasis, millSharePercent, oilIs }: Milling) {
     if (yieldBasis) return t(`calculator.yieldBasis.${yieldBasis}`);
     return millSharePercent && t(`calculator.oilIs.${oilIs}`);
@@ -113,7 +115,7 @@ export function millingsTable(millings: Milling[], wording: Wording) {
     [t('figures.keptValue'), ({ figures }) => cents(figures.keptValue)],
     ...detailColumns(wording),
     [t('sharing.title'), (row) => text(t(`shareStates.${shownShareState(row)}`))],
-    [t('area.province'), ({ shareProvince: key }) => text(key && provinceName(key, language))],
+    [t('area.province'), (row) => provinceCell(shownProvince(row))],
     ...closingColumns(wording),
   ]);
 }
