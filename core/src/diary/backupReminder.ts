@@ -10,6 +10,8 @@ export interface BackupState {
   /** The first change to the records that no backup holds. */
   unsavedSince: Day | null;
   backupPutOffOn: Day | null;
+  /** How many changes the latest backup lacks, wherever it went. */
+  changesSinceBackup: number;
 }
 
 /** Only a file in a folder is known to be there: the other two do not say what became of it. */
@@ -19,13 +21,21 @@ export type Destination = 'folder' | 'send' | 'download';
 export function stateAfterBackup(
   destination: Destination,
   day: Day,
-  wasChangedMeanwhile: boolean,
+  changesMeanwhile: number,
 ): Partial<BackupState> {
-  const unsavedSince = wasChangedMeanwhile ? day : null;
-  if (destination === 'folder') return { backupSavedOn: day, unsavedSince };
-  if (destination === 'download') return { backupHandedOverOn: day, unsavedSince };
+  const lacks = { changesSinceBackup: changesMeanwhile };
+  const unsavedSince = changesMeanwhile > 0 ? day : null;
+  if (destination === 'folder') return { ...lacks, backupSavedOn: day, unsavedSince };
+  if (destination === 'download') return { ...lacks, backupHandedOverOn: day, unsavedSince };
   // The share sheet may have been cancelled, so the reminder is only put off.
-  return { backupHandedOverOn: day, backupPutOffOn: day };
+  return { ...lacks, backupHandedOverOn: day, backupPutOffOn: day };
+}
+
+/** What stands against trusting the last backup's date. Null without a backup: that says it all. */
+export function backupCaveat(state: BackupState) {
+  if (!state.backupSavedOn && !state.backupHandedOverOn) return null;
+  if (state.changesSinceBackup > 0) return 'changedSince';
+  return state.unsavedSince === null ? null : 'due';
 }
 
 export function isBackupDue({ unsavedSince, backupPutOffOn }: BackupState, today: Day) {

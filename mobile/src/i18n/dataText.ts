@@ -5,7 +5,7 @@ import {
   type RecordCounts,
   type RestoreSummary,
 } from '@olive/core/backup';
-import type { BackupState, Destination } from '@olive/core/diary';
+import { backupCaveat, type BackupState, type Destination } from '@olive/core/diary';
 import { StorageError } from '@olive/core/stored';
 import type { TFunction } from 'i18next';
 
@@ -87,6 +87,11 @@ export const restorePrompt = (
   destructive: true,
 });
 
+function safetyText(t: TFunction, formats: Formats, backups: BackupState) {
+  const caveat = backupCaveat(backups);
+  return lastBackupText(t, formats, backups) + (caveat ? `\n${t(`data.backup.${caveat}`)}` : '');
+}
+
 export const deletionPrompt = (
   t: TFunction,
   formats: Formats,
@@ -97,7 +102,7 @@ export const deletionPrompt = (
   paragraphs: [
     t('data.deleteAll.warning'),
     countsText(t, formats, onPhone),
-    ...(backups ? [lastBackupText(t, formats, backups)] : []),
+    ...(backups ? [safetyText(t, formats, backups)] : []),
     t('data.deleteAll.notReached'),
   ],
   safeguard: t('data.deleteAll.safeguard'),

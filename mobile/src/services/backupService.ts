@@ -41,8 +41,6 @@ export async function createBackup(
   const advance = pacing(services, onProgress);
   const writtenAt = destination === 'folder' ? 0.6 : 1;
   const madeAt = now();
-  let wasChanged = false;
-  const stopWatching = store.onWrite(() => void (wasChanged = true));
 
   const isWhole = (saved: ReadableFile) =>
     checkArchive(saved, stretchOf(advance, writtenAt, 1)).then(
@@ -50,39 +48,37 @@ export async function createBackup(
       (error: unknown) => (error instanceof BackupRefusal ? false : Promise.reject(error)),
     );
 
-  try {
-    // No record can drop or change its photo between the snapshot and the last file read.
-    const { contents, deliver } = await withPhotos(services, async () => {
-      const snapshot = await store.read(async (db) => ({
-        settings: (await selectPreferences(db)).settings,
-        ...(await selectRecords(db)),
-        departures: await selectStrayDepartures(db),
-      }));
-      const { contents, fill } = await planArchive(
-        snapshot,
-        madeAt,
-        includePhotos,
-        stretchOf(advance, 0, writtenAt),
-      );
-      const name = `olive-yield-backup-${dayOf(madeAt)}.zip`;
-      return {
-        contents,
-        deliver: await outlet({ name, mimeType: 'application/zip', fill, isWhole }),
-      };
-    });
-    onProgress(writtenAt);
-    const fileName = await deliver();
-    const summary = summaryOf(contents);
-    // The backup exists whether or not its date can be noted.
-    await store
-      .write(async (tx) => {
-        await putPreferences(tx, stateAfterBackup(destination, summary.madeOn, wasChanged));
-        await putBackupsMade(tx, [contents.createdAt]);
-      })
-      .catch(() => {});
-    const missingPhotos = photoNamesIn(contents).length - contents.photos.length;
-    return { fileName, missingPhotos, ...summary };
-  } finally {
-    stopWatching();
-  }
+  // No record can drop or change its photo between the snapshot and the last file read.
+  const { contents, changesHeld, deliver } = await withPhotos(services, async () => {
+    const { preferences, ...records } = await store.read(async (db) => ({
+      preferences: await selectPreferences(db),
+      ...(await selectRecords(db)),
+      departures: await selectStrayDepartures(db),
+    }));
+    const { contents, fill } = await planArchive(
+      { settings: preferences.settings, ...records },
+      madeAt,
+      includePhotos,
+      stretchOf(advance, 0, writtenAt),
+    );
+    const name = `olive-yield-backup-${dayOf(madeAt)}.zip`;
+    return {
+      contents,
+      changesHeld: preferences.changesSinceBackup,
+      deliver: await outlet({ name, mimeType: 'application/zip', fill, isWhole }),
+    };
+  });
+  onProgress(writtenAt);
+  const fileName = await deliver();
+  const summary = summaryOf(contents);
+  // The backup exists whether or not it can be noted.
+  await store
+    .write(async (tx) => {
+      const meanwhile = Math.max((await selectPreferences(tx)).changesSinceBackup - changesHeld, 0);
+      await putPreferences(tx, stateAfterBackup(destination, summary.madeOn, meanwhile));
+      await putBackupsMade(tx, [contents.createdAt]);
+    })
+    .catch(() => {});
+  const missingPhotos = photoNamesIn(contents).length - contents.photos.length;
+  return { fileName, missingPhotos, ...summary };
 }

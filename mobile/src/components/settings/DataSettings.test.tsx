@@ -110,6 +110,20 @@ test('a backup that was only sent is never called saved', async () => {
   }
 });
 
+test.each(['folder', 'send'])(
+  'Delete all data says when records came after the last backup, by %s',
+  async (to) => {
+    await launch();
+    await enterHarvest();
+    await run('backup', `choice-${to}`, 'delete-all');
+    expect(textOf('prompt')).not.toContain('added or changed since');
+    await tap('cancel');
+    await addMilling({ olives: '300', oil: '60' });
+    await run('delete-all');
+    expect(textOf('prompt')).toContain('15 Jan 2025 Records have been added or changed since');
+  },
+);
+
 describe.each([false, true])('saving to a folder (on a cloud drive: %s)', (isCloud) => {
   beforeEach(async () => {
     folderPicker.isCloud = isCloud;

@@ -24,6 +24,7 @@ async function putSettings(tx: Database, salvage: Salvage, contents: BackupConte
     ...contents.settings,
     parkedForm: null,
     unsavedSince: null,
+    changesSinceBackup: 0,
     backupSavedOn: backupSavedOn !== null && backupSavedOn > madeOn ? backupSavedOn : madeOn,
   });
   await salvage(async (old) => putAreaStats(tx, await selectAllAreaStats(old)));

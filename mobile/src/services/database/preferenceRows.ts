@@ -33,6 +33,7 @@ const readRemembered = shape<Remembered>({
   backupHandedOverOn: readStoredDay,
   unsavedSince: readStoredDay,
   backupPutOffOn: readStoredDay,
+  changesSinceBackup: (stored) => Number(stored) || 0,
 });
 
 function parsed(json: string): unknown {
@@ -59,10 +60,13 @@ export async function putPreferences(db: Database, values: Partial<Settings & Re
     .execute();
 }
 
-/** Keeps an earlier day, if there is one. */
+/** Counts it, and keeps an earlier day if there is one. */
 export const noteUnsavedChange = (tx: Database, day: Day) =>
-  sql`insert into preferences values ('unsavedSince', ${JSON.stringify(day)})
-    on conflict do update set json = excluded.json where json = 'null'`.execute(tx);
+  sql`insert into preferences values ('unsavedSince', ${JSON.stringify(day)}), ('changesSinceBackup', '1')
+    on conflict do update set json = case
+      when key = 'changesSinceBackup' then json + 1 when json = 'null' then excluded.json else json end`.execute(
+    tx,
+  );
 
 export const dropParkedForm = (tx: Database, id: string) =>
   tx
