@@ -128,3 +128,22 @@ for (const timezoneId of ['Europe/Madrid', 'Pacific/Kiritimati', 'America/Los_An
     });
   });
 }
+
+test('a refusal and an outcome come into view from a row at the very foot of the screen', async ({
+  app,
+}) => {
+  const toFoot = (testID: string) =>
+    app.get(testID).evaluate((row) => row.scrollIntoView({ block: 'end' }));
+  await app.open();
+  await openTab(app, 'Settings');
+
+  await toFoot('restore');
+  await upload(app, Buffer.from('Not a backup'));
+  await expect(app.get('data-outcome')).toContainText('not a zip');
+  await expect(app.get('data-outcome')).toBeInViewport({ ratio: 1 });
+
+  await toFoot('backup');
+  await download(app, 'backup');
+  await expect(app.get('data-outcome')).toContainText('handed over');
+  await expect(app.get('data-outcome')).toBeInViewport({ ratio: 1 });
+});

@@ -32,7 +32,16 @@ export function BackupNudge() {
           </ButtonGrid>
         </Notice>
       )}
-      <DataTaskStatus tasks={tasks} />
+      <DataTaskStatus tasks={tasks}>
+        <ButtonGrid>
+          <ActionButton
+            look="link"
+            testID="close-outcome"
+            label={t('common.close')}
+            onPress={tasks.dismiss}
+          />
+        </ButtonGrid>
+      </DataTaskStatus>
     </>
   );
 }

@@ -201,6 +201,8 @@ test('Diary asks for a backup after 14 days without one, and can be put off', as
   expect([await isAskedOn('01-28'), await isAskedOn('01-29')]).toEqual([false, true]);
   await answer('backup-now', 'choice-folder');
   expect(textOf('data-outcome')).toContain('was saved');
+  await tap('close-outcome');
+  expect(isShown('data-outcome')).toBe(false);
   expect(await isAskedOn('06-01')).toBe(false);
 });
 

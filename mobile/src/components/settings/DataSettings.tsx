@@ -1,8 +1,7 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { usePage } from '../../context/PageContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useDataTasks } from '../../hooks/settings/useDataTasks';
 import { lastBackupText, type DataTask } from '../../i18n/dataText';
@@ -29,14 +28,10 @@ interface DataSettingsProps {
 export function DataSettings({ restoreRequest }: DataSettingsProps) {
   const { t } = useTranslation();
   const { formats } = useSettings();
-  const page = usePage();
   const tasks = useDataTasks();
   const { backups, progress, outcome, error } = tasks;
-  const restoreRow = useRef<View>(null);
 
-  const restore = useEffectEvent(
-    () => void tasks.start('restore').then(() => page.reveal(restoreRow.current)),
-  );
+  const restore = useEffectEvent(() => void tasks.start('restore'));
   useEffect(() => {
     if (restoreRequest) restore();
   }, [restoreRequest]);
@@ -50,7 +45,7 @@ export function DataSettings({ restoreRequest }: DataSettingsProps) {
       <SectionTitle title={t('data.title')} />
       <Panel flush>
         {ROWS.map(({ task, testID, glyph }) => (
-          <View key={task} ref={task === 'restore' ? restoreRow : null} collapsable={false}>
+          <View key={task}>
             <TapRow
               testID={testID}
               title={t(`data.${task}.title`)}
@@ -75,4 +70,4 @@ export function DataSettings({ restoreRequest }: DataSettingsProps) {
   );
 }
 
-const styles = StyleSheet.create({ status: { padding: gap.snug, gap: gap.tight } });
+const styles = StyleSheet.create({ status: { padding: gap.snug } });

@@ -1,20 +1,27 @@
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '../../context/SettingsContext';
 import type { DataTasks } from '../../hooks/settings/useDataTasks';
 import { outcomeText, shortfallsText, taskFailureText } from '../../i18n/dataText';
 import { announce } from '../../services/platform/screenReader';
+import { Revealed } from '../layout/Revealed';
+import { Stack } from '../layout/Stack';
 import { FillBar } from '../ui/FillBar';
 import { Notice } from '../ui/Notice';
 import { Working } from '../ui/Working';
 
 interface DataTaskStatusProps {
   tasks: DataTasks;
+  /** Buttons under the outcome. */
+  children?: ReactNode;
 }
 
-/** How far the latest task has got, or how it ended. */
-export function DataTaskStatus({ tasks: { task, progress, outcome, error } }: DataTaskStatusProps) {
+/** How far the latest task has got, or how it ended. Each is brought into view. */
+export function DataTaskStatus({
+  tasks: { task, progress, outcome, error },
+  children,
+}: DataTaskStatusProps) {
   const { t } = useTranslation();
   const { formats } = useSettings();
   const shortfalls = outcome ? shortfallsText(t, formats, outcome) : [];
@@ -24,33 +31,30 @@ export function DataTaskStatus({ tasks: { task, progress, outcome, error } }: Da
     if (report) announce(report);
   }, [report]);
 
+  if (!task) return null;
   if (progress) {
     const percent = formats.exactPercent(Math.floor(progress.fraction * 100));
     return (
-      <>
-        <Working
-          testID="data-progress"
-          message={t(`data.progress.${progress.step}`, { percent })}
-        />
-        {progress.step !== 'deleting' && <FillBar fraction={progress.fraction} />}
-      </>
+      <Revealed key="progress">
+        <Stack>
+          <Working
+            testID="data-progress"
+            message={t(`data.progress.${progress.step}`, { percent })}
+          />
+          {progress.step !== 'deleting' && <FillBar fraction={progress.fraction} />}
+        </Stack>
+      </Revealed>
     );
   }
-  if (task && error !== null)
-    return (
-      <Notice
-        testID="data-outcome"
-        kind="error"
-        message={taskFailureText(t, formats, task, error)}
-      />
-    );
+  const message = error === null ? report : taskFailureText(t, formats, task, error);
+  const kind = shortfalls.length > 0 ? 'warning' : 'info';
   return (
-    report && (
-      <Notice
-        testID="data-outcome"
-        kind={shortfalls.length > 0 ? 'warning' : 'info'}
-        message={report}
-      />
+    message && (
+      <Revealed key="outcome">
+        <Notice testID="data-outcome" kind={error === null ? kind : 'error'} message={message}>
+          {children}
+        </Notice>
+      </Revealed>
     )
   );
 }

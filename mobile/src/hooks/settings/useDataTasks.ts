@@ -127,7 +127,6 @@ export function useDataTasks() {
       setOutcome(await work[chosen]().finally(() => setProgress(null)));
     });
 
-  // If this fails the reminder simply stays.
   return {
     start,
     task,
@@ -136,6 +135,8 @@ export function useDataTasks() {
     outcome,
     error,
     backups,
+    dismiss: () => setTask(undefined),
+    // If this fails the reminder simply stays.
     putOffBackup: () => void putOffBackup(services).catch(() => {}),
   };
 }
