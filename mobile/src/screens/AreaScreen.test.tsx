@@ -20,6 +20,7 @@ import {
   addMilling,
   choose,
   openMilling,
+  openTab,
   runInSettings,
   startMilling,
   tapAll,
@@ -190,6 +191,50 @@ describe('sharing', () => {
     expect([typedIn('oil'), network.pool.records]).toEqual(['78', []]);
     await tapAll(...taps);
     expect(network.pool.records).toMatchObject([{ oilKg }]);
+  });
+
+  test('a province picked in a form becomes the grower’s own, the second time too', async () => {
+    await startMilling({ olives: '500', oil: '80' });
+    await tapAll('share', 'share-province');
+    await pickProvince('lecco', 'IT-LC');
+    await tap('share-province');
+    await pickProvince('lecce', 'IT-LE');
+    await tap('save');
+    await shareMilling({ oil: '90' });
+    expect(network.pool.records.map(({ province }) => province)).toEqual(['IT-LE', 'IT-LE']);
+    await tap('tab-Settings');
+    expect(textOf('setting-province')).toBe('Province Lecce');
+  });
+
+  test('moving the other shares from a form leaves its own to be saved', async () => {
+    await setProvince('lecco', 'IT-LC');
+    network.pool.failWith('offline');
+    await shareMilling({ date: '2023-11-01' });
+    await shareMilling();
+    await tapAll('milling-row', 'edit', 'share-province');
+    network.pool.failWith(null);
+    await pickProvince('lecce', 'IT-LE');
+    expect(textOf('prompt')).toContain('another province: 1');
+    await tap('confirm');
+    expect(network.pool.records).toMatchObject([{ province: 'IT-LE', season: '2023/24' }]);
+  });
+
+  test('a shared milling that a restore turns back into a waiting load is not sent again', async () => {
+    await setProvince();
+    await shareMilling({ oil: '' });
+    await runInSettings('backup', 'choice-send');
+    documentPicker.file = lastSharedBytes();
+    await tapAll('tab-Diary', 'waiting-load');
+    await fill({ oil: '80' });
+    await tap('save');
+    await runInSettings('restore', 'confirm');
+
+    await openTab('Diary');
+    await tap('waiting-load');
+    expect(isShown('already-shared')).toBe(true);
+    await fill({ oil: '78' });
+    await tap('save');
+    expect([await shareState(), network.pool.records]).toMatchObject(['Sent', [{ oilKg: 80 }]]);
   });
 
   test('a share that never left goes as it was last edited, to the province in its form', async () => {

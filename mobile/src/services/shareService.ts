@@ -1,4 +1,4 @@
-import { causeOfRefusal, unconfirmedAfterFailure } from '@olive/core/diary';
+import { causeOfRefusal, unconfirmedAfterFailure, type Sharing } from '@olive/core/diary';
 import {
   PoolDeferral,
   PoolRefusal,
@@ -7,6 +7,7 @@ import {
   type SharedRecord,
 } from '@olive/core/pool';
 
+import { selectDepartedSharing } from './database/departureRows';
 import { selectMilling } from './database/millingRows';
 import { selectPreferences } from './database/preferenceRows';
 import {
@@ -31,6 +32,10 @@ export const loadShareCounts = ({ store }: Services) =>
     ...(await countShares(db)),
     refusals: await selectRefusalCauses(db),
   }));
+
+/** Also of a waiting load, which may have been a shared milling before a restore. */
+export const loadSharing = ({ store }: Services, id: string): Promise<Sharing> =>
+  store.read(async (db) => (await selectMilling(db, id)) ?? selectDepartedSharing(db, id));
 
 /** Null unless it is pending. One whose changed form is still open, or parked, waits for that. */
 async function dueShare(db: Database, id: string) {
@@ -103,10 +108,10 @@ export async function retryShares(services: Services) {
   return sendPendingShares(services);
 }
 
-export const countMovableShares = ({ store }: Services, province: string) =>
-  countMovable(store.db, province);
+export const countMovableShares = ({ store }: Services, province: string, exceptId: string) =>
+  countMovable(store.db, province, exceptId);
 
-export async function moveUnsentShares(services: Services, province: string) {
-  await services.store.write((tx) => moveUnsent(tx, province));
+export async function moveUnsentShares(services: Services, province: string, exceptId: string) {
+  await services.store.write((tx) => moveUnsent(tx, province, exceptId));
   startSendingShares(services);
 }

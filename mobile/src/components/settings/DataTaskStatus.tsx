@@ -36,7 +36,7 @@ export function DataTaskStatus({
     const percent = formats.exactPercent(Math.floor(progress.fraction * 100));
     return (
       <Revealed key="progress">
-        <Stack>
+        <Stack tight>
           <Working
             testID="data-progress"
             message={t(`data.progress.${progress.step}`, { percent })}

@@ -8,8 +8,8 @@ import { provinceName } from '../../i18n/provinceName';
 import { countMovableShares, moveUnsentShares } from '../../services/shareService';
 import { useAction } from '../useAction';
 
-/** The grower's province: its name, and the list to pick it from. */
-export function useProvincePicker() {
+/** The grower's province: its name, and the list to pick it from. An open form's milling follows its form. */
+export function useProvincePicker(openMillingId = '') {
   const { t } = useTranslation();
   const services = useServices();
   const { settings, language, changeSettings } = useSettings();
@@ -30,7 +30,7 @@ export function useProvincePicker() {
   async function keepAndOfferMove(province: string) {
     // Both at once, so that the question takes over the list's dialog before that closes.
     const [total] = await Promise.all([
-      countMovableShares(services, province),
+      countMovableShares(services, province, openMillingId),
       changeSettings({ province }),
     ]);
     if (total === 0) return;
@@ -40,7 +40,7 @@ export function useProvincePicker() {
       confirmLabel: t('sharing.move'),
       cancelLabel: t('sharing.leaveThem'),
     });
-    if (shouldMove) await moveUnsentShares(services, province);
+    if (shouldMove) await moveUnsentShares(services, province, openMillingId);
   }
 
   const keep = (province: string) => run(() => keepAndOfferMove(province));

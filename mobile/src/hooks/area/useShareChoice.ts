@@ -3,7 +3,7 @@ import type { MillingForm } from '@olive/core/diary';
 import { usePrompts } from '../../context/PromptContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
-import { loadMilling } from '../../services/diaryService';
+import { loadSharing } from '../../services/shareService';
 import { dataOf, useLiveQuery } from '../useLiveQuery';
 import { useProvincePicker } from './useProvincePicker';
 
@@ -12,11 +12,9 @@ export type ShareChoice = ReturnType<typeof useShareChoice>;
 export function useShareChoice(form: MillingForm, set: (change: Partial<MillingForm>) => void) {
   const { settings } = useSettings();
   const { choose } = usePrompts();
-  const picker = useProvincePicker();
+  const picker = useProvincePicker(form.id);
   // Live, because a pending share may go out while its form is open.
-  const stored = dataOf(
-    useLiveQuery(form.origin === 'edit' ? loadMilling : null, form.id),
-  )?.milling;
+  const stored = dataOf(useLiveQuery(loadSharing, form.id));
   const unconfirmed = stored?.unconfirmedShare;
   const province = unconfirmed?.province ?? form.shareProvince ?? settings.province;
 
@@ -31,12 +29,11 @@ export function useShareChoice(form: MillingForm, set: (change: Partial<MillingF
     province,
     /** The province that saving the milling will share it under, if any. */
     savedUnder: form.share && stored?.shareState !== 'sent' ? province : null,
-    /** For this milling alone, unless the grower has no province yet. */
     async pickProvince() {
-      const picked = await (settings.province
-        ? choose({ ...picker.prompt, selected: province ?? undefined })
-        : picker.pick());
-      if (picked) set({ shareProvince: picked });
+      const picked = await choose({ ...picker.prompt, selected: province ?? undefined });
+      if (!picked) return;
+      set({ shareProvince: picked });
+      await picker.keep(picked);
     },
     /** The province to share under, null for no sharing, or undefined if the grower backs out. */
     async settle({ mayWait }: { mayWait: boolean }) {

@@ -69,16 +69,17 @@ export const requeueFailed = (tx: Database) =>
     .where('shareState', '=', 'failed')
     .execute();
 
-const canMoveTo = (province: string) =>
-  sql<boolean>`shareState in ('pending', 'failed') and unconfirmedShare is null and shareProvince != ${province}`;
+const canMoveTo = (province: string, exceptId: string) =>
+  sql<boolean>`shareState in ('pending', 'failed') and unconfirmedShare is null and shareProvince != ${province} and id != ${exceptId}`;
 
 /** Shares that certainly never left, and are meant for another province. */
-export const countMovable = async (db: Database, province: string) =>
-  (await db.selectFrom('millings').select('id').where(canMoveTo(province)).execute()).length;
+export const countMovable = async (db: Database, province: string, exceptId: string) =>
+  (await db.selectFrom('millings').select('id').where(canMoveTo(province, exceptId)).execute())
+    .length;
 
-export const moveUnsent = (tx: Database, shareProvince: string) =>
+export const moveUnsent = (tx: Database, shareProvince: string, exceptId: string) =>
   tx
     .updateTable('millings')
     .set({ shareProvince, shareState: 'pending', shareRefusal: null })
-    .where(canMoveTo(shareProvince))
+    .where(canMoveTo(shareProvince, exceptId))
     .execute();
