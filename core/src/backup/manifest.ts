@@ -23,7 +23,7 @@ function checkedContents(version: unknown, contents: unknown): BackupContents {
 /** Throws a BackupRefusal rather than write what a restore would refuse. */
 export async function writeManifest(contents: BackupContents, hash: HashText) {
   // The type check fails here when the app can store a value that the format cannot.
-  checkedContents(SCHEMA_VERSION, contents satisfies Omit<ContentsV3, 'departures'>);
+  checkedContents(SCHEMA_VERSION, contents satisfies ContentsV3);
   const sha256 = await hash(JSON.stringify(contents));
   return JSON.stringify({ format: FORMAT, schemaVersion: SCHEMA_VERSION, sha256, contents });
 }
