@@ -14,7 +14,7 @@ import {
   shownPhoto,
   upload,
 } from './support/journeys';
-import { wordsInStorage } from './support/storage';
+import { expectStored, wordsInStorage } from './support/storage';
 import { expect, test, type App } from './support/test';
 
 async function openMilling(app: App) {
@@ -131,19 +131,49 @@ for (const timezoneId of ['Europe/Madrid', 'Pacific/Kiritimati', 'America/Los_An
 
 test('a refusal and an outcome come into view from a row at the very foot of the screen', async ({
   app,
+  page,
 }) => {
-  const toFoot = (testID: string) =>
-    app.get(testID).evaluate((row) => row.scrollIntoView({ block: 'end' }));
+  async function tapAtFoot(testID: string) {
+    await app.get(testID).click({ trial: true });
+    await app.get(testID).evaluate((row) => row.scrollIntoView({ block: 'end' }));
+    await app.tap(testID);
+  }
   await app.open();
   await openTab(app, 'Settings');
 
-  await toFoot('restore');
-  await upload(app, Buffer.from('Not a backup'));
+  const choosing = page.waitForEvent('filechooser');
+  await tapAtFoot('restore');
+  await (
+    await choosing
+  ).setFiles({ name: 'a.txt', mimeType: 'text/plain', buffer: Buffer.from('Oil') });
   await expect(app.get('data-outcome')).toContainText('not a zip');
   await expect(app.get('data-outcome')).toBeInViewport({ ratio: 1 });
 
-  await toFoot('backup');
-  await download(app, 'backup');
+  await tapAtFoot('backup');
   await expect(app.get('data-outcome')).toContainText('handed over');
   await expect(app.get('data-outcome')).toBeInViewport({ ratio: 1 });
+});
+
+test('restore after restore keeps the calculator’s draft, and a deletion leaves none of them', async ({
+  app,
+}) => {
+  await app.open();
+  await addMilling(app, { olives: '500', oil: '80', date: '2024-11-10', millName: 'Village mill' });
+  const backup = readFileSync((await download(app, 'backup')).path);
+  await openTab(app, 'Calculator');
+  await app.fill({ olives: '4321.5' });
+  await expectStored(app, '4321.5');
+
+  // More of them than the browser's SQLite has files.
+  for (let count = 0; count < 7; count++) {
+    await upload(app, backup);
+    await app.tap('confirm');
+    await expect(app.get('data-outcome')).toContainText('was restored');
+  }
+  await app.open();
+  await expect(app.get('olives')).toHaveValue('4321.5');
+
+  await openTab(app, 'Settings');
+  await deleteAllData(app);
+  expect(await wordsInStorage(app, ['Village mill', '4321.5'])).toEqual([]);
 });
