@@ -61,6 +61,8 @@ export async function createBackup(
       includePhotos,
       stretchOf(advance, 0, writtenAt),
     );
+    // In this turn, so that no deletion comes between. Without it, a restore is only more cautious.
+    await putBackupsMade(store.db, [contents.createdAt]).catch(() => {});
     const name = `olive-yield-backup-${dayOf(madeAt)}.zip`;
     return {
       contents,
@@ -76,7 +78,6 @@ export async function createBackup(
     .write(async (tx) => {
       const meanwhile = Math.max((await selectPreferences(tx)).changesSinceBackup - changesHeld, 0);
       await putPreferences(tx, stateAfterBackup(destination, summary.madeOn, meanwhile));
-      await putBackupsMade(tx, [contents.createdAt]);
     })
     .catch(() => {});
   const missingPhotos = photoNamesIn(contents).length - contents.photos.length;

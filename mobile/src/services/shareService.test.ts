@@ -1,8 +1,13 @@
+import { cpSync } from 'node:fs';
+import path from 'node:path';
+
 import { PoolDeferral, PoolRefusal } from '@olive/core/pool';
 
 import { createInMemoryPool } from '../../../core/test/inMemoryPool';
 import { enterMilling, everythingIn, servicesOn } from '../../test/household';
-import { sendPendingShares } from './shareService';
+import { databasePath } from '../../test/phone';
+import { deleteMilling } from './millingService';
+import { loadSharing, sendPendingShares } from './shareService';
 
 let pool, services, offline;
 const SHARED = { shareProvince: 'IT-BA' };
@@ -96,4 +101,16 @@ test('with no signal the pool is tried once, however many shares wait', async ()
   const calls = [jest.spyOn(pool, 'stats'), jest.spyOn(pool, 'share')];
   await sendPendingShares(services);
   expect(calls.map(({ mock }) => mock.calls.length)).toEqual([1, 0]);
+});
+
+test.each([1, 2])('a share sent by a version %i database outlives its milling', async (version) => {
+  cpSync(
+    path.join(__dirname, `../../test/fixtures/version-${version}/olive-yield.db`),
+    databasePath(),
+  );
+  await deleteMilling(offline, 'first');
+  expect(await loadSharing(offline, 'first')).toMatchObject({
+    shareState: 'sent',
+    shareProvince: 'IT-BA',
+  });
 });
