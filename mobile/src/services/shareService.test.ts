@@ -4,7 +4,7 @@ import path from 'node:path';
 import { PoolDeferral, PoolRefusal } from '@olive/core/pool';
 
 import { createInMemoryPool } from '../../../core/test/inMemoryPool';
-import { enterMilling, everythingIn, servicesOn } from '../../test/household';
+import { enterMilling, everythingIn, servicesOn, settleShare } from '../../test/household';
 import { databasePath } from '../../test/phone';
 import { deleteMilling } from './millingService';
 import { loadSharing, sendPendingShares } from './shareService';
@@ -112,5 +112,19 @@ test.each([1, 2])('a share sent by a version %i database outlives its milling', 
   expect(await loadSharing(offline, 'first')).toMatchObject({
     shareState: 'sent',
     shareProvince: 'IT-BA',
+  });
+});
+
+test('a lost answer casts no doubt on a share that a restore has meanwhile shown to be sent', async () => {
+  await enterMilling(offline, 'a', SHARED);
+  jest.spyOn(pool, 'share').mockImplementationOnce(async () => {
+    await offline.store.db.updateTable('millings').set({ unconfirmedShare: null }).execute();
+    await settleShare(offline, 'a', 'sent');
+    throw new Error('The answer was lost');
+  });
+  await sendPendingShares(services);
+  expect(await loadSharing(offline, 'a')).toMatchObject({
+    shareState: 'sent',
+    unconfirmedShare: null,
   });
 });

@@ -43,9 +43,11 @@ export const selectRefusalCauses = async (db: Database) =>
       .execute()
   ).flatMap(({ shareRefusal }) => shareRefusal ?? []);
 
+/** Not if a restore has meanwhile shown it to be sent. */
 export const setUnconfirmed = (tx: Database, id: string, record: SharedRecord | null) =>
   millingWith(tx, id)
     .set({ unconfirmedShare: record && JSON.stringify(record) })
+    .where('shareState', '!=', 'sent')
     .execute();
 
 /** Whatever happened to the milling while the request was under way: the pool has it now. */
