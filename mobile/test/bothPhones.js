@@ -19,5 +19,6 @@ module.exports = [
   'src/services/damagedDatabase.test.ts',
   'src/services/erasureService.test.ts',
   'src/services/exportService.test.ts',
+  'src/services/platform/pickedFiles.test.ts',
   'src/services/restoreService.test.ts',
 ];

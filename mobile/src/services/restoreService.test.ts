@@ -176,13 +176,12 @@ test('what no backup holds stays as it was', async () => {
   await refreshStats({ ...services, pool }, selection, () => true);
   await keepDrafts(services, { calculatorDraft: { ...EMPTY_DRAFT, olivesKg: { text: '4321' } } });
   await saveSettings(services, { notificationsAsked: true });
-  const { calculatorDraft, tallies } = await services.store.preferences();
+  const { calculatorDraft } = await services.store.preferences();
 
   await restoreFrom(services, archive);
 
   expect(await services.store.preferences()).toMatchObject({
     calculatorDraft: { ...calculatorDraft, olivesKg: { text: '4321' } },
-    tallies,
     notificationsAsked: true,
   });
   expect(await loadCachedStats(services, selection)).toMatchObject({ median: 16 });

@@ -14,10 +14,9 @@ export const DOWNLOADS_FOLDER = 'downloads';
 
 /** On Android the user's own files and folders have content:// addresses. */
 const isContent = (filePath: string) =>
-  Platform.OS === 'android' &&
   [PICKED_FOLDER, DOWNLOADS_FOLDER].some((name) =>
     filePath.startsWith(path.join(phone.folder, name)),
-  );
+  ) && Platform.OS === 'android';
 
 export const addressOf = (filePath: string) =>
   pathToFileURL(filePath).href.replace('file://', isContent(filePath) ? 'content://' : '$&');
