@@ -23,7 +23,7 @@ export const OPTIONAL_AMOUNTS = [
   ...COST_LINES,
   'oilPrice',
 ] as const;
-export type OptionalAmount = (typeof OPTIONAL_AMOUNTS)[number];
+type OptionalAmount = (typeof OPTIONAL_AMOUNTS)[number];
 
 export const ENTRY_CHOICES = [
   'oilUnit',

@@ -18,8 +18,6 @@ import type { UpdateForm } from '../../context/OpenFormContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useMills } from '../calculator/useMills';
 
-export type FormTerms = ReturnType<typeof useFormTerms>;
-
 /** The form's draft as its mill's name leaves it, and the ways to change that draft. */
 export function useFormTerms(form: MillingForm, update: UpdateForm) {
   const { language, formats } = useSettings();

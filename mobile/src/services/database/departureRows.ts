@@ -4,20 +4,9 @@ import { sql } from 'kysely';
 
 import { inBatches } from './inBatches';
 import type { Salvage } from './rebuild';
-import type { Database } from './tables';
+import type { Database, Tables } from './tables';
 
-interface DepartureRow extends Omit<Departure, 'unconfirmedShare'> {
-  /** JSON. */
-  unconfirmedShare: string | null;
-}
-
-const withDepartures = (db: Database) =>
-  db.withTables<{
-    /** Triggers keep this in step with the millings, but leave a row whose milling is deleted. */
-    departures: DepartureRow;
-    /** The backups made here, for as long as `departures` has missed nothing since. */
-    backupsMade: { createdAt: string };
-  }>();
+type DepartureRow = Tables['departures'];
 
 const departureOf = (row: DepartureRow): Departure => ({
   ...row,
@@ -26,18 +15,14 @@ const departureOf = (row: DepartureRow): Departure => ({
 
 /** For a milling that is not in the diary, though it may have been before a restore. */
 export async function selectDepartedSharing(db: Database, id: string) {
-  const row = await withDepartures(db)
-    .selectFrom('departures')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst();
+  const row = await db.selectFrom('departures').selectAll().where('id', '=', id).executeTakeFirst();
   return sharingOf(row && departureOf(row));
 }
 
 /** Those that no milling tells of. */
 export const selectStrayDepartures = async (db: Database) =>
   (
-    await withDepartures(db)
+    await db
       .selectFrom('departures')
       .selectAll()
       .where('id', 'not in', db.selectFrom('millings').select('id'))
@@ -46,7 +31,7 @@ export const selectStrayDepartures = async (db: Database) =>
 
 export const putDepartures = (tx: Database, departures: Departure[]) =>
   inBatches(departures, (batch) =>
-    withDepartures(tx)
+    tx
       .replaceInto('departures')
       .values(
         batch.map((each) => ({
@@ -59,7 +44,7 @@ export const putDepartures = (tx: Database, departures: Departure[]) =>
 
 export const putBackupsMade = (tx: Database, instants: string[]) =>
   inBatches(instants, (batch) =>
-    withDepartures(tx)
+    tx
       .replaceInto('backupsMade')
       .values(batch.map((createdAt) => ({ createdAt })))
       .execute(),
