@@ -1,5 +1,5 @@
 import { visitOf } from '../../test/visits';
-import { knownMills, latestWithFee } from '.';
+import { knownMills, latestWithFee, nameToSave } from '.';
 
 const at = (millName, texts) => visitOf({ millName, ...texts });
 const RATE = { feeBasis: 'per100Kg', millFee: '18' };
@@ -79,4 +79,15 @@ test('the latest fee is the latest in the currency that comes to something per k
     lira({ millFee: '2000' }),
   ];
   expect(latestWithFee(visits, 'TRY')).toBe(visits[3]);
+});
+
+test.each([
+  ['new', 'upper  MILL', 'Upper mill'],
+  ['new', 'Far', 'Far'],
+  ['new', '', ''],
+  ['edit', 'Upper Mill', 'Upper Mill'],
+])('a %s form that names %j is saved under %j', (origin, millName, expected) => {
+  expect(nameToSave({ origin, millName }, knownMills([at('Upper mill'), at('')], 'EUR'))).toBe(
+    expected,
+  );
 });

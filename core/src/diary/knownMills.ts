@@ -10,6 +10,7 @@ import { seasonOf, type SeasonId } from '../calendar';
 import type { Decimal } from '../numbers';
 import { foldedName } from '../text';
 import type { MillVisit } from './milling';
+import type { MillingForm } from './millingForm';
 
 /** A milling or, without its oil, a waiting load. */
 export interface PastVisit extends LoadEntry, Pick<MillVisit, 'millName' | 'date' | 'currency'> {
@@ -71,3 +72,9 @@ export function knownMills(visits: PastVisit[], currency: string): Mill[] {
 
 export const latestWithFee = (visits: PastVisit[], currency: string) =>
   visits.find((visit) => visit.currency === currency && chargeOf(visit));
+
+/** A new load joins its mill under the name already in use. An edit may be mending that name. */
+export const nameToSave = (
+  { millName, origin }: Pick<MillingForm, 'millName' | 'origin'>,
+  mills: Mill[],
+) => (origin === 'new' ? millNamed(millName, mills)?.name : undefined) ?? millName;

@@ -179,7 +179,7 @@ describe('a load carried over from Upper mill', () => {
 
   test('gets its terms back with one tap, and Save then asks', async () => {
     await tap('save-as-milling');
-    await fill({ millName: 'Far mill' });
+    await fill({ millName: 'FAR  mill' });
     await tapAll('terms-undo', 'save');
     expect(textOf('prompt')).toContain('came from Upper mill: €18.00/q, at least €50.00');
     await tapAll('cancel', 'mill-terms');

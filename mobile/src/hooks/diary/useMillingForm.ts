@@ -1,5 +1,11 @@
 import { seasonOf } from '@olive/core/calendar';
-import { draftAfterSave, formFinishing, loadsToFinish, type WaitingLoad } from '@olive/core/diary';
+import {
+  draftAfterSave,
+  formFinishing,
+  loadsToFinish,
+  nameToSave,
+  type WaitingLoad,
+} from '@olive/core/diary';
 import { isTooLong, TEXT_LIMITS } from '@olive/core/text';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -82,10 +88,11 @@ export function useMillingForm(params: RootRoutes['MillingForm']) {
     const shareProvince = await sharing.settle({ mayWait: entry === null });
     if (shareProvince === undefined) return false;
 
+    const named = { ...form, draft: terms.draft, millName: nameToSave(form, terms.mills) };
     const nextDraft = form.fromCalculator
-      ? draftAfterSave({ ...form, draft: terms.draft }, calculation.partialEntry, language)
+      ? draftAfterSave(named, calculation.partialEntry, language)
       : undefined;
-    const details = { ...form, photo, shareProvince, nextDraft };
+    const details = { ...named, photo, shareProvince, nextDraft };
     // Now, so that no write of the old draft can follow the save's own.
     void calculator.storeNow();
     if (entry) {
