@@ -275,7 +275,8 @@ test('a milling too large for its container can fill it and leave the rest', asy
   await addContainer({ name: 'Demijohn', capacity: '54' });
   await addMilling({ olives: '500', oil: '80', into: 'Demijohn' });
   expect(textOf('fill-container')).toBe('Put 54 L in Demijohn, and leave the rest Unassigned');
-  await tap('fill-container');
+  await tapAll('fill-container', 'milling-row');
+  expect(textOf('milling-facts')).toContain('Container Demijohn Unassigned 33.3 L');
   expect(await cellarTotal()).toBe('87.3 L');
   expect([textOf('place-Demijohn'), textOf('place-unassigned')]).toEqual([
     expect.stringContaining('Demijohn 54 L'),

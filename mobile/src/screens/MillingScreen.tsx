@@ -21,7 +21,7 @@ export function MillingScreen({ route }: ScreenProps<'Milling'>) {
   const topBar = { title: t('movementKinds.milling'), onBack: navigation.goBack };
 
   if (query.status !== 'ready' || !query.data) return <WaitingPage {...topBar} query={query} />;
-  const { milling, containerName } = query.data;
+  const { milling } = query.data;
   const figures = calculate(milling);
   return (
     <ScrollPage
@@ -31,7 +31,7 @@ export function MillingScreen({ route }: ScreenProps<'Milling'>) {
     >
       <YieldReadout figures={figures} />
       <MillingCosts milling={milling} figures={figures} />
-      <MillingFacts milling={milling} containerName={containerName} />
+      <MillingFacts {...query.data} />
       {milling.notes !== '' && (
         <>
           <SectionTitle title={t('diary.notes')} />

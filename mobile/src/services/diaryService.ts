@@ -2,6 +2,7 @@ import type { SeasonId } from '@olive/core/calendar';
 
 import { selectContainers } from './database/containerRows';
 import { selectMilling, selectMillings, selectSeasonTotals } from './database/millingRows';
+import { selectMovementsOf } from './database/movementRows';
 import type { Database } from './database/tables';
 import { selectLatestVisits } from './database/visitRows';
 import { selectWaitingLoads } from './database/waitingLoadRows';
@@ -35,7 +36,12 @@ export const loadMilling = ({ store }: Services, id: string) =>
     const milling = await selectMilling(db, id);
     const containers = milling?.containerId ? await selectContainers(db) : [];
     const containerName = containers.find((each) => each.id === milling?.containerId)?.name ?? null;
-    return milling && { milling, containerName };
+    const movements = await selectMovementsOf(db, id);
+    const [inflow, filling] = ['milling', 'transfer'].map((kind) =>
+      movements.find((each) => each.kind === kind),
+    );
+    const leftOverCl = inflow && filling ? inflow.amountCl - filling.amountCl : 0;
+    return milling && { milling, containerName, leftOverCl };
   });
 
 export const loadLatestVisits = ({ store }: Services, exceptId: string) =>

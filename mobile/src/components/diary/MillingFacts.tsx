@@ -1,3 +1,4 @@
+import type { Centilitres } from '@olive/core/cellar';
 import { shownProvince, shownShareState, type Milling } from '@olive/core/diary';
 import { useTranslation } from 'react-i18next';
 
@@ -12,9 +13,11 @@ import { Panel } from '../ui/Panel';
 interface MillingFactsProps {
   milling: Milling;
   containerName: string | null;
+  /** What stayed Unassigned when the milling filled its container. */
+  leftOverCl: Centilitres;
 }
 
-export function MillingFacts({ milling, containerName }: MillingFactsProps) {
+export function MillingFacts({ milling, containerName, leftOverCl }: MillingFactsProps) {
   const { t } = useTranslation();
   const { language, formats } = useSettings();
   const { shareRefusal } = milling;
@@ -28,6 +31,11 @@ export function MillingFacts({ milling, containerName }: MillingFactsProps) {
         {enteredOilText(milling, t, formats)}
       </FigureRow>
       <FigureRow label={t('diary.destination')}>{placeName({ name: containerName }, t)}</FigureRow>
+      {leftOverCl > 0 && (
+        <FigureRow testID="left-over" label={t('cellar.unassigned')}>
+          {formats.litres(leftOverCl)}
+        </FigureRow>
+      )}
       {milling.oilDate && (
         <FigureRow testID="oil-day" label={t('cellar.oilDay')}>
           {formats.day(milling.oilDate)}
