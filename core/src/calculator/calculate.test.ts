@@ -14,6 +14,7 @@ import {
   unusualYieldPercent,
   expectedLitres,
   draftOfEntry,
+  isPaidInOilAlone,
   likelyMixUps,
   readDraft,
 } from '.';
@@ -64,6 +65,16 @@ describe('each result needs only its own inputs', () => {
     const texts = { oil: '40', unit: 'L', minimumFee };
     expect(figuresOf({ ...texts, millFee: '41' }).costPerLitre).toBe('1.03');
   });
+});
+
+test.each([
+  [{ millSharePercent: '12' }, true],
+  [{ millSharePercent: '12', millFee: '0', oilPrice: '9' }, true],
+  [{ millSharePercent: '12', picking: '5' }, false],
+  [{ millSharePercent: '12', transport: 'x' }, false],
+  [{}, false],
+])('%j is paid in oil alone: %s', (texts, expected) => {
+  expect(isPaidInOilAlone(entryOf(texts))).toBe(expected);
 });
 
 test('oil taken home gives no yield while the share cannot be read', () => {

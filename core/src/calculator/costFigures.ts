@@ -3,7 +3,7 @@ import Big from 'big.js';
 import { rounded, type Decimal } from '../numbers';
 import { isRate, WAYS_OF_CHARGING } from './charging';
 import { COST_LINES, type PartialEntry } from './entry';
-import { oilKgOf } from './oil';
+import { millKeepsOil, oilKgOf } from './oil';
 
 /** The exact fee before any minimum; undefined while something it needs is unusable. */
 export function feeBeforeMinimum(entry: PartialEntry): Big | undefined {
@@ -30,6 +30,9 @@ export function exactTotalCost(fee: Decimal | undefined, entry: PartialEntry): B
 }
 
 const MONEY_PAID = ['millFee', 'minimumFee', ...COST_LINES] as const;
+
+export const isPaidInOilAlone = (entry: PartialEntry) =>
+  millKeepsOil(entry) && MONEY_PAID.every((field) => Number(entry[field]) === 0);
 
 /** The first field that keeps the cost per litre from being worked out, once any cost is typed. */
 export function missingForCost(entry: PartialEntry) {

@@ -91,14 +91,14 @@ export function costTexts(
 }
 
 /** What a mill takes for a load: "€70.00 and 15.3 L". */
-export const chargeText = (
+export function chargeText(
   { billedFee, keptL }: MillingFigures,
   currency: string,
   t: TFunction,
   formats: Formats,
-) =>
-  moneyAndOil(
-    billedFee && formats.money(billedFee, currency),
-    keptL && withUnit(formats.tenths(keptL), 'L'),
-    t,
-  );
+) {
+  const oil = keptL && withUnit(formats.tenths(keptL), 'L');
+  // Litres alone would read as the oil that one gets there.
+  if (!billedFee) return oil && formats.labelled(t('figures.paidInOil'), oil);
+  return moneyAndOil(formats.money(billedFee, currency), oil, t);
+}

@@ -1,4 +1,4 @@
-import { hasNoWeights, missingForCost } from '@olive/core/calculator';
+import { hasNoWeights, isPaidInOilAlone, missingForCost } from '@olive/core/calculator';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,6 +27,7 @@ export function CostAnswer({ calculation, children }: CostAnswerProps) {
       costPerLitre={figures.costPerLitre}
       keptL={figures.keptL}
       currencyCode={currency.code}
+      isInOil={isPaidInOilAlone(partialEntry)}
       obstacle={obstacle}
     >
       {children}

@@ -11,6 +11,8 @@ import { AppText } from '../ui/AppText';
 
 interface CostHeadlineProps extends Pick<MillingFigures, 'costPerLitre' | 'keptL'> {
   currencyCode: string;
+  /** No money is paid, only a share of the oil. */
+  isInOil: boolean;
   /** Why there is no figure, where costs have been typed. */
   obstacle?: string;
   /** An action, for a load that has no costs. */
@@ -22,19 +24,21 @@ export function CostHeadline({
   costPerLitre,
   keptL,
   currencyCode,
+  isInOil,
   obstacle,
   children,
 }: CostHeadlineProps) {
   const { t } = useTranslation();
   const { formats } = useSettings();
   const flexBasis = 96 * useTextScale();
-  const paidInOil = !costPerLitre && !obstacle && keptL && withUnit(formats.tenths(keptL), 'L');
-  const figure = costPerLitre ? formats.money(costPerLitre, currencyCode) : paidInOil;
+  const figure = isInOil
+    ? keptL && withUnit(formats.tenths(keptL), 'L')
+    : costPerLitre && formats.money(costPerLitre, currencyCode);
   return (
-    <SectionTitle title={t(paidInOil ? 'figures.paidInOil' : 'figures.costPerLitre')}>
+    <SectionTitle title={t(isInOil ? 'figures.paidInOil' : 'figures.costPerLitre')}>
       {figure ? (
         <AppText
-          testID={paidInOil ? 'paid-in-oil' : 'result-costPerLitre'}
+          testID={isInOil ? 'paid-in-oil' : 'result-costPerLitre'}
           variant={figure.length > 10 ? 'title' : 'figure'}
           tone="olive"
           style={styles.cost}

@@ -1,4 +1,4 @@
-import type { MillingFigures } from '@olive/core/calculator';
+import { isPaidInOilAlone, type MillingFigures } from '@olive/core/calculator';
 import type { Milling } from '@olive/core/diary';
 import { useTranslation } from 'react-i18next';
 
@@ -33,7 +33,12 @@ export function MillingCosts({ milling, figures }: MillingCostsProps) {
   if (entered.length === 0) return null;
   return (
     <>
-      <CostHeadline costPerLitre={costPerLitre} keptL={keptL} currencyCode={currency} />
+      <CostHeadline
+        costPerLitre={costPerLitre}
+        keptL={keptL}
+        currencyCode={currency}
+        isInOil={isPaidInOilAlone(milling)}
+      />
       <AppText testID="milling-costs" tone="soft">
         {entered.join('\n')}
       </AppText>

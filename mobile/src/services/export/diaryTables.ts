@@ -139,17 +139,18 @@ export function seasonsTable(seasons: SeasonTotals[], millings: Milling[], wordi
     costs: seasonCosts(millings.filter(({ date }) => seasonOf(date) === season.seasonId)),
   }));
   type Row = (typeof rows)[number];
+  const currencies = new Set(rows.flatMap(({ costs }) => costs.map(({ currency }) => currency)));
   const costColumnsIn = (currency: string): Column<Row>[] => {
     const costOf = ({ costs }: Row) => costs.find((cost) => cost.currency === currency);
+    const litres = currencies.size > 1 ? `L, ${currency}` : 'L';
     return [
       [inUnit(t('figures.totalCost'), currency), (row) => cents(costOf(row)?.totalCost)],
       [inUnit(t('figures.costPerLitre'), currency), (row) => cents(costOf(row)?.costPerLitre)],
-      [inUnit(t('figures.paidInOil'), `L, ${currency}`), (row) => tenths(costOf(row)?.keptL)],
-      [inUnit(t('figures.takeHomeL'), `L, ${currency}`), (row) => tenths(costOf(row)?.takeHomeL)],
+      [inUnit(t('figures.paidInOil'), litres), (row) => tenths(costOf(row)?.keptL)],
+      [inUnit(t('figures.takeHomeL'), litres), (row) => tenths(costOf(row)?.takeHomeL)],
       [inUnit(t('sheets.costedMillings'), currency), (row) => figure(costOf(row)?.millingCount)],
     ];
   };
-  const currencies = new Set(rows.flatMap(({ costs }) => costs.map(({ currency }) => currency)));
   return tableOf<Row, Row>(t('sheets.seasons'), rows, (row) => row, [
     [t('area.season'), ({ seasonId }) => text(seasonId)],
     [t('sheets.millings'), ({ millingCount }) => figure(millingCount)],
