@@ -42,13 +42,14 @@ test.each([
   [1, 'rezipped-macos-style.zip'],
   [1, 'rezipped-windows-style.zip'],
   [2, 'backup.zip'],
+  [3, 'backup.zip'],
 ])('the version %i %s restores', async (version, name) => {
   const services = servicesOn();
   await restoreFrom(services, readFileSync(fixture(version, name)));
   expect(await everythingIn(services)).toMatchObject(asRestored(expectedOf(version)));
 });
 
-test.each([1, 2])('the version %i database opens with all its data', async (version) => {
+test.each([1, 2, 3])('the version %i database opens with all its data', async (version) => {
   install(version, 'olive-yield.db');
   expect(await everythingIn(servicesOn())).toMatchObject(expectedOf(version));
 });
@@ -69,6 +70,17 @@ test('the app shows a version 1 draft and parked form, and sends its pending sha
   expect(network.pool.records).toEqual([
     { province: 'IT-BA', date: '2024-11-24', season: '2024/25', olivesKg: 300, oilKg: 60 },
   ]);
+});
+
+test('the app shows a version 3 draft and parked form, with their mill and weighings', async () => {
+  install(3, 'olive-yield.db');
+  await launch();
+  expect([typedIn('millName'), typedIn('notes')]).toEqual(['Lower mill', 'Left open']);
+  expect(textOf('calculation-summary')).toMatch(/100 kg.*taken home: 18 kg.*19\.7 L.*€0\.61/);
+  await tapAll('back', 'confirm');
+  expect(textOf('choose-mill')).toBe('Lower mill €0.60/kg oil and 10% of the oil');
+  await tap('add-up');
+  expect([textOf('weighing-row'), typedIn('tare')]).toEqual(['Weighing 1 4 × 26.8 kg', '1.8']);
 });
 
 test.each([
