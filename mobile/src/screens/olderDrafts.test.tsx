@@ -127,6 +127,5 @@ function whatStopsMigration(version) {
 test('no odd or broken value stops the migration from version 1', () =>
   expect(whatStopsMigration(1)).toEqual([]));
 
-test.failing('no odd or broken value stops the migration from version 2', () =>
-  expect(whatStopsMigration(2)).toEqual([]),
-);
+test('no odd or broken value stops the migration from version 2', () =>
+  expect(whatStopsMigration(2)).toEqual([]));

@@ -35,27 +35,25 @@ const languageOfDrafts = (language: string) =>
     ),
   ).join('\n');
 
-/** Version 2 had one list for all. It goes to a form from the calculator, or whose field it filled. */
+/** Version 2 had one list for all. It goes wherever it filled a field, and else to the calculator. */
 function weighingsOf(weighed: string, field: string) {
-  const list = `json(${stored('tallies', `$.${weighed}`)})`;
-  const tare = `iif(${stored('tallies', `$.${weighed}.unit`)} = 'L', 0,
-    coalesce(cast(replace(${stored('tallies', `$.${weighed}.tare.text`)}, ',', '.') as real), 0))`;
+  const all = `(select json from preferences where key = 'tallies' and json_valid(json))`;
+  const inList = (path = '') => `json_extract(${all}, '$.${weighed}${path}')`;
+  const tare = `iif(${inList('.unit')} = 'L', 0, ifnull(replace(${inList('.tare.text')}, ',', '.') + 0, 0))`;
   const total = `(select sum(json_extract(value, '$.count') * (json_extract(value, '$.weight') - ${tare}))
-    from json_each(${stored('tallies', `$.${weighed}.weighings`)}) where type = 'object')`;
-  const filledForm = `coalesce(abs(${stored('parkedForm', `$.draft.${field}.chosen`)} - ${total}) < 1e-6, false)`;
+    from json_each(${all}, '$.${weighed}.weighings') where type = 'object')`;
+  const filled = (key: string, draft: string) =>
+    `ifnull(abs(${stored(key, `${draft}.${field}.chosen`)} - ${total}) < 1e-6, false)`;
   const isFromCalculator = `${stored('parkedForm', '$.origin')} is 'calculator'`;
-  const isList = `(select json_type(json, '$.${weighed}') from preferences where key = 'tallies' and json_valid(json)) = 'object'`;
+  const give = (key: string, draft: string, or: string) =>
+    setJson(
+      key,
+      `json_set(json, '${draft}.tallies.${weighed}', json(${inList()}))`,
+      `json_type(${all}, '$.${weighed}') = 'object' and (${isFromCalculator} or ${filled(key, draft)} or ${or})`,
+    );
   return (
-    setJson(
-      'calculatorDraft',
-      `json_set(json, '$.tallies.${weighed}', ${list})`,
-      `${isList} and (${isFromCalculator} or not ${filledForm})`,
-    ) +
-    setJson(
-      'parkedForm',
-      `json_set(json, '$.draft.tallies.${weighed}', ${list})`,
-      `${isList} and (${isFromCalculator} or ${filledForm})`,
-    )
+    give('calculatorDraft', '$', `not ${filled('parkedForm', '$.draft')}`) +
+    give('parkedForm', '$.draft', 'false')
   );
 }
 
