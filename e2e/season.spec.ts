@@ -95,7 +95,7 @@ test('a whole season, from the mill counter to a restored backup', async ({ app,
     await app.tap('waiting-line', 'waiting-load');
     await expect(app.get('oil')).toBeFocused();
     await page.keyboard.type('8');
-    await expect(app.get('paid-in-oil')).toHaveText('Paid in oil: 2.0 L');
+    await expect(app.get('paid-in-oil')).toHaveText('2.0 L');
     await save(app);
   });
 
