@@ -1,9 +1,10 @@
 import { draftOf, EURO } from '../../test/sharedCases';
 import { visitOf } from '../../test/visits';
 import { calculate, readDraft } from '../calculator';
-import { formFinishing, loadsToFinish } from '.';
+import { formFinishing, inMillsUnit, knownMills, loadsToFinish } from '.';
 
 const entryOf = (draft) => readDraft(draft, 'en', EURO).partialEntry;
+const SETTINGS = { language: 'en', shareDefault: false };
 const waiting = (texts) => ({
   ...visitOf({ millName: 'Upper', oil: '', ...texts }),
   id: 'load',
@@ -21,6 +22,8 @@ const typed = (texts, terms = 'own') => ({
   notes: '',
   containerId: null,
   photo: null,
+  share: false,
+  shareProvince: null,
 });
 
 test.each([
@@ -50,7 +53,7 @@ test.each([
     'costs are each taken once',
     waiting({ picking: '100', transport: '5' }),
     typed({ transport: '8' }),
-    '108.00 Lower',
+    '108.00 Upper',
   ],
   [
     'money in another currency is left out',
@@ -59,13 +62,13 @@ test.each([
     '90.00 Upper',
   ],
 ])('%s', (_rule, load, form, expected) => {
-  const { draft } = formFinishing(load, form, 'en');
+  const { draft } = formFinishing(load, form, SETTINGS);
   expect(`${calculate(entryOf(draft)).totalCost} ${draft.mill.name}`).toBe(expected);
   expect(entryOf(draft)).toMatchObject({ oilAmount: '90', oilUnit: 'L' });
 });
 
 test('the load keeps all that it held, and gains what was entered', () => {
-  expect(formFinishing(waiting({}), { ...typed({}), notes: 'Peppery' }, 'en')).toMatchObject({
+  expect(formFinishing(waiting({}), { ...typed({}), notes: 'Peppery' }, SETTINGS)).toMatchObject({
     id: 'load',
     origin: 'waiting',
     fromCalculator: true,
@@ -77,3 +80,39 @@ test('the load keeps all that it held, and gains what was entered', () => {
     shareProvince: 'IT-PZ',
   });
 });
+
+const TOOK_HOME = { millSharePercent: '10', oilIs: 'takenHome' };
+
+test.each([
+  ['a total leaves the load’s share', TOOK_HOME, { millFee: '30' }, '30.00 100.0'],
+  ['a share leaves the load’s rate', RATE, TOOK_HOME, '90.00 100.0'],
+])('%s', (_rule, saved, texts, expected) => {
+  const { totalCost, oilL } = calculate(
+    entryOf(formFinishing(waiting(saved), typed(texts), SETTINGS).draft),
+  );
+  expect(`${totalCost} ${oilL}`).toBe(expected);
+});
+
+test.each([
+  [false, true],
+  [true, false],
+])(
+  'where sharing is by default %s, a switch that is off leaves the load shared: %s',
+  (shareDefault, share) => {
+    expect(formFinishing(waiting({}), typed({}), { ...SETTINGS, shareDefault }).share).toBe(share);
+  },
+);
+
+test.each([
+  [{}, { oil: '17', unit: 'percent' }, 'percent all'],
+  [{ unit: 'L' }, { oil: '' }, 'L all'],
+  [{ unit: 'L', millSharePercent: '10' }, TOOK_HOME, 'kg all'],
+  [{ unit: 'percent', ...TOOK_HOME }, TOOK_HOME, 'kg takenHome'],
+])(
+  'a load saved as %j, at a mill whose latest visit is %j, awaits %s',
+  (saved, latest, expected) => {
+    const mills = knownMills([visitOf({ millName: 'Upper', ...latest })], 'EUR');
+    const { oilUnit, oilIs } = inMillsUnit(waiting(saved), mills);
+    expect(`${oilUnit} ${oilIs}`).toBe(expected);
+  },
+);

@@ -1,50 +1,60 @@
-import {
-  COST_LINES,
-  TERM_AMOUNTS,
-  TERM_FIELDS,
-  type MillingDraft,
-  type PartialEntry,
-} from '../calculator';
+import { COST_LINES, type DraftField, type MillingDraft, type PartialEntry } from '../calculator';
 import type { Language } from '../locale';
+import { millNamed, type Mill } from './knownMills';
 import type { WaitingLoad } from './milling';
 import { formOfWaitingLoad, type MillingForm } from './millingForm';
+
+/** A load's unit was never that of any oil, so it awaits its oil as its mill now states it. */
+export function inMillsUnit(load: WaitingLoad, mills: Mill[]): WaitingLoad {
+  const mill = millNamed(load.millName, mills);
+  // Awaiting a yield, it did not keep what an oil figure means.
+  const oilIs = (load.oilUnit === 'percent' && mill?.terms?.oilIs) || load.oilIs;
+  return { ...load, ...mill?.statesOilIn, oilIs };
+}
 
 /** The waiting loads that a new milling may really be. */
 export const loadsToFinish = ({ olivesKg, oilAmount }: PartialEntry, loads: WaitingLoad[]) =>
   oilAmount ? loads.filter((load) => Number(load.olivesKg) === Number(olivesKg)) : [];
 
-/** The load's own form, with what was typed in a new one. Nothing merely carried over outranks the load's. */
+/** Amounts that stand or fall together, with the choice that says what they mean. */
+const FEE = { amounts: ['millFee', 'minimumFee'], choice: 'feeBasis' } as const;
+const SHARE = { amounts: ['millSharePercent'], choice: 'oilIs' } as const;
+
+/** The load's own form, with what was entered in a new one. Nothing merely carried over outranks the load's. */
 export function formFinishing(
   load: WaitingLoad,
   typed: MillingForm,
-  language: Language,
+  { language, shareDefault }: { language: Language; shareDefault: boolean },
 ): MillingForm {
   const form = formOfWaitingLoad(load, language);
   const [saved, { draft }] = [form.draft, typed];
-  const from = (source: MillingDraft, fields: readonly (keyof MillingDraft)[]) =>
-    Object.fromEntries(fields.map((field) => [field, source[field]]));
-  const hasTerms = (each: MillingDraft) => TERM_AMOUNTS.some((field) => each[field].text !== '');
+  const take = (fields: readonly (keyof MillingDraft)[]) =>
+    Object.fromEntries(fields.map((field) => [field, draft[field]]));
+  const holds = (each: MillingDraft, ...fields: DraftField[]) =>
+    fields.some((field) => each[field].text !== '');
 
-  const areTermsTyped = draft.mill.terms !== 'carried' && hasTerms(draft);
+  const hasOwnTerms = holds(saved, ...FEE.amounts, ...SHARE.amounts);
+  const terms = [FEE, SHARE]
+    .filter(({ amounts }) => holds(draft, ...amounts))
+    .filter(() => draft.mill.terms !== 'carried' || !hasOwnTerms)
+    .flatMap(({ amounts, choice }) => [...amounts, choice, 'mill' as const]);
   const money = {
-    ...((areTermsTyped || !hasTerms(saved)) && from(draft, [...TERM_FIELDS, 'mill'])),
-    ...from(
-      draft,
-      COST_LINES.filter((line) => draft[line].text !== ''),
-    ),
-    ...(saved.oilPrice.text === '' && from(draft, ['oilPrice', 'oilPriceUnit'])),
+    ...take([...terms, ...COST_LINES.filter((line) => holds(draft, line))]),
+    ...(!holds(saved, 'oilPrice') && take(['oilPrice', 'oilPriceUnit'])),
   };
   return {
     ...form,
     fromCalculator: typed.fromCalculator,
     draft: {
       ...saved,
-      ...from(draft, ['olivesKg', 'oilAmount', 'oilUnit', 'yieldBasis', 'tallies']),
+      ...take(['olivesKg', 'oilAmount', 'oilUnit', 'yieldBasis', 'tallies']),
       ...(typed.currency === load.currency && money),
     },
     millName: form.millName || typed.millName,
     notes: [form.notes, typed.notes].filter(Boolean).join('\n'),
     containerId: typed.containerId ?? form.containerId,
     photo: typed.photo ?? form.photo,
+    share: typed.share === shareDefault ? form.share : typed.share,
+    shareProvince: typed.shareProvince ?? form.shareProvince,
   };
 }

@@ -63,7 +63,7 @@ test.each([
 const afterSave = (texts, millName = ' Hill ') => {
   const draft = draftOf({ ...LOAD, ...texts });
   const form = { draft, millName, date: '2023-11-04', currency: 'EUR' };
-  return draftAfterSave(form, entryOf(draft), 'en');
+  return draftAfterSave(form, entryOf(draft), MILLS, 'en');
 };
 const CHANGED = { millFee: { text: '19' } };
 
@@ -93,6 +93,13 @@ describe('after a save', () => {
     expect(
       entryOf({ ...afterSave({ millFee: '60', minimumFee: '5' }), feeBasis: 'perKg' }),
     ).toMatchObject({ millFee: null, minimumFee: null });
+  });
+
+  test.each([
+    ['81', 'L'],
+    ['', 'kg'],
+  ])('with an oil of %j in litres, at a mill that stated kg, the unit is %s', (oil, unit) => {
+    expect(afterSave({ oil }, 'Upper').oilUnit).toBe(unit);
   });
 
   const upper = afterSave({ feeBasis: 'per100Kg', millFee: '81' }, 'upper');
@@ -188,6 +195,7 @@ describe('naming a mill in the form', () => {
 
   test.each([
     ['a weight leaves the replacement open', { olivesKg: { text: '600' } }, 'Upper carried 18'],
+    ['nothing, by a tap on what is shown, does too', { oilIs: 'takenHome' }, 'Upper carried 18'],
     ['a term starts from the named mill’s', { minimumFee: { text: '5' } }, 'Lower held 10'],
   ])('changing %s', (_rule, change, expected) => {
     const { mill, millFee } = changedFormDraft(

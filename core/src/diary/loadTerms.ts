@@ -57,12 +57,19 @@ export const atChosenMill = (
 export function draftAfterSave(
   { draft, millName, date, currency }: NamedLoad & Pick<MillingForm, 'date' | 'currency'>,
   entry: PartialEntry,
+  mills: Mill[],
   language: Language,
 ) {
   const { oilIs, oilPrice, oilPriceUnit } = draft;
   const terms = termsOf({ ...entry, oilIs });
   const mill = { name: tidied(millName), terms, seasonId: seasonOf(date), currency };
-  return onTermsOf({ ...clearedDraft(draft), oilPrice, oilPriceUnit }, mill, language);
+  // A load that still waits says nothing of the unit.
+  const statesOilIn = entry.oilAmount ? undefined : millNamed(millName, mills)?.statesOilIn;
+  return atChosenMill(
+    { ...clearedDraft(draft), oilPrice, oilPriceUnit },
+    { ...mill, statesOilIn },
+    language,
+  );
 }
 
 const asShown = ({ mill, feeBasis, oilIs, ...amounts }: MillingDraft) =>
@@ -113,7 +120,9 @@ export function changedFormDraft(
   language: Language,
 ) {
   const shown = draftAtNamedMill(form, mills, language);
-  return changedDraft(changesTerms(shown, change) ? shown : form.draft, change, language);
+  if (changesTerms(shown, change)) return changedDraft(shown, change, language);
+  // A tap on a choice that is already shown must not reach the terms that were replaced.
+  return changesTerms(form.draft, change) ? form.draft : changedDraft(form.draft, change, language);
 }
 
 export const withTermsHeld = (draft: MillingDraft): MillingDraft => ({

@@ -59,6 +59,7 @@ export function MillingFormScreen({ route }: ScreenProps<'MillingForm'>) {
         <FormFooter
           submission={submission}
           onSave={state.save}
+          isPending={state.terms.isPending}
           saveLabel={t(
             awaitsOil ? 'diary.saveWaiting' : mayFinish ? 'diary.saveAsNew' : 'forms.save',
           )}

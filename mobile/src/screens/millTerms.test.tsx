@@ -12,6 +12,7 @@ import {
   textOf,
   textsOf,
   typedIn,
+  wait,
 } from '../../test/app';
 import { backUp, enterMilling, restoreFrom, servicesOn } from '../../test/household';
 import { choose, openMilling, startMilling, tapAll } from '../../test/journeys';
@@ -174,6 +175,16 @@ describe('a load carried over from Upper mill', () => {
       'Now on this mill’s terms: 12% of the oil Go back to €18.00/q, at least €50.00',
     );
     expect(textOf('calculation-summary')).not.toContain('€');
+    expect(await savedCosts()).toBe('Far mill 12% of the oil');
+  });
+
+  test('is not saved at another mill before the diary has answered', async () => {
+    phone.delay = () => new Promise((resume) => setTimeout(resume, 2000));
+    await tap('save-as-milling');
+    await fill({ millName: 'Far mill' });
+    expect(screen.getByTestId('save')).toBeDisabled();
+    phone.delay = async () => {};
+    await wait(4000);
     expect(await savedCosts()).toBe('Far mill 12% of the oil');
   });
 

@@ -1,4 +1,5 @@
 import type { SeasonId } from '@olive/core/calendar';
+import { inMillsUnit, knownMills } from '@olive/core/diary';
 
 import { selectContainers } from './database/containerRows';
 import { selectMilling, selectMillings, selectSeasonTotals } from './database/millingRows';
@@ -8,12 +9,16 @@ import { selectLatestVisits } from './database/visitRows';
 import { selectWaitingLoads } from './database/waitingLoadRows';
 import type { Services } from './services';
 
-/** A load whose container has been deleted meanwhile goes to Unassigned, and does not bring it back. */
+/** As they stand today. One whose container has been deleted goes to Unassigned, and does not bring it back. */
 async function waitingLoadsIn(db: Database) {
   const loads = await selectWaitingLoads(db);
-  const containers = loads.some(({ containerId }) => containerId) ? await selectContainers(db) : [];
+  if (loads.length === 0) return loads;
+  const [containers, visits] = [await selectContainers(db), await selectLatestVisits(db, '')];
   const isGone = (id: string | null) => containers.some((each) => each.id === id && each.archived);
-  return loads.map((load) => (isGone(load.containerId) ? { ...load, containerId: null } : load));
+  return loads.map((load) => ({
+    ...inMillsUnit(load, knownMills(visits, load.currency)),
+    containerId: isGone(load.containerId) ? null : load.containerId,
+  }));
 }
 
 export const loadWaitingLoads = ({ store }: Services) => store.read(waitingLoadsIn);

@@ -1,4 +1,4 @@
-import type { MillingDraft } from '@olive/core/calculator';
+import { hasNoWeights, type MillingDraft } from '@olive/core/calculator';
 import type { SeasonTotals } from '@olive/core/diary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -84,7 +84,7 @@ export function CalculationBody({
             >
               {opener}
             </CostSummary>
-            <UnusualFeeNote calculation={calculation} />
+            {!hasNoWeights(draft) && <UnusualFeeNote calculation={calculation} />}
           </>
         )
       )}

@@ -24,6 +24,8 @@ interface FormFooterProps {
   offer?: ReactNode;
   /** What saving will do beyond the phone. */
   caption?: string;
+  /** Something that the save depends on is still being read. */
+  isPending?: boolean;
 }
 
 /** Save, and beside it the reason why the last try did not go through. */
@@ -34,6 +36,7 @@ export function FormFooter({
   remedy,
   offer,
   caption,
+  isPending,
 }: FormFooterProps) {
   const { t } = useTranslation();
   const page = usePage();
@@ -68,7 +71,7 @@ export function FormFooter({
         testID="save"
         look={offer ? 'outlined' : 'filled'}
         label={saveLabel ?? t('forms.save')}
-        disabled={busy}
+        disabled={busy || isPending}
         onPress={onSave}
       />
     </FootBar>

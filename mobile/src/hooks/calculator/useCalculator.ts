@@ -17,8 +17,8 @@ export function useCalculator() {
   const { isInView, isStale } = useScreenState();
   const { draft, areCostsOpen, cleared } = useCalculatorState();
   const { change, storeNow, setCostsOpen, undoClear } = useCalculatorActions();
-  const { mills, isLoaded, latestFee } = useMills(currency.code);
-  const chooseMill = useMillChoice(mills);
+  const { mills, status, latestFee } = useMills(currency.code);
+  const chooseMill = useMillChoice();
   const calculation = useCalculation({
     draft,
     currency,
@@ -30,7 +30,7 @@ export function useCalculator() {
     setCostsOpen,
   });
 
-  const areMillsCurrent = isLoaded && !isStale && !areCostsOpen;
+  const areMillsCurrent = status === 'ready' && !isStale && !areCostsOpen;
   const caughtUp = caughtUpDraft(
     draft,
     areMillsCurrent ? mills : undefined,

@@ -1,19 +1,22 @@
 import { calculate, readDraft, type MillingDraft } from '@olive/core/calculator';
-import { atChosenMill, millWithoutTerms, type Mill } from '@olive/core/diary';
+import { atChosenMill, knownMills, millWithoutTerms } from '@olive/core/diary';
 import { foldedName } from '@olive/core/text';
 import { useTranslation } from 'react-i18next';
 
 import { useCalculatorActions } from '../../context/CalculatorDraftContext';
 import { usePrompts } from '../../context/PromptContext';
+import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useToday } from '../../context/TodayContext';
 import { chargeText, millTermsText } from '../../i18n/termsText';
+import { loadLatestVisits } from '../../services/diaryService';
 
 /** No folded name has a hyphen. */
 const ANOTHER = 'another-mill';
 
 /** Gives a function that lists the known mills for the calculator's load, and takes the one chosen. */
-export function useMillChoice(mills: Mill[]) {
+export function useMillChoice() {
+  const services = useServices();
   const { t } = useTranslation();
   const { choose } = usePrompts();
   const { language, currency, formats } = useSettings();
@@ -21,6 +24,8 @@ export function useMillChoice(mills: Mill[]) {
   const today = useToday();
 
   return async (draft: MillingDraft) => {
+    // Read now, because the tap may come before the screen's own query has answered.
+    const mills = knownMills(await loadLatestVisits(services, '').catch(() => []), currency.code);
     const rows = mills.map((mill) => {
       const there = readDraft(atChosenMill(draft, mill, language), language, currency);
       return {

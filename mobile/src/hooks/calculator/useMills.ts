@@ -5,9 +5,10 @@ import { dataOf, useLiveQuery } from '../useLiveQuery';
 
 /** What the diary knows of mills and fees, leaving out the record that is being edited. */
 export function useMills(currencyCode: string, exceptId = '') {
-  const visits = dataOf(useLiveQuery(loadLatestVisits, exceptId));
+  const query = useLiveQuery(loadLatestVisits, exceptId);
+  const visits = dataOf(query);
   return {
-    isLoaded: visits !== undefined,
+    status: query.status,
     mills: knownMills(visits ?? [], currencyCode),
     latestFee: latestWithFee(visits ?? [], currencyCode),
   };

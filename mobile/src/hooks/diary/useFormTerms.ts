@@ -21,13 +21,15 @@ import { useMills } from '../calculator/useMills';
 /** The form's draft as its mill's name leaves it, and the ways to change that draft. */
 export function useFormTerms(form: MillingForm, update: UpdateForm) {
   const { language, formats } = useSettings();
-  const { mills, latestFee } = useMills(form.currency, form.id);
+  const { mills, latestFee, status } = useMills(form.currency, form.id);
   const draft = draftAtNamedMill(form, mills, language);
 
   return {
     draft,
     mills,
     latestFee,
+    /** The named mill's terms are still being read. */
+    isPending: status === 'loading' && draft !== form.draft,
     change: (change: Partial<MillingDraft>) =>
       update((current) => ({ draft: changedFormDraft(current, change, mills, language) })),
     take: (mill: Mill) =>

@@ -37,7 +37,7 @@ export function useMillingForm(params: RootRoutes['MillingForm']) {
   const { t } = useTranslation();
   const services = useServices();
   const navigation = useAppNavigation();
-  const { language, formats } = useSettings();
+  const { settings, language, formats } = useSettings();
   const { confirm } = usePrompts();
   const calculator = useCalculatorActions();
   const wasParked = 'form' in params && params.wasParked === true;
@@ -90,7 +90,7 @@ export function useMillingForm(params: RootRoutes['MillingForm']) {
 
     const named = { ...form, draft: terms.draft, millName: nameToSave(form, terms.mills) };
     const nextDraft = form.fromCalculator
-      ? draftAfterSave(named, calculation.partialEntry, language)
+      ? draftAfterSave(named, calculation.partialEntry, terms.mills, language)
       : undefined;
     const details = { ...named, photo, shareProvince, nextDraft };
     // Now, so that no write of the old draft can follow the save's own.
@@ -137,7 +137,7 @@ export function useMillingForm(params: RootRoutes['MillingForm']) {
     finishable:
       form.origin === 'new' ? loadsToFinish(calculation.partialEntry, waitingLoads ?? []) : [],
     finish: (load: WaitingLoad) =>
-      set(formFinishing(load, { ...form, draft: terms.draft }, language)),
+      set(formFinishing(load, { ...form, draft: terms.draft }, { ...settings, language })),
     save: () => submission.save(() => store(), showSaved),
     saveWith: (choices: InflowChoices) => submission.save(() => store(choices), showSaved),
     deleteLoad: () => submission.finish(confirmAndDeleteLoad),
