@@ -1,4 +1,4 @@
-import { hasNoWeights, isPaidInOilAlone, missingForCost } from '@olive/core/calculator';
+import { hasNoWeights, isPaidInOilAlone, missingForCost, NO_TERMS } from '@olive/core/calculator';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +20,8 @@ export function CostAnswer({ calculation, children }: CostAnswerProps) {
   const obstacle =
     field &&
     t(readings[field].state === 'empty' ? 'calculator.needs' : 'forms.invalid', {
-      fields: fieldLabel(field, partialEntry, t),
+      // Plain "Oil", since "Missing: All the oil" would alarm.
+      fields: fieldLabel(field, { ...partialEntry, ...NO_TERMS }, t),
     });
   return (
     <CostHeadline

@@ -1,8 +1,10 @@
+import type { Measure } from '@olive/core/calculator';
 import type { Decimal } from '@olive/core/numbers';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 
 import { useSettings } from '../../context/SettingsContext';
+import { withUnit } from '../../i18n/formats';
 import { FigureRow } from '../ui/FigureRow';
 
 interface RatiosRowProps {
@@ -15,11 +17,13 @@ export function RatiosRow({ perKg, perLitre }: RatiosRowProps) {
   const { t } = useTranslation();
   const { formats } = useSettings();
   if (!perKg || !perLitre) return null;
+  const ratio = (kg: Decimal, per: Measure) =>
+    withUnit(formats.tenths(kg), t(`calculator.pricePer.${per}`).replace(' ', '\u00a0'));
   return (
     <FigureRow label={t('figures.olivesKg')}>
-      <Text testID="result-olivesKgPerOilKg">{`${formats.tenths(perKg)} ${t('calculator.pricePer.kg')}`}</Text>
+      <Text testID="result-olivesKgPerOilKg">{ratio(perKg, 'kg')}</Text>
       {' · '}
-      <Text testID="result-olivesKgPerLitre">{`${formats.tenths(perLitre)} ${t('calculator.pricePer.L')}`}</Text>
+      <Text testID="result-olivesKgPerLitre">{ratio(perLitre, 'L')}</Text>
     </FigureRow>
   );
 }
