@@ -93,6 +93,13 @@ test.each([
   expect(`${totalCost} ${oilL}`).toBe(expected);
 });
 
+test('a total typed beside another mill’s share comes without that share', () => {
+  const form = typed({ millFee: '30', millSharePercent: '8' }, 'held');
+  const { draft } = formFinishing(waiting(TOOK_HOME), form, SETTINGS);
+  expect(entryOf(draft)).toMatchObject({ millFee: '30', ...TOOK_HOME });
+  expect(draft.mill.name).toBe('Upper');
+});
+
 test.each([
   [false, true],
   [true, false],

@@ -1,6 +1,12 @@
-import { COST_LINES, type DraftField, type MillingDraft, type PartialEntry } from '../calculator';
+import {
+  COST_LINES,
+  isRate,
+  type DraftField,
+  type MillingDraft,
+  type PartialEntry,
+} from '../calculator';
 import type { Language } from '../locale';
-import { millNamed, type Mill } from './knownMills';
+import { isSameMill, millNamed, type Mill } from './knownMills';
 import type { WaitingLoad } from './milling';
 import { formOfWaitingLoad, type MillingForm } from './millingForm';
 
@@ -20,7 +26,7 @@ export const loadsToFinish = ({ olivesKg, oilAmount }: PartialEntry, loads: Wait
 const FEE = { amounts: ['millFee', 'minimumFee'], choice: 'feeBasis' } as const;
 const SHARE = { amounts: ['millSharePercent'], choice: 'oilIs' } as const;
 
-/** The load's own form, with what was entered in a new one. Nothing merely carried over outranks the load's. */
+/** The load's own form, with what was entered in a new one. Borrowed terms do not outrank the load's. */
 export function formFinishing(
   load: WaitingLoad,
   typed: MillingForm,
@@ -33,11 +39,15 @@ export function formFinishing(
   const holds = (each: MillingDraft, ...fields: DraftField[]) =>
     fields.some((field) => each[field].text !== '');
 
-  const hasOwnTerms = holds(saved, ...FEE.amounts, ...SHARE.amounts);
+  const isBorrowed =
+    draft.mill.terms === 'carried' ||
+    (draft.mill.terms === 'held' && !isSameMill(draft.mill.name, load.millName));
+  const givesWay = isBorrowed && holds(saved, ...FEE.amounts, ...SHARE.amounts);
   const terms = [FEE, SHARE]
     .filter(({ amounts }) => holds(draft, ...amounts))
-    .filter(() => draft.mill.terms !== 'carried' || !hasOwnTerms)
-    .flatMap(({ amounts, choice }) => [...amounts, choice, 'mill' as const]);
+    // A total is this load's bill, whatever terms stood beside it.
+    .filter((part) => !givesWay || (part === FEE && !isRate(draft.feeBasis)))
+    .flatMap(({ amounts, choice }) => [...amounts, choice, ...(givesWay ? [] : ['mill' as const])]);
   const money = {
     ...take([...terms, ...COST_LINES.filter((line) => holds(draft, line))]),
     ...(!holds(saved, 'oilPrice') && take(['oilPrice', 'oilPriceUnit'])),
