@@ -13,8 +13,8 @@ export const emptyLoad = (oilUnit = 'kg') => ({
   oilUnit,
   picking: null,
   terms: NO_TERMS,
-  /** The mill that the terms began at, and whether they have only been carried over from it. */
-  termsFrom: '',
+  /** The mill that the terms began at, if any, and whether they were only carried over from it. */
+  termsFrom: null,
   areCarried: false,
   weighings: { olives: noWeighings(), oil: noWeighings() },
 });
@@ -29,7 +29,7 @@ const termsAt = (millName, diary) =>
 const carrying = (load, terms) => ({
   ...load,
   terms,
-  termsFrom: load.millName,
+  termsFrom: hasTerms({ terms }) ? load.millName : null,
   areCarried: hasTerms({ terms }),
 });
 
@@ -53,7 +53,7 @@ export const asNamed = (load, diary) =>
 
 export const isOnAnotherMillsTerms = (load, diary) =>
   !load.areCarried &&
-  ![load.termsFrom, load.millName].includes('') &&
+  Boolean(load.termsFrom && load.millName) &&
   load.termsFrom !== load.millName &&
   !isDeepStrictEqual(load.terms, termsAt(load.millName, diary));
 
@@ -70,15 +70,15 @@ export function nextAfter(load, diary) {
 
 /** Its weighings end with its form, and its terms are its own from now on. */
 export const asSaved = (load) => ({
-  ...load,
-  termsFrom: hasTerms(load) ? load.millName : '',
+  ...carrying(load, load.terms),
   areCarried: false,
   weighings: emptyLoad().weighings,
 });
 
-/** A waiting load keeps its mill and its terms, but for a fee or a share that was typed. */
+/** A waiting load keeps its mill and its terms, but for a fee or a share typed for it. */
 export function finishedBy(waiting, typed) {
-  const keepsTerms = hasTerms(waiting) && (typed.areCarried || !hasTerms(typed));
+  const areBorrowed = typed.areCarried || ![null, waiting.millName].includes(typed.termsFrom);
+  const keepsTerms = hasTerms(waiting) && (areBorrowed || !hasTerms(typed));
   const { terms, termsFrom, areCarried } = keepsTerms ? waiting : typed;
   const { millSharePercent, oilIs } = terms.millSharePercent ? terms : waiting.terms;
   return {
