@@ -29,6 +29,7 @@ export function HandOutFormScreen({ route }: ScreenProps<'HandOutForm'>) {
         id="from"
         label={t('cellar.from')}
         cellar={basics.cellar}
+        day={basics.date}
         value={form.from}
         onChange={form.setFrom}
       />

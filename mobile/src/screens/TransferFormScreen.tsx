@@ -21,6 +21,7 @@ export function TransferFormScreen({ route }: ScreenProps<'TransferForm'>) {
         id="from"
         label={t('cellar.from')}
         cellar={basics.cellar}
+        day={basics.date}
         value={form.from}
         onChange={form.setFrom}
       />
@@ -28,6 +29,7 @@ export function TransferFormScreen({ route }: ScreenProps<'TransferForm'>) {
         id="to"
         label={t('cellar.to')}
         cellar={basics.cellar}
+        day={basics.date}
         value={form.to}
         onChange={form.setTo}
       />

@@ -96,6 +96,7 @@ describe('in a drum', () => {
     await enter(MILLING, { ...MILLING, date: '2026-12-20', litres: '30' });
     await start({ ...GIFT, date: '2026-12-10', litres: '60' });
     expect(textOf('all')).toBe('All: 50 L');
+    expect(textOf('from')).toBe('Drum Today: 80 L of 100 L');
     await tap('save');
     expect(textOf('failure')).toBe('On 10 Dec 2026, Drum held 50 L, so it would be 10 L short.');
     await pickMoment('date', '2026-11-30');

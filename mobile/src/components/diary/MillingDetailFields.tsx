@@ -37,6 +37,7 @@ export function MillingDetailFields({
           id="destination"
           label={t('diary.destination')}
           cellar={cellar}
+          day={form.date}
           value={form.containerId}
           onChange={(containerId) => set({ containerId })}
         />
