@@ -2,7 +2,16 @@ import { departuresAfterRestore } from '.';
 import { NOT_SHARED, sharingOf, shownProvince, shownShareState } from '../diary';
 
 const MADE_AT = '2025-01-15T09:00:00.000Z';
-const MILLING = { id: 'm', date: '2024-11-10', olivesKg: '500', oilAmount: '80', oilUnit: 'kg', oilIs: 'all', yieldBasis: null, millSharePercent: null };
+const MILLING = {
+  id: 'm',
+  date: '2024-11-10',
+  olivesKg: '500',
+  oilAmount: '80',
+  oilUnit: 'kg',
+  oilIs: 'all',
+  yieldBasis: null,
+  millSharePercent: null,
+};
 const record = (province, oilKg) => ({
   province,
   date: '2024-11-10',

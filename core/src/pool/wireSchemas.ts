@@ -73,9 +73,7 @@ export const provinceStatsSchema: z.ZodMiniType<ProvinceStats> = z.object({
 
 export const poolProblemSchema = z.object({
   message: z.string(),
-  field: z
-    .optional(z.string())
-    .register(z.globalRegistry, {
-      description: 'The first key at fault, if the fault lies in one',
-    }),
+  field: z.optional(z.string()).register(z.globalRegistry, {
+    description: 'The first key at fault, if the fault lies in one',
+  }),
 });
