@@ -74,15 +74,16 @@ export function totalOf(tally: Tally, language: Language) {
   return netTotal(weighings, valueOf(tare));
 }
 
-/** Each list that has weighings. It has no total while that could not stand in its field. */
+/** Each list that has weighings. Its sum is no total while it could not stand in its field. */
 export const totalsOf = (tallies: Tallies, language: Language) =>
   WEIGHED.filter((weighed) => tallies[weighed].weighings.length > 0).map((weighed) => {
-    const total = totalOf(tallies[weighed], language);
+    const sum = totalOf(tallies[weighed], language);
     return {
       weighed,
-      total: total && isWithinLimits(total, weighed) ? total : undefined,
+      sum,
+      total: sum && isWithinLimits(sum, weighed) ? sum : undefined,
       unit: tallies[weighed].unit ?? 'kg',
     };
   });
 
-export type ListTotal = ReturnType<typeof totalsOf>[number];
+export type ListTotal = Omit<ReturnType<typeof totalsOf>[number], 'sum'>;

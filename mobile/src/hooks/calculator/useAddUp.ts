@@ -5,7 +5,6 @@ import {
   outweighedBy,
   readTare,
   tallyOf,
-  totalOf,
   totalsOf,
   type Tally,
 } from '@olive/core/calculator';
@@ -19,6 +18,7 @@ import {
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import { usePrompts } from '../../context/PromptContext';
 import { useSettings } from '../../context/SettingsContext';
@@ -58,8 +58,9 @@ export function useAddUp({ weighed: openedAt, forForm }: RootRoutes['AddUp']) {
   const counted = { ...tally, weighings: withTyped ?? weighings };
   const tooLight =
     (wasTried && typedTooLight) || outweighedBy(valueOf(tare.reading), counted.weighings);
-  const total = tooLight ? undefined : totalOf(counted, language);
   const tallies = withTyped ? { ...draft.tallies, [weighed]: counted } : draft.tallies;
+  const lists = totalsOf(tallies, language);
+  const total = tooLight ? undefined : lists.find((list) => list.weighed === weighed)?.sum;
 
   function problemOf() {
     if (tooLight) return t('addUp.tareTooHeavy', { weight: formats.amount(tooLight.weight, unit) });
@@ -82,6 +83,16 @@ export function useAddUp({ weighed: openedAt, forForm }: RootRoutes['AddUp']) {
     if (withTyped || (entry.isBlank && entry.mended !== null)) entry.start();
     return isSettled;
   }
+
+  // These two keep their identity, so that a keystroke does not redraw every row.
+  const mend = useLatestCallback(
+    (number: number) => addTyped() && entry.start(number, counted.weighings[number - 1]),
+  );
+  const remove = useLatestCallback((number: number) => {
+    changeTally({ weighings: weighings.filter((_, index) => index + 1 !== number) });
+    if (entry.mended !== null) entry.start();
+    setRemovals(removals + 1);
+  });
 
   const wasUsed = useRef(false);
   function putInFields() {
@@ -114,19 +125,13 @@ export function useAddUp({ weighed: openedAt, forForm }: RootRoutes['AddUp']) {
     takeLastTare: () => setTare(prefilled(lastTare ?? null, language)),
     total,
     /** What Use will put in the fields. */
-    totals: totalsOf(tallies, language).flatMap((list) =>
-      list.total ? formats.amount(list.total, list.unit) : [],
-    ),
+    totals: lists.flatMap((list) => (list.total ? formats.amount(list.total, list.unit) : [])),
     problem,
     rows: weighings.map((weighing, index) => ({ ...weighing, number: index + 1 })).reverse(),
     removals,
     add: () => void addTyped(),
-    mend: (number: number) => addTyped() && entry.start(number, counted.weighings[number - 1]),
-    remove(number: number) {
-      changeTally({ weighings: weighings.filter((_, index) => index + 1 !== number) });
-      if (entry.mended !== null) entry.start();
-      setRemovals(removals + 1);
-    },
+    mend,
+    remove,
     putInFields,
     leave: navigation.goBack,
   };
