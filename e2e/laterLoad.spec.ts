@@ -100,3 +100,15 @@ test('typing replaces a count, and a weight that is being mended', async ({ app,
   await page.keyboard.type('20\n', { delay: 50 });
   await expect(app.get('weighing-row')).toContainText('5 × 20 kg');
 });
+
+test('no digit is lost when the page is slow after a tap on a field', async ({ app, page }) => {
+  await page.clock.install({ time: '2026-11-20T10:00' });
+  await app.open();
+  await app.tap('add-up', 'weighingCount');
+  await page.clock.pauseAt('2026-11-20T11:00');
+  await page.keyboard.type('7\n1');
+  await page.clock.runFor(100);
+  await page.keyboard.type('7\n');
+  await page.clock.resume();
+  await expect(app.get('weighing-row')).toContainText('7 × 17 kg');
+});

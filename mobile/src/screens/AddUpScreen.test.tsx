@@ -107,6 +107,25 @@ test('How many starts empty and counts as one, so that a typed 5 is 5', async ()
   expect(textsOf('weighing-row')).toEqual(['Weighing 2 7 kg', 'Weighing 1 5 × 20 kg']);
 });
 
+test('a weight is selected once when it comes up to be mended, and never while it is typed', async () => {
+  const field = () => screen.getByTestId('weighing');
+  await launch();
+  await tap('add-up');
+  await weigh('2');
+  await tap('weighing-mend');
+  expect(field().props.selection).toEqual({ start: 0, end: 1 });
+
+  // Typing 2 over 2 is no change of text to Android, which only reports the cursor's move.
+  const selection = { start: 1, end: 1 };
+  await fireEventAsync(field(), 'selectionChange', { nativeEvent: { selection } });
+  expect(field().props.selection).toBeUndefined();
+  await fill({ weighing: '25' });
+  expect(field().props.selection).toBeUndefined();
+
+  await tapAll('weighing-add', 'weighing-mend');
+  expect(field().props.selection).toEqual({ start: 0, end: 2 });
+});
+
 test('a crate that is mended after Use changes the olives, also by way of Back', async () => {
   await launch();
   await tap('add-up');

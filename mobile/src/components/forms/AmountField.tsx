@@ -13,8 +13,6 @@ export interface AmountFieldOptions {
   large?: boolean;
   /** For a row of three. */
   narrow?: boolean;
-  /** Typing replaces what the field holds. */
-  replacing?: boolean;
   /** Where the keypad's Next key goes. Without one, the key says Done. */
   nextId?: string;
   /** Takes the place of Done, and leaves the keypad open. */
@@ -27,6 +25,8 @@ interface AmountFieldProps extends AmountFieldOptions {
   unit: string;
   placeholder: string | undefined;
   text: string;
+  /** A value that the app has put in. It arrives selected, so that typing replaces it. */
+  offered: TypedAmount | undefined;
   invalid: boolean;
   autoFocus: boolean;
   onType(typed: TypedAmount): void;
@@ -48,7 +48,7 @@ export const AmountField = memo(function AmountField(props: AmountFieldProps) {
     invalid,
     large,
     narrow,
-    replacing,
+    offered,
     placeholder,
     autoFocus,
     nextId,
@@ -61,6 +61,7 @@ export const AmountField = memo(function AmountField(props: AmountFieldProps) {
   const page = usePage();
   const scale = useTextScale();
   const [isFocused, setFocused] = useState(false);
+  const [touched, setTouched] = useState<TypedAmount>();
 
   // The field asks for the room that its text needs. What is beside it, the unit last of all, gives way.
   const size = text.length > 9 ? 'small' : large && text.length <= 5 ? 'large' : 'medium';
@@ -103,7 +104,9 @@ export const AmountField = memo(function AmountField(props: AmountFieldProps) {
             value={text}
             placeholder={placeholder}
             placeholderTextColor={palette.softInk}
-            selectTextOnFocus={replacing}
+            // Not selectTextOnFocus: on Android and the web it can act late, and take a typed digit.
+            selection={offered && offered !== touched ? { start: 0, end: text.length } : undefined}
+            onSelectionChange={offered && (() => setTouched(offered))}
             inputMode="decimal"
             autoComplete="off"
             autoCorrect={false}

@@ -16,6 +16,8 @@ interface AmountRowProps extends AmountFieldOptions {
   beside?: ReactNode;
   /** The field that opens with the keypad up. */
   focusedId?: string | false;
+  /** Typing replaces a value that the app has put in. */
+  replacing?: boolean;
 }
 
 /** A row of number fields above their messages. The keypad's Next key leads along it, then to `nextId`. */
@@ -24,6 +26,7 @@ export function AmountRow({
   showMissing = false,
   beside,
   focusedId,
+  replacing,
   nextId,
   ...options
 }: AmountRowProps) {
@@ -48,6 +51,7 @@ export function AmountRow({
             unit={amount.spec.unit}
             placeholder={amount.spec.placeholder}
             text={amount.typed.text}
+            offered={replacing && amount.typed.chosen ? amount.typed : undefined}
             invalid={isInvalid(amount)}
             nextId={amounts[index + 1]?.spec.id ?? nextId}
             autoFocus={amount.spec.id === focusedId}

@@ -1,5 +1,5 @@
 import { MOST_WEIGHINGS, type Measure, type Weighing } from '@olive/core/calculator';
-import { BLANK, prefilled, UNIT_SIGNS } from '@olive/core/numbers';
+import { prefilled, UNIT_SIGNS } from '@olive/core/numbers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -55,7 +55,9 @@ export function useWeighingEntry(weighings: Weighing[], unit: Measure) {
     start(number: number | null = null, weighing?: Weighing) {
       setMended(number);
       weight.setTyped(prefilled(weighing?.weight ?? null, language));
-      count.setTyped(weighing && weighing.count !== '1' ? { text: weighing.count } : BLANK);
+      count.setTyped(
+        prefilled(weighing && weighing.count !== '1' ? weighing.count : null, language),
+      );
     },
   };
 }
