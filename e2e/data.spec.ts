@@ -89,6 +89,8 @@ test('a damaged database says so, and is replaced by a backup and then deleted',
 
   await app.open();
   await expect(app.get('failure')).toContainText('damaged');
+  // The mills are still readable, and their row moves the button as it arrives.
+  await expect(app.get('choose-mill')).toBeVisible();
   const choosing = page.waitForEvent('filechooser');
   await app.tap('restore-damaged');
   await (
